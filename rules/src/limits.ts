@@ -1,0 +1,17 @@
+export const LIMITS = {
+  liveEntries: 20_000,
+  placesPerPhone: 4,
+  partySize: 50,
+  nameLength: 100,
+  notesLength: 2_000,
+  messageLength: 1_000,
+  bulkEntries: 5_000,
+  jsonBytes: 1_000_000,
+  joinsPerAddress: 300,
+  joinWindowMin: 10,
+  callsPerMinute: 60_000,
+  failedGuesses: 10,
+  guessWindowMin: 15,
+  textsPerDay: 60_000,
+  foreignTextsPerDay: 100,
+} as const;

@@ -1,0 +1,34 @@
+import type { ActionRequest, EntryEdit, NewEntry, SelfJoin } from '../schemas/entry';
+import type { EntrySource } from '../types/entry';
+import type { MessageFailure } from '../types/message';
+
+export interface DeliveryReport {
+  messageId: string;
+  status: 'sent' | 'delivered' | 'failed' | 'skipped';
+  providerId?: string;
+  failure?: MessageFailure;
+}
+
+/** Everything that can happen to a line. Inputs have already passed their schema. */
+export type Command =
+  | { type: 'add'; input: NewEntry; source: EntrySource }
+  | { type: 'selfJoin'; input: SelfJoin; source: EntrySource }
+  | { type: 'edit'; entryId: string; input: EntryEdit }
+  | { type: 'act'; entryId: string; input: ActionRequest }
+  /** A guest's text, already matched to its entry. `ambiguous`: it could be meant for another. */
+  | { type: 'reply'; entryId: string; body: string; ambiguous: boolean }
+  | { type: 'textLink'; entryId: string }
+  | { type: 'report'; reports: DeliveryReport[] }
+  | { type: 'retryText'; messageId: string }
+  /** Does whatever has come due. */
+  | { type: 'tick' };
+
+export type CommandOf<Type extends Command['type']> = Extract<Command, { type: Type }>;
+
+/** What a command came to. It is kept as a retry receipt, so it holds no personal data. */
+export interface Outcome {
+  /** The entries the command was about. */
+  entryIds: string[];
+  /** A self-join that matched a place already held. Its link must not be shown. */
+  repeated?: boolean;
+}

@@ -1,0 +1,7 @@
+import accounts from './en/accounts.json';
+import general from './en/general.json';
+import line from './en/line.json';
+import server from './en/server.json';
+
+/** The wording of each problem code, as i18next resources for the app and the server. */
+export const englishProblems = { ...general, ...accounts, ...line, ...server };

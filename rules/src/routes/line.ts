@@ -1,0 +1,51 @@
+import { actionSchema, entryEditSchema, entryListSchema, newEntrySchema } from '../schemas/entry';
+import type { EntryDetail, EntryView } from '../types/entry';
+import type { LineView } from '../types/line';
+import { answers, type RouteGroup } from './define';
+
+export const lineRoutes = {
+  listEntries: {
+    method: 'GET',
+    path: '/api/locations/:id/entries',
+    summary: 'Read the line, or a page of its history',
+    access: 'runLine',
+    scope: 'location',
+    input: entryListSchema,
+    answer: answers<LineView>(),
+  },
+  addEntry: {
+    method: 'POST',
+    path: '/api/locations/:id/entries',
+    summary: 'Add a walk-in or book an appointment',
+    access: 'runLine',
+    scope: 'location',
+    input: newEntrySchema,
+    answer: answers<EntryView>(201),
+  },
+  getEntry: {
+    method: 'GET',
+    path: '/api/entries/:id',
+    summary: 'Read an entry with its messages and history',
+    access: 'runLine',
+    scope: 'entry',
+    answer: answers<EntryDetail>(),
+  },
+  editEntry: {
+    method: 'PATCH',
+    path: '/api/entries/:id',
+    summary: "Change a guest's details",
+    access: 'runLine',
+    scope: 'entry',
+    input: entryEditSchema,
+    answer: answers<EntryView>(),
+  },
+  actOnEntry: {
+    method: 'POST',
+    path: '/api/entries/:id/actions',
+    summary: 'Notify, serve, cancel or restore a guest',
+    access: 'runLine',
+    scope: 'entry',
+    input: actionSchema,
+    answer: answers<EntryView>(),
+  },
+} as const satisfies RouteGroup;

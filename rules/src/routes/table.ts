@@ -1,0 +1,21 @@
+import type { AnySchema, InferType } from 'yup';
+import { authRoutes } from './auth';
+import type { Answer } from './define';
+import { lineRoutes } from './line';
+import { locationRoutes } from './locations';
+import { textRoutes } from './texts';
+
+/** Every API route. The server mounts and guards exactly these; the app calls them by name. */
+export const routes = { ...authRoutes, ...locationRoutes, ...lineRoutes, ...textRoutes };
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+
+export type RouteInput<Name extends RouteName> = Routes[Name] extends {
+  input: infer Schema extends AnySchema;
+}
+  ? InferType<Schema>
+  : undefined;
+
+export type RouteAnswer<Name extends RouteName> =
+  Routes[Name]['answer'] extends Answer<infer Body> ? Body : never;

@@ -1,0 +1,88 @@
+import * as yup from 'yup';
+import { LIMITS } from '../limits';
+import { examplePhone, normalizePhone } from '../phones';
+import { ENTRY_ACTIONS, ENTRY_STATUSES } from '../types/entry';
+import type { Country } from '../types/location';
+import { CHANNELS } from '../types/message';
+import type { SchemaContext } from './parse';
+import {
+  choice,
+  flag,
+  isoTime,
+  multiLine,
+  problem,
+  rawText,
+  singleLine,
+  uuid,
+  wholeNumber,
+} from './parts';
+
+const NOT_A_MOBILE = '';
+
+function countryOf(context: SchemaContext | undefined): Country {
+  return context?.country ?? 'US';
+}
+
+/** Gives E.164. With `noPhone` ticked beside it, whatever was typed is ignored. */
+function phone({ required }: { required: boolean }): yup.StringSchema {
+  return rawText()
+    .transform(
+      (value: unknown, _sent: unknown, _schema: unknown, options: { context?: SchemaContext }) =>
+        typeof value === 'string'
+          ? (normalizePhone(value, countryOf(options.context)) ?? NOT_A_MOBILE)
+          : (value ?? NOT_A_MOBILE),
+    )
+    .test((value, { parent, options, createError }) => {
+      const { noPhone } = parent as { noPhone?: boolean };
+      if (value || noPhone || (value === undefined && !required)) return true;
+      const example = examplePhone(countryOf(options.context));
+      return createError({ message: problem('phoneInvalid', { example }) });
+    });
+}
+
+const name = singleLine(LIMITS.nameLength);
+const partySize = wholeNumber(1, LIMITS.partySize);
+const channel = choice(CHANNELS);
+
+const staffDetails = {
+  noPhone: flag(),
+  notes: multiLine(LIMITS.notesLength),
+  appointmentAt: isoTime(),
+  /** When the edit was made, if it waited in a device's queue. */
+  madeAt: isoTime(),
+};
+
+export const selfJoinSchema = yup.object({
+  phone: phone({ required: true }),
+  name: name.default(''),
+  partySize: partySize.default(1),
+  channel,
+});
+
+export const newEntrySchema = selfJoinSchema.shape({ id: uuid(), ...staffDetails });
+
+export const entryEditSchema = yup.object({
+  phone: phone({ required: false }),
+  name,
+  partySize,
+  channel,
+  ...staffDetails,
+});
+
+export const actionSchema = yup.object({
+  action: choice(ENTRY_ACTIONS).required(problem('required')),
+  expectedStatus: choice(ENTRY_STATUSES),
+  /** Lets two devices tap Notify again at once and send one text. */
+  expectedNotifiedAt: isoTime(),
+  madeAt: isoTime(),
+});
+
+export const entryListSchema = yup.object({
+  view: choice(['line', 'done']).default('line'),
+  cursor: singleLine(100),
+});
+
+export type SelfJoin = yup.InferType<typeof selfJoinSchema>;
+export type NewEntry = yup.InferType<typeof newEntrySchema>;
+export type EntryEdit = yup.InferType<typeof entryEditSchema>;
+export type ActionRequest = yup.InferType<typeof actionSchema>;

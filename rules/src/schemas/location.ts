@@ -1,0 +1,41 @@
+import * as yup from 'yup';
+import { LIMITS } from '../limits';
+import { COUNTRIES } from '../phones';
+import { decimal, flag, problem, rawText, singleLine, uuid, wholeNumber } from './parts';
+
+function isTimeZone(timeZone: string | undefined): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const name = singleLine(LIMITS.nameLength).min(1, problem('required'));
+const tz = singleLine(64).test({
+  message: problem('timeZoneInvalid'),
+  skipAbsent: true,
+  test: isTimeZone,
+});
+const country = rawText().oneOf(COUNTRIES, problem('countryInvalid'));
+
+export const locationEditSchema = yup.object({
+  name,
+  tz,
+  country,
+  lat: decimal(-90, 90).nullable(),
+  lng: decimal(-180, 180).nullable(),
+  geofenceM: wholeNumber(0, 100_000),
+  defaultServiceMin: decimal(0.1, 1_440),
+  longTerm: flag(),
+  whatsappEnabled: flag(),
+  joinsPerAddress: wholeNumber(1, 1_000_000),
+  onePlacePerPhone: flag(),
+});
+
+export const newLocationSchema = locationEditSchema.shape({
+  id: uuid(),
+  name: name.required(problem('required')),
+  tz: tz.required(problem('required')),
+  country: country.required(problem('required')),
+});

@@ -1,0 +1,86 @@
+import { tzOffset } from '@date-fns/tz';
+import type { Instant } from './types/entry';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const ISO_TIME = /^([12]\d{3}-\d\d-\d\d)T\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)?$/;
+
+export function toInstant(epochMs: number): Instant {
+  return new Date(epochMs).toISOString();
+}
+
+export function plusMinutes(instant: Instant, minutes: number): Instant {
+  return toInstant(Date.parse(instant) + minutes * MINUTE_MS);
+}
+
+export function minutesBetween(from: Instant, to: Instant): number {
+  return Math.max(0, Date.parse(to) - Date.parse(from)) / MINUTE_MS;
+}
+
+export function isIsoTime(text: string): boolean {
+  const day = ISO_TIME.exec(text)?.[1];
+  // Date.parse alone takes 30 February for 2 March.
+  return (
+    day !== undefined &&
+    !Number.isNaN(Date.parse(text)) &&
+    toInstant(Date.parse(day)).startsWith(day)
+  );
+}
+
+function offsetMs(epochMs: number, tz: string): number {
+  return tzOffset(tz, new Date(epochMs)) * MINUTE_MS;
+}
+
+/** What a clock in `tz` shows at that instant, as 2027-03-01T19:30. */
+export function wallTime(instant: Instant, tz: string): string {
+  const epochMs = Date.parse(instant);
+  return toInstant(epochMs + offsetMs(epochMs, tz)).slice(0, 16);
+}
+
+export function localDay(instant: Instant, tz: string): string {
+  return wallTime(instant, tz).slice(0, 10);
+}
+
+/**
+ * The instant an ISO time stands for, read in `tz` if it has no offset. A time that the clocks
+ * skip gives null; one that they repeat gives its first occurrence.
+ */
+export function resolveTime(isoTime: string, tz: string): Instant | null {
+  if (ISO_TIME.exec(isoTime)?.[2]) return toInstant(Date.parse(isoTime));
+  const wallMs = Date.parse(`${isoTime}Z`);
+  const match = [wallMs - DAY_MS, wallMs + DAY_MS]
+    .map((nearby) => wallMs - offsetMs(nearby, tz))
+    .find((candidate) => candidate + offsetMs(candidate, tz) === wallMs);
+  return match === undefined ? null : toInstant(match);
+}
+
+const TIME_STYLES = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+  dayAndTime: {
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+// Making a formatter costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+export function formatInZone(
+  instant: Instant,
+  tz: string,
+  style: keyof typeof TIME_STYLES,
+  locale = 'en-US',
+): string {
+  const key = `${locale} ${tz} ${style}`;
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...TIME_STYLES[style], timeZone: tz });
+  formatters.set(key, formatter);
+  // The narrow space before "PM" is not in GSM-7 and would halve a text's capacity.
+  return formatter.format(new Date(instant)).replace(/\s/g, ' ');
+}

@@ -1,0 +1,116 @@
+import type { Channel, Message, MessageStatus } from './message';
+
+/** An ISO 8601 time in UTC with milliseconds, so that two of them compare as text. */
+export type Instant = string;
+
+export const ENTRY_STATUSES = [
+  'waiting',
+  'notified',
+  'confirmed',
+  'serving',
+  'served',
+  'cancelled',
+  'no_show',
+] as const;
+export type EntryStatus = (typeof ENTRY_STATUSES)[number];
+
+export const ENTRY_ACTIONS = [
+  'notify',
+  'notifyAgain',
+  'confirm',
+  'moreTime',
+  'arrive',
+  'start',
+  'serve',
+  'cancel',
+  'noShow',
+  'restore',
+  'markRead',
+] as const;
+export type EntryAction = (typeof ENTRY_ACTIONS)[number];
+
+export type EntrySource = 'staff' | 'qr' | 'link' | 'kiosk' | 'import' | 'api';
+
+/** Answers to custom fields, by field id. */
+export type FieldAnswers = Record<string, string | number | boolean>;
+
+/** What only the keeper of a line needs. Lists sent to devices leave it out. */
+export interface EntryBookkeeping {
+  serviceMin?: number | null;
+  lastMessageId?: string | null;
+  closeSentAt?: Instant | null;
+  remindAt?: Instant | null;
+  followUpAt?: Instant | null;
+  followUpOff?: boolean;
+  consentAt?: Instant | null;
+  /** The secret in the guest's link. */
+  guestToken?: string | null;
+}
+
+export interface Entry extends EntryBookkeeping {
+  id: string;
+  locationId: string;
+  kind: 'walkin' | 'appointment';
+  source: EntrySource;
+  status: EntryStatus;
+  /** May be blank: the ticket then stands for the guest. */
+  name: string;
+  /** E.164, or null for "No phone". */
+  phone: string | null;
+  partySize: number;
+  channel: Channel;
+  fields: FieldAnswers;
+  notes: string;
+  /** Given on entering the line. */
+  ticket: number | null;
+  /** Ranks ahead of all others: a due appointment, or an entry dragged among them. */
+  priority: boolean;
+  sortKey: number;
+  appointmentAt: Instant | null;
+  /** When a booking goes to the top. Null once it has, or after a drag. */
+  dueAt: Instant | null;
+  /** Null while a booking is outside the line. */
+  joinedAt: Instant | null;
+  arrivedAt: Instant | null;
+  notifiedAt: Instant | null;
+  /** When the wait ended in service, by Start or by Serve. */
+  startedAt: Instant | null;
+  servedAt: Instant | null;
+  /** Also set for a no-show. */
+  cancelledAt: Instant | null;
+  extraTimeMin: number;
+  quotedMin: number | null;
+  waiverPending: boolean;
+  waiverSignedAt: Instant | null;
+  lastMessageStatus: MessageStatus | null;
+  unreadReplies: number;
+  optedOut: boolean;
+  anonymized: boolean;
+}
+
+/** An entry as the API answers it. */
+export interface EntryView extends Entry {
+  position: number | null;
+  guestUrl: string | null;
+}
+
+export type AuditAction =
+  Exclude<EntryAction, 'markRead'> | 'add' | 'book' | 'edit' | 'reschedule' | 'admit' | 'move';
+
+export interface AuditEvent {
+  id: string;
+  locationId: string;
+  /** Null for what concerns the whole line. */
+  entryId: string | null;
+  /** A member's email, or "guest" or "system". */
+  actor: string;
+  action: AuditAction;
+  /** Never personal data. */
+  detail: Record<string, string | number | boolean | string[] | null> | null;
+  at: Instant;
+}
+
+export interface EntryDetail extends EntryView {
+  messages: Message[];
+  history: AuditEvent[];
+}

@@ -1,0 +1,34 @@
+export const CHANNELS = ['sms', 'whatsapp'] as const;
+export type Channel = (typeof CHANNELS)[number];
+
+export type TemplateKind = 'join' | 'ready' | 'booking';
+export type MessageKind = TemplateKind | 'link' | 'custom' | 'reply';
+
+/** "skipped" is a text that became pointless before it was sent. */
+export type MessageStatus = 'queued' | 'sent' | 'delivered' | 'failed' | 'skipped' | 'received';
+
+export type MessageFailure =
+  | 'noGateway'
+  | 'unreachable'
+  | 'refused'
+  | 'undelivered'
+  | 'outcomeUnknown'
+  | 'optedOut'
+  | 'dailyLimit'
+  | 'foreignLimit';
+
+export interface Message {
+  id: string;
+  locationId: string;
+  entryId: string;
+  direction: 'out' | 'in';
+  kind: MessageKind;
+  channel: Channel;
+  body: string;
+  providerId: string | null;
+  status: MessageStatus;
+  failure: MessageFailure | null;
+  /** The guest chose WhatsApp and this went by SMS. */
+  fellBack: boolean;
+  createdAt: string;
+}

@@ -1,0 +1,43 @@
+import type { Command, Outcome } from '@turnlark/rules/line/commands';
+import type { RankKey } from '@turnlark/rules/line/order';
+import type { EntryView } from '@turnlark/rules/types/entry';
+import type { LineEvent, Pace } from '@turnlark/rules/types/line';
+import type { Transaction } from 'sequelize';
+
+export interface WriteRequest {
+  locationId: string;
+  command: Command;
+  /** A member's email, or "guest" or "system". */
+  actor: string;
+  idempotencyKey?: string;
+  /**
+   * Stores something more in the command's transaction, after its changes. Such a command commits
+   * alone, so a throw here undoes no one else's.
+   */
+  alongside?: (transaction: Transaction, outcome: Outcome) => Promise<void>;
+}
+
+export interface WriteResult extends Outcome {
+  entries: EntryView[];
+}
+
+/** The one way to change a line. Resolves after commit, or rejects with a `Refusal`. */
+export interface LineWriter {
+  write(request: WriteRequest): Promise<WriteResult>;
+}
+
+/** An entry entering, leaving or moving within the ranked line. */
+export interface RankShift {
+  before: RankKey | null;
+  after: RankKey | null;
+}
+
+/** What one transaction did. It took the line from `revision - events.length` to `revision`. */
+export interface Commit {
+  locationId: string;
+  revision: number;
+  events: LineEvent[];
+  /** Empty when guests only joined at the back, which moves nobody. */
+  shifts: RankShift[];
+  pace: Pace;
+}

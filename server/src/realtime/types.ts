@@ -1,0 +1,20 @@
+import type { Commit } from '../line/types';
+
+export interface Notices {
+  commit: Commit;
+  locationChanged: { locationId: string };
+  /** A sign-in or a member's reach changed: their open sockets must be checked again. */
+  accessChanged: { memberId: string };
+}
+
+/**
+ * Tells this server at once, and the others through PostgreSQL. Between servers a notice can be
+ * lost or overtaken, so listeners check revisions.
+ */
+export interface NoticeBus {
+  publish<Name extends keyof Notices>(name: Name, notice: Notices[Name]): void;
+  subscribe<Name extends keyof Notices>(
+    name: Name,
+    listener: (notice: Notices[Name]) => void,
+  ): void;
+}
