@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import ArrowRightSLine from 'react-native-remix-icon/src/icons/ArrowRightSLine';
+import type { Tone } from '@/theme/colors';
+import { themedStyles } from '@/theme/themedStyles';
+import { AppText } from './AppText';
+import { Icon, type Glyph } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  icon: Glyph;
+  label: string;
+  detail?: string;
+  tone?: Tone;
+  /** A chevron unless replaced; null for none. */
+  trailingIcon?: Glyph | null;
+}
+
+export function MenuCard({
+  icon,
+  label,
+  detail,
+  tone,
+  trailingIcon = ArrowRightSLine,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable style={[styles.card, style]} {...rest}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.words}>
+        <AppText variant="heading">{label}</AppText>
+        {detail !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {trailingIcon && <Icon icon={trailingIcon} size={24} color="textMuted" />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.row,
+    backgroundColor: colors.surface,
+    boxShadow: shadow.card,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,8 @@
+// The package types only its whole set, which would add 290 KB to the bundle.
+declare module 'react-native-remix-icon/src/icons/*' {
+  import type { ComponentType } from 'react';
+  import type { SvgProps } from 'react-native-svg';
+
+  const Glyph: ComponentType<SvgProps>;
+  export default Glyph;
+}
