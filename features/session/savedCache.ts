@@ -1,0 +1,53 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import { DAY_MS } from '@turnlark/rules/time';
+import type { KeyValueStorage } from '@/services/storage/types';
+
+/** Raise this when the shape of cached data changes. */
+const CACHE_VERSION = 1;
+const MAX_AGE_MS = 30 * DAY_MS;
+
+/** The queries that an offline start needs, by the first part of their key. */
+const KEPT_OFFLINE: unknown[] = ['account', 'line', 'done'];
+
+export interface SavedCache {
+  /** Loads what this member left on the device, and keeps it current from then on. */
+  open(memberId: string): Promise<void>;
+  close(): void;
+  wipe(): Promise<void>;
+}
+
+/** The copy is only a convenience: the app carries on when it cannot be read or written. */
+export function createSavedCache(queryClient: QueryClient, storage: KeyValueStorage): SavedCache {
+  const persister = createAsyncStoragePersister({ storage, key: 'turnlark.cache' });
+  let stopSaving: (() => void) | undefined;
+  KEPT_OFFLINE.forEach((kind) => queryClient.setQueryDefaults([kind], { gcTime: Infinity }));
+
+  return {
+    open: async (memberId) => {
+      const options = { queryClient, persister, buster: `${CACHE_VERSION} ${memberId}` };
+      await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(() => undefined);
+      await queryClient.invalidateQueries({ refetchType: 'none' });
+      stopSaving?.();
+      stopSaving = persistQueryClientSubscribe({
+        ...options,
+        dehydrateOptions: {
+          // The default leaves out a query whose last fetch failed, as they all do offline.
+          shouldDehydrateQuery: ({ queryKey, state }) =>
+            KEPT_OFFLINE.includes(queryKey[0]) && state.data !== undefined,
+        },
+      });
+    },
+    close: () => stopSaving?.(),
+    wipe: async () => {
+      // Cleared while still subscribed, so that a throttled save has nothing left to write.
+      queryClient.clear();
+      stopSaving?.();
+      await Promise.allSettled([persister.removeClient()]);
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { isLive } from '@turnlark/rules/line/order';
+import type { Entry, EntryView } from '@turnlark/rules/types/entry';
+import type { LineEvent, LineView, Pace } from '@turnlark/rules/types/line';
+
+interface CachedEntry {
+  entry: Entry;
+  /** When this was true. A write's answer can put it ahead of the line's revision. */
+  revision: number;
+}
+
+/** What the server has said about a line. It never includes pending edits. */
+export interface CachedLine {
+  /** Every event up to this one is included. */
+  revision: number;
+  /** The last revision reached by a snapshot, not by events. Anything read before it is stale. */
+  skippedTo: number;
+  pace: Pace;
+  /** The live entries, and ended ones that the fetched history may not have yet. */
+  rows: CachedEntry[];
+}
+
+function rowsById(rows: CachedEntry[]): Map<string, CachedEntry> {
+  return new Map(rows.map((row) => [row.entry.id, row]));
+}
+
+/** A position is left out because it goes stale whenever someone else leaves the line. */
+function newer(known: CachedEntry | undefined, told: Entry, revision: number): CachedEntry {
+  if (known && known.revision > revision) return known;
+  const { position: _position, guestUrl: _guestUrl, ...entry } = told as EntryView;
+  return { entry: replaceEqualDeep(known?.entry, entry), revision };
+}
+
+export function withEntries(line: CachedLine, entries: Entry[], revision: number): CachedLine {
+  if (revision <= line.revision) return line;
+  const rows = rowsById(line.rows);
+  for (const entry of entries) rows.set(entry.id, newer(rows.get(entry.id), entry, revision));
+  return { ...line, rows: [...rows.values()] };
+}
+
+/** Applies the events that directly follow the line's revision, up to the first gap. */
+export function withEvents(line: CachedLine, events: ReadonlyMap<number, LineEvent>): CachedLine {
+  let result = line;
+  for (let next; (next = events.get(result.revision + 1));) {
+    const { payload } = next;
+    if ('entries' in payload) {
+      result = { ...withEntries(result, payload.entries, payload.revision), pace: payload.pace };
+    }
+    result = { ...result, revision: payload.revision };
+  }
+  return result;
+}
+
+export function fromSnapshot(view: LineView, previous: CachedLine | undefined): CachedLine {
+  const { revision, pace } = view;
+  const known = rowsById(previous?.rows ?? []);
+  const listed = [...view.entries, ...view.serving, ...view.upcoming].map((entry) =>
+    newer(known.get(entry.id), entry, revision),
+  );
+  listed.forEach(({ entry }) => known.delete(entry.id));
+  const kept = [...known.values()].filter((row) => row.revision > revision || !isLive(row.entry));
+  const skippedTo = previous && previous.revision >= revision ? previous.skippedTo : revision;
+  return { revision, skippedTo, pace, rows: [...listed, ...kept] };
+}
+
+/** Forgets the ended entries that a history fetched at `revision` now speaks for. */
+export function withoutHistory(line: CachedLine, revision: number): CachedLine {
+  const settled = Math.min(revision, line.revision);
+  const rows = line.rows.filter((row) => isLive(row.entry) || row.revision > settled);
+  return rows.length === line.rows.length ? line : { ...line, rows };
+}

@@ -1,0 +1,66 @@
+import type { Problem } from '@turnlark/rules/refusal';
+import { editMade, editSettled, type PendingEdit } from '@/store/editsSlice';
+import { selectOwnEdits } from '@/store/selectors';
+import { refreshDetails } from './queries';
+import type { AnsweredEntry } from './sendEdit';
+import type { EngineParts } from './types';
+
+export interface Settlement {
+  editId: string;
+  answer?: AnsweredEntry;
+  /** Why the edit was dropped. */
+  problem?: Problem;
+}
+
+/** The pending edits, kept the same in every tab. */
+export interface EditQueue {
+  list(): PendingEdit[];
+  /** Resolves once the edit would survive a restart. */
+  add(edit: PendingEdit): Promise<void>;
+  settle(settlement: Settlement): void;
+  start(onEditFromOtherTab: () => void): () => void;
+}
+
+export function createEditQueue(parts: EngineParts): EditQueue {
+  const { services, store, flush, queryClient, notices, lineOf } = parts;
+  const list = (): PendingEdit[] => selectOwnEdits(store.getState());
+
+  function takeAnswer({ revision, ...entry }: AnsweredEntry): void {
+    const line = lineOf(entry.locationId);
+    if (revision !== undefined) line.takeAnswer(entry, revision);
+    else void queryClient.invalidateQueries({ queryKey: line.query.queryKey });
+    void refreshDetails(queryClient, [entry.id]);
+  }
+
+  function applySettlement({ editId, answer, problem }: Settlement): void {
+    const edit = list().find(({ id }) => id === editId);
+    // The answer goes in first, so that the list never falls back to how it was before the edit.
+    if (edit && answer) takeAnswer(answer);
+    store.dispatch(editSettled(editId));
+    if (edit && problem) notices.editRefused(answer ?? edit.entry, problem);
+  }
+
+  return {
+    list,
+    add: (edit) => {
+      store.dispatch(editMade(edit));
+      if (!edit.sendsText) services.tabs.tell('editMade', edit);
+      return flush();
+    },
+    settle: (settlement) => {
+      applySettlement(settlement);
+      services.tabs.tell('editSettled', settlement);
+      void flush();
+    },
+    start: (onEditFromOtherTab) => {
+      const stops = [
+        services.tabs.listen('editSettled', applySettlement),
+        services.tabs.listen<PendingEdit>('editMade', (edit) => {
+          store.dispatch(editMade(edit));
+          onEditFromOtherTab();
+        }),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}

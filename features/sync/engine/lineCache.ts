@@ -1,0 +1,82 @@
+import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+import type { Entry } from '@turnlark/rules/types/entry';
+import type { LineEvent } from '@turnlark/rules/types/line';
+import type { Api } from '@/services/api/types';
+import {
+  fromSnapshot,
+  withEntries,
+  withEvents,
+  withoutHistory,
+  type CachedLine,
+} from './cachedLine';
+import type { ServerClock } from './serverClock';
+
+/** One location's line in the query cache, and every way it changes. */
+export interface LineCache {
+  query: UseQueryOptions<CachedLine>;
+  read(): CachedLine | undefined;
+  takeEvent(event: LineEvent): void;
+  takeAnswer(entry: Entry, revision: number): void;
+  takeHistory(revision: number): void;
+  /** Notes that the server has reached this revision. */
+  expect(revision: number): void;
+  /** Applies the events that are waiting. False if some are still missing. */
+  catchUp(): boolean;
+}
+
+export function createLineCache(
+  locationId: string,
+  api: Api,
+  queryClient: QueryClient,
+  clock: ServerClock,
+): LineCache {
+  const queryKey = ['line', locationId];
+  const events = new Map<number, LineEvent>();
+  let expected = 0;
+
+  const read = (): CachedLine | undefined => queryClient.getQueryData(queryKey);
+
+  function update(change: (line: CachedLine) => CachedLine): void {
+    const line = read();
+    const changed = line && change(line);
+    if (changed !== line) queryClient.setQueryData(queryKey, changed);
+  }
+
+  async function fetchLine(): Promise<CachedLine> {
+    // The snapshot will include all that was heard before asking for it.
+    events.clear();
+    expected = 0;
+    const revisionBefore = read()?.revision ?? 0;
+    const view = await api.call('listEntries', { id: locationId, input: { view: 'line' } });
+    clock.correct(view.now);
+    // Revisions go back only when the server's database was restored from a backup.
+    const previous = view.revision < revisionBefore ? undefined : read();
+    return withEvents(fromSnapshot(view, previous), events);
+  }
+
+  function expect(revision: number): void {
+    expected = Math.max(expected, revision);
+  }
+
+  function catchUp(): boolean {
+    update((line) => withEvents(line, events));
+    const isCurrent = (read()?.revision ?? -1) >= expected;
+    // A snapshot on its way may be older than these events, and will need them again.
+    if (isCurrent && !queryClient.isFetching({ queryKey })) events.clear();
+    return isCurrent;
+  }
+
+  return {
+    // Entries are shared by id here; the default would compare them by index.
+    query: { queryKey, queryFn: fetchLine, staleTime: Infinity, structuralSharing: false },
+    read,
+    expect,
+    catchUp,
+    takeEvent: (event) => {
+      events.set(event.payload.revision, event);
+      expect(event.payload.revision);
+    },
+    takeAnswer: (entry, revision) => update((line) => withEntries(line, [entry], revision)),
+    takeHistory: (revision) => update((line) => withoutHistory(line, revision)),
+  };
+}

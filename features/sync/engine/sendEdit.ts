@@ -1,0 +1,26 @@
+import type { EntryView } from '@turnlark/rules/types/entry';
+import type { Api } from '@/services/api/types';
+import type { PendingEdit } from '@/store/editsSlice';
+
+/** An entry, and the line's revision at which the server saw it so. */
+export type AnsweredEntry = EntryView & { revision?: number };
+
+export function sendEdit(api: Api, edit: PendingEdit): Promise<AnsweredEntry> {
+  const { id: idempotencyKey, command, entry } = edit;
+  const madeAt = edit.sendsText ? undefined : edit.madeAt;
+  const target = { id: entry.id, idempotencyKey };
+  switch (command.type) {
+    case 'add': {
+      const input = { ...command.input, madeAt };
+      return api.call('addEntry', { id: entry.locationId, idempotencyKey, input });
+    }
+    case 'edit':
+      return api.call('editEntry', { ...target, input: { ...command.input, madeAt } });
+    case 'act':
+      return api.call('actOnEntry', { ...target, input: { ...command.input, madeAt } });
+    case 'retryText':
+      return api.call('retryMessage', { id: command.messageId, idempotencyKey });
+    case 'retryLastText':
+      return api.call('retryLastMessage', target);
+  }
+}

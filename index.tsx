@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { createServices } from '@/services/createServices';
+import { registerApp } from '@/services/registerApp';
+
+registerApp(createServices());

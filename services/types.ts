@@ -1,0 +1,19 @@
+import type { Api } from './api/types';
+import type { Connectivity } from './connectivity/types';
+import type { Realtime } from './realtime/types';
+import type { KeyValueStorage, ListableStorage } from './storage/types';
+import type { Tabs } from './tabs/types';
+
+/** Everything outside the app. An entry point hands these in. */
+export interface Services {
+  api: Api;
+  realtime: Realtime;
+  connectivity: Connectivity;
+  tabs: Tabs;
+  secrets: KeyValueStorage;
+  /** Small things that must last: queued edits and choices. */
+  storage: ListableStorage;
+  /** Large things that can be fetched again. */
+  cacheStorage: KeyValueStorage;
+  newId(): string;
+}

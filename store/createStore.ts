@@ -1,0 +1,54 @@
+import { configureStore, type EnhancedStore } from '@reduxjs/toolkit';
+import { FLUSH, PERSIST, REHYDRATE, persistReducer, persistStore } from 'redux-persist';
+import type { ListableStorage } from '@/services/storage/types';
+import { deviceSlice, type DeviceState } from './deviceSlice';
+import { createEditRows } from './editRows';
+import { editsSlice, type EditsState } from './editsSlice';
+import { sessionSlice, type SessionState } from './sessionSlice';
+
+export interface RootState {
+  device: DeviceState;
+  edits: EditsState;
+  session: SessionState;
+}
+
+export type AppStore = EnhancedStore<RootState>;
+
+export interface PersistedStore {
+  store: AppStore;
+  restored: Promise<void>;
+  /** Resolves once every change so far has been written. */
+  flush(): Promise<void>;
+}
+
+export function createStore(storage: ListableStorage, onEditNotStored: () => void): PersistedStore {
+  // With a timeout, slow storage would start the app with an empty queue.
+  const common = { keyPrefix: 'turnlark.', timeout: 0 };
+  const store = configureStore({
+    reducer: {
+      device: persistReducer({ ...common, key: 'device', storage }, deviceSlice.reducer),
+      edits: persistReducer(
+        {
+          ...common,
+          key: 'edits',
+          storage: createEditRows(storage),
+          writeFailHandler: onEditNotStored,
+        },
+        editsSlice.reducer,
+      ),
+      session: sessionSlice.reducer,
+    },
+    middleware: (defaults) =>
+      defaults({
+        immutableCheck: false,
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE], ignoreState: true },
+      }),
+  });
+  const persistor = persistStore(store);
+  const restored = new Promise<void>((resolve) => {
+    persistor.subscribe(() => {
+      if (persistor.getState().bootstrapped) resolve();
+    });
+  });
+  return { store, restored, flush: persistor.flush };
+}

@@ -1,0 +1,16 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from './createStore';
+
+export function selectMemberId(state: RootState): string | null {
+  return state.session.memberId;
+}
+
+export function selectIsOnline(state: RootState): boolean {
+  return state.session.isOnline;
+}
+
+/** Another member's edits wait, unseen and unsent, until they sign in here again. */
+export const selectOwnEdits = createSelector(
+  [(state: RootState) => state.edits.pending, selectMemberId],
+  (pending, memberId) => pending.filter((edit) => edit.memberId === memberId),
+);
