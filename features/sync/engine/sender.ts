@@ -37,7 +37,8 @@ export function createSender({ services, store, lineOf }: EngineParts, queue: Ed
       // With nothing heard since the request left, a conflict's entry is newer than the cache's.
       const revision = before && before === line.read() ? before.revision + 1 : undefined;
       const answer: AnsweredEntry | undefined = error.entry && { revision, ...error.entry };
-      queue.settle({ editId: edit.id, answer, problem: error.problem });
+      const problem = Object.values(error.problems ?? {})[0] ?? error.problem;
+      queue.settle({ editId: edit.id, answer, problem });
     }
   }
 
