@@ -1,4 +1,4 @@
-// Hermes has no plural rules, region names or list of time zones, and its DateTimeFormat cannot
+// Hermes has no plural rules or region names, and its DateTimeFormat cannot
 // give the offsets that @date-fns/tz reads. Each polyfill builds on those above it.
 import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
@@ -9,4 +9,3 @@ import '@formatjs/intl-displaynames/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
-import '@formatjs/intl-supportedvaluesof/polyfill.js';

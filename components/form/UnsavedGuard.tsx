@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -19,6 +19,11 @@ export function UnsavedGuard<Typed extends FieldValues, Clean>({
   usePreventRemove(unsaved, ({ data }) => setHeldExit(data.action));
   useUnloadWarning(unsaved);
 
+  // A save that is instant can try to leave before the guard has rendered and stood down.
+  useEffect(() => {
+    if (heldExit && isSubmitSuccessful) navigation.dispatch(heldExit);
+  }, [heldExit, isSubmitSuccessful, navigation]);
+
   function discard(): void {
     setHeldExit(null);
     if (heldExit) navigation.dispatch(heldExit);
@@ -26,7 +31,7 @@ export function UnsavedGuard<Typed extends FieldValues, Clean>({
 
   return (
     <ConfirmDialog
-      visible={heldExit !== null}
+      visible={unsaved && heldExit !== null}
       tone="danger"
       title={t('unsaved.title')}
       message={t('unsaved.message')}

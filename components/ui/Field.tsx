@@ -40,7 +40,7 @@ export function Field({ label, help, error, noteId, children }: Props): ReactEle
 }
 
 /** Shared by every control that looks like an input. */
-export const useFieldStyles = themedStyles(({ colors, fonts, radius, size, space, tones }) => ({
+export const useFieldStyles = themedStyles(({ colors, fonts, radius, size, tones }) => ({
   field: { gap: 6 },
   box: {
     minHeight: size.control,

@@ -1,0 +1,1 @@
+export { EditGuestScreen as default } from '@/features/guest/EditGuestScreen';

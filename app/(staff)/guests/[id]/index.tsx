@@ -1,0 +1,1 @@
+export { GuestDetailScreen as default } from '@/features/guest/GuestDetailScreen';

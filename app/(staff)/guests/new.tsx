@@ -1,0 +1,1 @@
+export { AddGuestScreen as default } from '@/features/guest/AddGuestScreen';

@@ -1,0 +1,18 @@
+import type { FieldValues } from 'react-hook-form';
+import { showRefusal } from './showRefusal';
+import type { SchemaForm } from './useSchemaForm';
+
+/** A submit handler: checks the form, saves its clean values, and shows why if that fails. */
+export function submitWith<Typed extends FieldValues, Clean>(
+  form: SchemaForm<Typed, Clean>,
+  save: (input: Clean) => Promise<void> | void,
+): () => void {
+  const submit = form.handleSubmit(async (input) => {
+    try {
+      await save(input);
+    } catch (error) {
+      showRefusal(form, error);
+    }
+  });
+  return () => void submit();
+}

@@ -1,0 +1,81 @@
+import { Link } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SubmitContext } from '@/components/form/SubmitContext';
+import { AppText } from '@/components/ui/AppText';
+import { AppVersion } from '@/components/ui/AppVersion';
+import { Button } from '@/components/ui/Button';
+import { Logo } from '@/components/ui/Logo';
+import { themedStyles } from '@/theme/themedStyles';
+import { useIsWide } from '@/theme/useIsWide';
+
+const OTHER_PAGE = { signIn: '/sign-up', signUp: '/sign-in' } as const;
+
+interface Props {
+  purpose: keyof typeof OTHER_PAGE;
+  busy: boolean;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+export function AuthPage({ purpose, busy, onSubmit, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('auth');
+  const isWide = useIsWide();
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
+      <SafeAreaView style={styles.page}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <View style={[styles.form, isWide && styles.card]}>
+            <Logo size={80} />
+            <View style={styles.titles}>
+              <AppText role="heading" aria-level={1} variant="display" color="brand">
+                {t(`${purpose}.title`)}
+              </AppText>
+              <AppText color="textMuted">{t(`${purpose}.lead`)}</AppText>
+            </View>
+            <SubmitContext value={onSubmit}>{children}</SubmitContext>
+            <Button
+              label={t(`${purpose}.submit`)}
+              busy={busy}
+              onPress={onSubmit}
+              style={styles.submit}
+            />
+            <View style={styles.other}>
+              <AppText color="textMuted">{t(`${purpose}.otherPrompt`)}</AppText>
+              <Link href={OTHER_PAGE[purpose]} replace style={styles.link}>
+                {t(`${purpose}.other`)}
+              </Link>
+            </View>
+          </View>
+          <AppVersion />
+        </ScrollView>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, shadow, size, space, typography }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: space.lg, padding: space.xl },
+  form: { width: '100%', maxWidth: size.dialog, margin: 'auto', gap: space.lg },
+  card: {
+    maxWidth: 480,
+    padding: 40,
+    paddingBottom: space.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadow.card,
+  },
+  titles: { gap: space.xs, marginBottom: space.sm },
+  submit: { marginTop: space.sm },
+  other: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  link: {
+    ...typography.heading,
+    color: colors.brand,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.md,
+  },
+}));

@@ -1,0 +1,37 @@
+import { ThemeProvider } from '@react-navigation/native';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { DataProvider } from '@/features/session/DataProvider';
+import { i18n } from '@/i18n';
+import { navigationTheme } from '@/theme/navigationTheme';
+import { useTheme } from '@/theme/useTheme';
+import { SessionGate } from './SessionGate';
+
+void preventAutoHideAsync();
+
+export function RootLayout(): ReactElement {
+  const theme = useTheme();
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.page);
+  }, [theme]);
+
+  return (
+    <GestureHandlerRootView>
+      <I18nextProvider i18n={i18n}>
+        <ThemeProvider value={navigationTheme(theme)}>
+          <StatusBar style="auto" />
+          <DataProvider>
+            <SessionGate />
+          </DataProvider>
+          <ToastHost />
+        </ThemeProvider>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+}

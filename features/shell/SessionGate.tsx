@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useSession } from '@/features/session/useSession';
+import { useFontsSettled } from '@/theme/useFontsSettled';
+
+export function SessionGate(): ReactElement {
+  const { status } = useSession();
+  const ready = useFontsSettled() && status !== 'loading';
+
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  if (!ready) return <LoadingState />;
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={status === 'signedIn'}>
+        <Stack.Screen name="(staff)" />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'signedOut'}>
+        <Stack.Screen name="(auth)/sign-in" />
+        <Stack.Screen name="(auth)/sign-up" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,38 @@
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import ListOrdered from 'react-native-remix-icon/src/icons/ListOrdered';
+import Settings3Line from 'react-native-remix-icon/src/icons/Settings3Line';
+import { enableScreens } from 'react-native-screens';
+import { useIsWide } from '@/theme/useIsWide';
+import { TabBar } from './TabBar';
+
+// Off by default in browsers, where the keyboard would then wander into the hidden tabs.
+enableScreens();
+
+const TABS = [
+  { name: 'index', title: 'tabs.waitlist', Glyph: ListOrdered },
+  { name: 'manage', title: 'tabs.manage', Glyph: Settings3Line },
+] as const;
+
+export function TabsLayout(): ReactElement {
+  const { t } = useTranslation('shell');
+  const isWide = useIsWide();
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+    >
+      {TABS.map(({ name, title, Glyph }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(title),
+            tabBarIcon: ({ color, size }) => <Glyph width={size} height={size} fill={color} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}
