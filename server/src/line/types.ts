@@ -40,4 +40,5 @@ export interface Commit {
   /** Empty when guests only joined at the back, which moves nobody. */
   shifts: RankShift[];
   pace: Pace;
+  textsQueued: boolean;
 }

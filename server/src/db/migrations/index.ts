@@ -1,0 +1,12 @@
+import { accounts } from './001-accounts';
+import { locations } from './002-locations';
+import { line } from './003-line';
+import { texts } from './004-texts';
+
+/** In the order they run. A released migration is never edited: add another. */
+export const MIGRATIONS: Record<string, string> = {
+  '001-accounts': accounts,
+  '002-locations': locations,
+  '003-line': line,
+  '004-texts': texts,
+};
