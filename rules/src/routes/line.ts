@@ -1,5 +1,5 @@
 import { actionSchema, entryEditSchema, entryListSchema, newEntrySchema } from '../schemas/entry';
-import type { EntryDetail, EntryView } from '../types/entry';
+import type { EntryDetail, EntryAnswer } from '../types/entry';
 import type { LineView } from '../types/line';
 import { answers, type RouteGroup } from './define';
 
@@ -20,7 +20,7 @@ export const lineRoutes = {
     access: 'runLine',
     scope: 'location',
     input: newEntrySchema,
-    answer: answers<EntryView>(201),
+    answer: answers<EntryAnswer>(201),
   },
   getEntry: {
     method: 'GET',
@@ -37,7 +37,7 @@ export const lineRoutes = {
     access: 'runLine',
     scope: 'entry',
     input: entryEditSchema,
-    answer: answers<EntryView>(),
+    answer: answers<EntryAnswer>(),
   },
   actOnEntry: {
     method: 'POST',
@@ -46,6 +46,6 @@ export const lineRoutes = {
     access: 'runLine',
     scope: 'entry',
     input: actionSchema,
-    answer: answers<EntryView>(),
+    answer: answers<EntryAnswer>(),
   },
 } as const satisfies RouteGroup;

@@ -38,6 +38,7 @@ export type FieldAnswers = Record<string, string | number | boolean>;
 export interface EntryBookkeeping {
   serviceMin?: number | null;
   lastMessageId?: string | null;
+  linkTextedAt?: Instant | null;
   closeSentAt?: Instant | null;
   remindAt?: Instant | null;
   followUpAt?: Instant | null;
@@ -110,7 +111,12 @@ export interface AuditEvent {
   at: Instant;
 }
 
-export interface EntryDetail extends EntryView {
+/** One entry, with the revision of the line it was read at. */
+export interface EntryAnswer extends EntryView {
+  revision: number;
+}
+
+export interface EntryDetail extends EntryAnswer {
   messages: Message[];
   history: AuditEvent[];
 }

@@ -2,7 +2,8 @@ export const CHANNELS = ['sms', 'whatsapp'] as const;
 export type Channel = (typeof CHANNELS)[number];
 
 export type TemplateKind = 'join' | 'ready' | 'booking';
-export type MessageKind = TemplateKind | 'link' | 'custom' | 'reply';
+/** A "notice" answers a guest's reply. */
+export type MessageKind = TemplateKind | 'link' | 'notice' | 'custom' | 'reply';
 
 /** "skipped" is a text that became pointless before it was sent. */
 export type MessageStatus = 'queued' | 'sent' | 'delivered' | 'failed' | 'skipped' | 'received';

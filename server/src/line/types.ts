@@ -18,6 +18,7 @@ export interface WriteRequest {
 }
 
 export interface WriteResult extends Outcome {
+  revision: number;
   entries: EntryView[];
 }
 

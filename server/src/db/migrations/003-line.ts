@@ -66,7 +66,7 @@ CREATE TABLE entries (
 ) WITH (fillfactor = 90);
 CREATE INDEX entries_rank ON entries (location_id, priority, sort_key, id) WHERE ranked;
 CREATE INDEX entries_ended ON entries (location_id, ended_at, id);
-CREATE INDEX entries_started ON entries (location_id, started_at) WHERE service_min IS NOT NULL;
+CREATE INDEX entries_started ON entries (location_id, started_at, id) WHERE service_min IS NOT NULL;
 CREATE INDEX entries_wake ON entries (wake_at) WHERE wake_at IS NOT NULL;
 CREATE INDEX entries_phone ON entries (phone, location_id) WHERE phone IS NOT NULL;
 CREATE INDEX entries_guest ON entries (guest_id) WHERE guest_id IS NOT NULL;

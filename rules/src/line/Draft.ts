@@ -1,0 +1,104 @@
+import { Refusal } from '../refusal';
+import { localDay, resolveTime } from '../time';
+import type { AuditAction, AuditEvent, Entry, Instant } from '../types/entry';
+import type { Location } from '../types/location';
+import type { Message } from '../types/message';
+import { isLive, isRanked } from './order';
+import { noChanges, WholeLineNeeded, type Changes, type LineState, type Occasion } from './state';
+import type { Tally } from './tally';
+
+/** One command's view of a line: the state it was given, under the changes it has made so far. */
+export class Draft {
+  readonly state: LineState;
+  readonly occasion: Occasion;
+  readonly changes: Changes;
+  /** When the command happened, which for a queued edit is before `occasion.now`. */
+  at: Instant;
+
+  constructor(state: LineState, occasion: Occasion) {
+    this.state = state;
+    this.occasion = occasion;
+    this.changes = noChanges({ ...state.tally });
+    this.at = occasion.now;
+  }
+
+  get location(): Location {
+    return this.state.location;
+  }
+
+  /** A shallow copy: replace its parts, never edit inside them. */
+  get tally(): Tally {
+    return this.changes.tally;
+  }
+
+  get today(): string {
+    return localDay(this.occasion.now, this.location.tz);
+  }
+
+  /** Dates the command when it was made: never in the future, nor before what it follows. */
+  backdate(madeAt: string | undefined, ...follows: (Instant | null)[]): void {
+    let at = madeAt && resolveTime(madeAt, this.location.tz);
+    if (!at) return;
+    for (const earlier of follows) if (earlier && earlier > at) at = earlier;
+    if (at < this.at) this.at = at;
+  }
+
+  find(id: string): Entry | undefined {
+    return this.changes.entries.get(id) ?? this.state.entries.get(id);
+  }
+
+  entry(id: string): Entry {
+    const entry = this.find(id);
+    if (entry?.locationId !== this.location.id) throw new Refusal('missing', 'entryNotFound');
+    return entry;
+  }
+
+  message(id: string): Message | undefined {
+    return this.changes.messages.get(id) ?? this.state.messages.get(id);
+  }
+
+  /** The live entries that happen to be loaded. */
+  loadedLive(): Entry[] {
+    const entries = new Map([...this.state.entries, ...this.changes.entries]).values();
+    return [...entries].filter((entry) => isLive(entry) && entry.locationId === this.location.id);
+  }
+
+  allLive(): Entry[] {
+    if (!this.state.whole && this.state.tally.live > 0) throw new WholeLineNeeded();
+    return this.loadedLive();
+  }
+
+  put(entry: Entry): Entry {
+    const before = this.find(entry.id);
+    const gained = (counts: (counted: Entry) => boolean): number =>
+      Number(counts(entry)) - Number(before !== undefined && counts(before));
+    this.tally.ranked += gained(isRanked);
+    this.tally.live += gained(isLive);
+    if (this.tally.ranked === 0) this.tally.backKey = 0;
+    if (isRanked(entry) && !entry.priority)
+      this.tally.backKey = Math.max(this.tally.backKey, entry.sortKey);
+    this.changes.entries.set(entry.id, entry);
+    return entry;
+  }
+
+  update(id: string, patch: Partial<Entry>): Entry {
+    return this.put({ ...this.entry(id), ...patch });
+  }
+
+  audit(
+    entryId: string | null,
+    action: AuditAction,
+    detail: AuditEvent['detail'] = null,
+    actor = this.occasion.actor,
+  ): void {
+    this.changes.audits.push({
+      id: this.occasion.newId(),
+      locationId: this.location.id,
+      entryId,
+      actor,
+      action,
+      detail,
+      at: this.at,
+    });
+  }
+}

@@ -1,0 +1,82 @@
+import { Refusal } from '../refusal';
+import type { ActionRequest } from '../schemas/entry';
+import { queueText } from '../texts/outbox';
+import type { Entry, EntryAction } from '../types/entry';
+import { admitIfDue, enterLine } from './bookings';
+import type { Draft } from './Draft';
+import { whyNot } from './moves';
+import { endedAt } from './order';
+import { issueTicket } from './tickets';
+
+const MORE_TIME_MIN = 10;
+
+function notify(draft: Draft, { id }: Entry): void {
+  enterLine(draft, id, draft.at);
+  draft.update(id, { status: 'notified', notifiedAt: draft.at });
+  queueText(draft, id, 'ready');
+}
+
+function restore(draft: Draft, entry: Entry): void {
+  const ended = endedAt(entry);
+  const { restartedAt } = draft.tally.tickets;
+  // Once the count has restarted, someone else may hold the old number.
+  const ticketLapsed =
+    entry.ticket !== null && ended !== null && restartedAt !== null && ended <= restartedAt;
+  draft.update(entry.id, {
+    status: 'waiting',
+    ticket: ticketLapsed ? issueTicket(draft) : entry.ticket,
+    startedAt: null,
+    servedAt: null,
+    cancelledAt: null,
+    serviceMin: null,
+    followUpAt: null,
+  });
+}
+
+const EFFECTS: Record<EntryAction, (draft: Draft, entry: Entry) => void> = {
+  notify,
+  notifyAgain: notify,
+  restore,
+  confirm: (draft, { id }) => draft.update(id, { status: 'confirmed' }),
+  moreTime: (draft, { id, extraTimeMin }) =>
+    draft.update(id, { extraTimeMin: extraTimeMin + MORE_TIME_MIN }),
+  cancel: (draft, { id }) => draft.update(id, { status: 'cancelled', cancelledAt: draft.at }),
+  noShow: (draft, { id }) => draft.update(id, { status: 'no_show', cancelledAt: draft.at }),
+  markRead: (draft, { id }) => draft.update(id, { unreadReplies: 0 }),
+  arrive: (draft, { id }) => {
+    enterLine(draft, id, draft.at);
+    draft.update(id, { arrivedAt: draft.at });
+  },
+  start: (draft, { id }) => {
+    enterLine(draft, id, draft.at);
+    draft.update(id, { status: 'serving', startedAt: draft.at });
+  },
+  serve: (draft, { id, startedAt }) => {
+    enterLine(draft, id, draft.at);
+    draft.update(id, { status: 'served', startedAt: startedAt ?? draft.at, servedAt: draft.at });
+  },
+};
+
+/** Takes an action that `whyNot` has allowed. */
+export function takeAction(draft: Draft, id: string, action: EntryAction): void {
+  // Before, in case the booking came due a moment ago; after, in case it was just restored.
+  admitIfDue(draft, id);
+  EFFECTS[action](draft, draft.entry(id));
+  if (action !== 'markRead') draft.audit(id, action);
+  admitIfDue(draft, id);
+}
+
+export function act(draft: Draft, id: string, request: ActionRequest): void {
+  const entry = draft.entry(id);
+  const { action, expectedStatus, expectedNotifiedAt } = request;
+  const textsGuest = action === 'notify' || action === 'notifyAgain';
+  if (!textsGuest) draft.backdate(request.madeAt, entry.joinedAt, entry.startedAt, endedAt(entry));
+
+  const problem = whyNot(entry, action, draft.occasion.now);
+  if (problem) throw new Refusal('conflict', problem.code, { values: problem.values, entryId: id });
+  const stale =
+    (expectedStatus && expectedStatus !== entry.status) ||
+    (expectedNotifiedAt && Date.parse(expectedNotifiedAt) !== Date.parse(entry.notifiedAt ?? ''));
+  if (stale) throw new Refusal('conflict', 'statusChanged', { entryId: id });
+  takeAction(draft, id, action);
+}

@@ -1,0 +1,57 @@
+import { recordDelivery, retryText } from '../texts/delivery';
+import { receiveReply } from '../texts/inbox';
+import { textLink } from '../texts/outbox';
+import { act } from './actions';
+import { add } from './add';
+import { admitIfDue, isDue } from './bookings';
+import type { Command, Outcome } from './commands';
+import { Draft } from './Draft';
+import { edit } from './edit';
+import { compareRank } from './order';
+import { selfJoin } from './selfJoin';
+import { accountForService } from './serviceGap';
+import type { Changes, LineState, Occasion } from './state';
+
+function tick(draft: Draft): void {
+  const due = [...draft.state.entries.values()].filter(
+    (entry) => entry.locationId === draft.location.id && isDue(entry, draft.at),
+  );
+  for (const { id } of due.sort(compareRank)) admitIfDue(draft, id);
+}
+
+function run(draft: Draft, command: Command): Outcome | void {
+  switch (command.type) {
+    case 'add':
+      return { entryIds: [add(draft, command.input, command.source)] };
+    case 'selfJoin':
+      return selfJoin(draft, command.input, command.source);
+    case 'edit':
+      return edit(draft, command.entryId, command.input);
+    case 'act':
+      return act(draft, command.entryId, command.input);
+    case 'reply':
+      return receiveReply(draft, command);
+    case 'textLink':
+      return textLink(draft, command.entryId);
+    case 'report':
+      return command.reports.forEach((report) => recordDelivery(draft, report));
+    case 'retryText':
+      return { entryIds: [retryText(draft, command.messageId)] };
+    case 'tick':
+      return tick(draft);
+  }
+}
+
+/** What a command changes, leaving `state` as it was. Throws a `Refusal` or `WholeLineNeeded`. */
+export function decide(
+  state: LineState,
+  command: Command,
+  occasion: Occasion,
+): { changes: Changes; outcome: Outcome } {
+  const draft = new Draft(state, occasion);
+  const outcome = run(draft, command) ?? {
+    entryIds: 'entryId' in command ? [command.entryId] : [],
+  };
+  accountForService(draft);
+  return { changes: draft.changes, outcome };
+}

@@ -1,0 +1,40 @@
+import { LIMITS } from '../limits';
+import { foldName } from '../names';
+import { fieldRefusal } from '../refusal';
+import type { SelfJoin } from '../schemas/entry';
+import { textLink } from '../texts/outbox';
+import { localDay } from '../time';
+import type { Entry, EntrySource } from '../types/entry';
+import { takeAction } from './actions';
+import { add } from './add';
+import type { Outcome } from './commands';
+import type { Draft } from './Draft';
+import { whyNot } from './moves';
+import { isUpcoming } from './order';
+
+/** A booking for another day is no reason to turn someone away today. */
+function holdsPlaceToday(draft: Draft, entry: Entry): boolean {
+  return (
+    !isUpcoming(entry) ||
+    localDay(entry.appointmentAt ?? draft.at, draft.location.tz) <= draft.today
+  );
+}
+
+export function selfJoin(draft: Draft, input: SelfJoin, source: EntrySource): Outcome {
+  const places = draft
+    .loadedLive()
+    .filter((entry) => entry.phone === input.phone && holdsPlaceToday(draft, entry));
+
+  const own = places.find((entry) => foldName(entry.name) === foldName(input.name));
+  if (own) {
+    if (!whyNot(own, 'arrive', draft.at)) takeAction(draft, own.id, 'arrive');
+    textLink(draft, own.id);
+    return { entryIds: [own.id], repeated: true };
+  }
+
+  if (draft.location.onePlacePerPhone && places.length > 0)
+    throw fieldRefusal('phone', 'onePlacePerPhone');
+  if (places.length >= LIMITS.placesPerPhone)
+    throw fieldRefusal('phone', 'placesPerPhone', { max: LIMITS.placesPerPhone });
+  return { entryIds: [add(draft, input, source)] };
+}

@@ -1,0 +1,39 @@
+import type { AuditEvent, Entry, Instant } from '../types/entry';
+import type { Location } from '../types/location';
+import type { Message } from '../types/message';
+import type { Tally } from './tally';
+
+/** A line, or as much of it as `needsOf` a command asks for. */
+export interface LineState {
+  location: Location;
+  tally: Tally;
+  entries: ReadonlyMap<string, Entry>;
+  messages: ReadonlyMap<string, Message>;
+  /** Whether `entries` holds every live entry. */
+  whole: boolean;
+}
+
+/** What a rule would otherwise have to fetch from the outside world. */
+export interface Occasion {
+  now: Instant;
+  actor: string;
+  newId: () => string;
+  newGuestToken: () => string;
+}
+
+export interface Changes {
+  tally: Tally;
+  /** New and changed ones, whole. */
+  entries: Map<string, Entry>;
+  messages: Map<string, Message>;
+  audits: AuditEvent[];
+  /** Texts whose body is still a template, until `settle` knows the positions. */
+  unworded: string[];
+}
+
+/** Thrown when a rule finds it needs every live entry. Load them and decide again. */
+export class WholeLineNeeded extends Error {}
+
+export function noChanges(tally: Tally): Changes {
+  return { tally, entries: new Map(), messages: new Map(), audits: [], unworded: [] };
+}

@@ -1,0 +1,66 @@
+import type { DeliveryReport } from '../line/commands';
+import type { Draft } from '../line/Draft';
+import { Refusal } from '../refusal';
+import type { Message, MessageFailure, MessageStatus } from '../types/message';
+import { admitText } from './outbox';
+
+// Proof of delivery outranks a failure, which may only have been a timeout.
+const PROGRESS: Record<MessageStatus, number> = {
+  queued: 0,
+  sent: 1,
+  failed: 2,
+  delivered: 3,
+  skipped: 3,
+  received: 3,
+};
+
+/** Failures after which WhatsApp surely did not deliver, so an SMS cannot be a second copy. */
+const FALLS_BACK: readonly (MessageFailure | undefined)[] = [
+  'refused',
+  'undelivered',
+  'unreachable',
+];
+
+function updateMessage(draft: Draft, message: Message, patch: Partial<Message>): void {
+  const updated = { ...message, ...patch };
+  draft.changes.messages.set(message.id, updated);
+  if (draft.entry(message.entryId).lastMessageId === message.id) {
+    draft.update(message.entryId, { lastMessageStatus: updated.status });
+  }
+}
+
+export function recordDelivery(draft: Draft, report: DeliveryReport): void {
+  const message = draft.message(report.messageId);
+  if (!message || PROGRESS[report.status] <= PROGRESS[message.status]) return;
+
+  if (
+    report.status === 'failed' &&
+    message.channel === 'whatsapp' &&
+    FALLS_BACK.includes(report.failure)
+  ) {
+    updateMessage(draft, message, {
+      status: 'queued',
+      channel: 'sms',
+      fellBack: true,
+      providerId: null,
+    });
+    return;
+  }
+  updateMessage(draft, message, {
+    status: report.status,
+    providerId: report.providerId ?? message.providerId,
+    failure: report.failure ?? null,
+  });
+}
+
+/** Returns the id of the text's entry. */
+export function retryText(draft: Draft, messageId: string): string {
+  const message = draft.message(messageId);
+  if (!message) throw new Refusal('missing', 'notFound');
+  const entry = draft.entry(message.entryId);
+  if (message.status !== 'failed')
+    throw new Refusal('conflict', 'nothingToRetry', { entryId: entry.id });
+  if (entry.phone === null) throw new Refusal('conflict', 'noPhone', { entryId: entry.id });
+  updateMessage(draft, message, { ...admitText(draft, entry), providerId: null });
+  return entry.id;
+}

@@ -1,0 +1,127 @@
+import { arrangeLine, endedAt } from '@turnlark/rules/line/order';
+import { STARTING_PACE } from '@turnlark/rules/line/quotes';
+import { fieldRefusal, Refusal } from '@turnlark/rules/refusal';
+import { UUID } from '@turnlark/rules/schemas/parts';
+import { isIsoTime, toInstant } from '@turnlark/rules/time';
+import type {
+  AuditEvent,
+  Entry,
+  EntryAnswer,
+  EntryBookkeeping,
+  EntryDetail,
+  EntryView,
+} from '@turnlark/rules/types/entry';
+import type { LineView, Pace } from '@turnlark/rules/types/line';
+import type { Message } from '@turnlark/rules/types/message';
+import type { ServerContext } from '../context';
+import { POSITION_SQL } from './positions';
+import { presentEntry } from './present';
+
+const HISTORY_PAGE = 50;
+
+const NOT_LISTED: (keyof EntryBookkeeping)[] = [
+  'serviceMin',
+  'lastMessageId',
+  'linkTextedAt',
+  'closeSentAt',
+  'remindAt',
+  'followUpAt',
+  'followUpOff',
+  'consentAt',
+];
+
+function jsonRows(select: string): string {
+  return `(SELECT coalesce(json_agg(found), '[]') FROM (${select}) found)`;
+}
+
+/** One statement, so that the entries are exactly those of the revision. */
+async function readSnapshot(
+  { db, parts }: ServerContext,
+  filter: string,
+  bind: unknown[],
+): Promise<Pick<LineView, 'revision' | 'pace' | 'now'> & { entries: Entry[] }> {
+  const listed = `SELECT ${db.raw.entries.columnsWithout(NOT_LISTED)} FROM entries WHERE location_id = $1 AND ${filter}`;
+  const [row] = await db.rows<{ revision: number; pace: Pace | null; entries: Entry[] }>(
+    `SELECT revision, tally->'pace' AS pace, ${jsonRows(listed)} AS entries FROM locations WHERE id = $1`,
+    bind,
+  );
+  if (!row) throw new Refusal('missing', 'notFound');
+  return { ...row, pace: row.pace ?? STARTING_PACE, now: toInstant(parts.clock()) };
+}
+
+export async function readLine(context: ServerContext, locationId: string): Promise<LineView> {
+  const snapshot = await readSnapshot(context, 'ended_at IS NULL', [locationId]);
+  const { ranked, serving, upcoming } = arrangeLine(snapshot.entries);
+  const unranked = (entry: Entry): EntryView => presentEntry(context.settings, entry, null);
+  return {
+    ...snapshot,
+    entries: ranked.map((entry, index) => presentEntry(context.settings, entry, index + 1)),
+    serving: serving.map(unranked),
+    upcoming: upcoming.map(unranked),
+    nextCursor: null,
+  };
+}
+
+function parseCursor(cursor: string): [string, string] {
+  const [time = '', id = ''] = cursor.split('_');
+  if (!isIsoTime(time) || !UUID.test(id)) throw fieldRefusal('cursor', 'cursorInvalid');
+  return [toInstant(Date.parse(time)), id];
+}
+
+export async function readHistory(
+  context: ServerContext,
+  locationId: string,
+  cursor?: string,
+): Promise<LineView> {
+  const snapshot = await readSnapshot(
+    context,
+    `ended_at IS NOT NULL ${cursor ? 'AND (ended_at, id) < ($2, $3)' : ''} ORDER BY ended_at DESC, id DESC LIMIT ${HISTORY_PAGE + 1}`,
+    [locationId, ...(cursor ? parseCursor(cursor) : [])],
+  );
+  const lastOfPage =
+    snapshot.entries.length > HISTORY_PAGE ? snapshot.entries[HISTORY_PAGE - 1] : undefined;
+  return {
+    ...snapshot,
+    entries: snapshot.entries
+      .slice(0, HISTORY_PAGE)
+      .map((entry) => presentEntry(context.settings, entry, null)),
+    serving: [],
+    upcoming: [],
+    nextCursor: lastOfPage ? `${endedAt(lastOfPage)}_${lastOfPage.id}` : null,
+  };
+}
+
+async function readEntryWith<Extra extends object>(
+  { db, settings }: ServerContext,
+  entryId: string,
+  extraColumns: string[],
+): Promise<EntryView & Extra> {
+  const columns = [
+    db.raw.entries.columns,
+    `${POSITION_SQL} AS position`,
+    '(SELECT revision FROM locations WHERE id = location_id)',
+    ...extraColumns,
+  ];
+  const [row] = await db.rows<EntryView & Extra>(
+    `SELECT ${columns.join(', ')} FROM entries WHERE id = $1`,
+    [entryId],
+  );
+  if (!row) throw new Refusal('missing', 'entryNotFound');
+  return { ...row, ...presentEntry(settings, row, row.position) };
+}
+
+export function readEntryView(context: ServerContext, entryId: string): Promise<EntryAnswer> {
+  return readEntryWith(context, entryId, []);
+}
+
+export function readEntryDetail(context: ServerContext, entryId: string): Promise<EntryDetail> {
+  const { messages, auditEvents } = context.db.raw;
+  return readEntryWith<{ revision: number; messages: Message[]; history: AuditEvent[] }>(
+    context,
+    entryId,
+    [
+      `${jsonRows(`SELECT ${messages.columns} FROM messages WHERE entry_id = $1 ORDER BY seq`)} AS messages`,
+      `${jsonRows(`SELECT ${auditEvents.columns} FROM audit_events WHERE entry_id = $1 ORDER BY audit_events.at, id`)} AS history`,
+    ],
+  );
+}
