@@ -9,11 +9,13 @@ import { useTheme } from '@/theme/useTheme';
 import { LinkActions } from './LinkActions';
 
 /** The current location's join link: as a QR code, as text, and to pass on. */
-export function CheckInLink({ codeSize }: { codeSize: number }): ReactElement {
+export function CheckInLink({ codeSize }: { codeSize: number }): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation('checkin');
-  const { name, joinUrl } = useCurrentLocation();
+  const location = useCurrentLocation();
+  if (!location) return null;
+  const { name, joinUrl } = location;
   return (
     <>
       <AppText variant="small" color="textMuted">

@@ -10,14 +10,15 @@ import { draftOf } from './locationDraft';
 import { LocationForm } from './LocationForm';
 import type { LocationInput } from './locationFormSchema';
 
-export function EditLocationScreen(): ReactElement {
+export function EditLocationScreen(): ReactElement | null {
   const { t } = useTranslation('locations', { keyPrefix: 'edit' });
   const { api } = useServices();
   const location = useCurrentLocation();
   const storeLocation = useStoreLocation();
+  if (!location) return null;
 
-  async function save(input: LocationInput): Promise<void> {
-    storeLocation(await api.call('updateLocation', { id: location.id, input }));
+  async function save(id: string, input: LocationInput): Promise<void> {
+    storeLocation(await api.call('updateLocation', { id, input }));
     showToast({ tone: 'success', message: t('saved') });
     router.dismissTo('/');
   }
@@ -31,7 +32,7 @@ export function EditLocationScreen(): ReactElement {
         subtitle={location.name}
         draft={draftOf(location)}
         submitLabel={t('submit')}
-        onSave={save}
+        onSave={(input) => save(location.id, input)}
       />
     </RequirePermission>
   );

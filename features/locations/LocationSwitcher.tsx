@@ -13,7 +13,7 @@ import { LocationsSheet } from './LocationsSheet';
 export function LocationSwitcher(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('locations');
-  const { name } = useCurrentLocation();
+  const name = useCurrentLocation()?.name;
   const [open, setOpen] = useState(false);
   return (
     <>

@@ -1,11 +1,10 @@
 import { newLocationSchema } from '@turnlark/rules/schemas/location';
 import { problem } from '@turnlark/rules/schemas/parts';
-import type { InferType, NumberSchema } from 'yup';
+import { reach, type InferType, type NumberSchema } from 'yup';
 
-const { lat, lng, geofenceM, defaultServiceMin } = newLocationSchema.fields as Record<
-  'lat' | 'lng' | 'geofenceM' | 'defaultServiceMin',
-  NumberSchema
->;
+function ruleFor(field: keyof typeof newLocationSchema.fields): NumberSchema {
+  return reach(newLocationSchema, field) as NumberSchema;
+}
 
 function coordinate(schema: NumberSchema): NumberSchema<number | null | undefined> {
   return schema
@@ -19,10 +18,10 @@ function coordinate(schema: NumberSchema): NumberSchema<number | null | undefine
 
 /** To the API a missing value means "leave it"; in a form, an emptied field means "clear it". */
 export const locationFormSchema = newLocationSchema.shape({
-  lat: coordinate(lat),
-  lng: coordinate(lng),
-  geofenceM: geofenceM.default(0),
-  defaultServiceMin: defaultServiceMin.required(problem('required')),
+  lat: coordinate(ruleFor('lat')),
+  lng: coordinate(ruleFor('lng')),
+  geofenceM: ruleFor('geofenceM').default(0),
+  defaultServiceMin: ruleFor('defaultServiceMin').required(problem('required')),
 });
 
 export type LocationInput = InferType<typeof locationFormSchema>;

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useChooseLocation } from '@/features/session/useChooseLocation';
 import { useStoreLocation } from '@/features/session/useStoreLocation';
@@ -7,11 +6,11 @@ import type { LocationInput } from './locationFormSchema';
 
 /** Creates one location and switches to it. */
 export function useCreateLocation(): (input: LocationInput) => Promise<void> {
-  const { api } = useServices();
+  const { api, newId } = useServices();
   const storeLocation = useStoreLocation();
   const chooseLocation = useChooseLocation();
   // Fixed for the screen's life, so saving again after a lost answer makes no twin.
-  const [id] = useState(() => randomUUID());
+  const [id] = useState(newId);
   return async (input) => {
     const location = await api.call('createLocation', { input: { ...input, id } });
     storeLocation(location);
