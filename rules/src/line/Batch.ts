@@ -159,6 +159,12 @@ export class Batch {
     return events;
   }
 
+  private newWalkIns(): Entry[] {
+    return [...this.changes.entries.values()].filter(
+      (entry) => entry.kind === 'walkin' && !this.storedEntries.has(entry.id),
+    );
+  }
+
   private putEntry(entry: Entry): void {
     this.entries.set(entry.id, entry);
     this.changes.entries.set(entry.id, entry);
