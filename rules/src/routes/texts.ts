@@ -1,4 +1,4 @@
-import type { EntryView } from '../types/entry';
+import type { EntryAnswer } from '../types/entry';
 import { answers, type RouteGroup } from './define';
 
 export const textRoutes = {
@@ -8,14 +8,14 @@ export const textRoutes = {
     summary: 'Send a failed text again',
     access: 'runLine',
     scope: 'message',
-    answer: answers<EntryView>(),
+    answer: answers<EntryAnswer>(),
   },
   retryLastMessage: {
     method: 'POST',
     path: '/api/entries/:id/retry',
-    summary: "Send a guest's latest failed text again",
+    summary: "Send a guest's latest text again, if it failed",
     access: 'runLine',
     scope: 'entry',
-    answer: answers<EntryView>(),
+    answer: answers<EntryAnswer>(),
   },
 } as const satisfies RouteGroup;

@@ -1,0 +1,51 @@
+import * as yup from 'yup';
+import { LIMITS } from '../limits';
+import { choice, multiLine, problem, singleLine } from './parts';
+
+const ID_LENGTH = 255;
+
+const GATEWAY_STATUSES = ['sent', 'delivered', 'failed'] as const;
+export type GatewayStatus = (typeof GATEWAY_STATUSES)[number];
+
+const SYNONYMS = new Map<string, GatewayStatus>([
+  ['accepted', 'sent'],
+  ['queued', 'sent'],
+  ['sending', 'sent'],
+  ['read', 'delivered'],
+  ['refused', 'failed'],
+  ['rejected', 'failed'],
+  ['undelivered', 'failed'],
+]);
+
+function readStatus(value: unknown): unknown {
+  if (typeof value !== 'string') return value;
+  const word = value.trim().toLowerCase();
+  return SYNONYMS.get(word) ?? word;
+}
+
+/** The closing mark is a symbol and not punctuation, so what is left never reads as a keyword. */
+function shorten(value: unknown): unknown {
+  if (typeof value !== 'string' || value.length <= LIMITS.messageLength) return value;
+  return `${value.slice(0, LIMITS.messageLength - 1).replace(/\p{Cs}$/u, '')}\u22EF`;
+}
+
+const status = choice(GATEWAY_STATUSES).transform(readStatus).required(problem('required'));
+
+export const inboundSchema = yup
+  .object({
+    from: singleLine(ID_LENGTH).required(problem('required')),
+    // A guest cannot be asked to correct a text, so a long one is cut and not refused.
+    body: multiLine(LIMITS.messageLength).transform(shorten).defined(problem('required')),
+    id: singleLine(ID_LENGTH).nullable(),
+  })
+  .required();
+export type Inbound = yup.InferType<typeof inboundSchema>;
+
+export const statusUpdateSchema = yup
+  .object({ providerId: singleLine(ID_LENGTH).required(problem('required')), status })
+  .required();
+export type StatusUpdate = yup.InferType<typeof statusUpdateSchema>;
+
+export const sendAnswerSchema = yup
+  .object({ providerId: singleLine(ID_LENGTH).nullable(), status })
+  .required();

@@ -1,0 +1,25 @@
+import { isAwaitingTurn, isLive } from '../line/order';
+import type { EntryStatus } from '../types/entry';
+import type { MessageKind } from '../types/message';
+
+/** The guest has been told that it is their turn, and it still is. */
+export function isCalled({ status }: { status: EntryStatus }): boolean {
+  return status === 'notified' || status === 'confirmed';
+}
+
+/** Whether what happened to the guest since a text was queued has made it untrue or useless. */
+export function isPointless(kind: MessageKind, entry: { status: EntryStatus }): boolean {
+  switch (kind) {
+    case 'join':
+    case 'booking':
+      return !isAwaitingTurn(entry);
+    case 'ready':
+      return !isCalled(entry);
+    case 'link':
+      return !isLive(entry);
+    case 'notice':
+    case 'custom':
+    case 'reply':
+      return false;
+  }
+}

@@ -1,0 +1,115 @@
+import type { EntryStatus } from '@turnlark/rules/types/entry';
+import type { Message } from '@turnlark/rules/types/message';
+import type { Database } from '../db/database';
+import { LONGEST_CLAIM_MS, LONGEST_WAIT_MS } from './deadlines';
+
+/** Sends in flight per lane and server. An account has one lane for ready texts, one for the rest. */
+export const LANE_WIDTH = 50;
+
+export interface ClaimedText extends Pick<
+  Message,
+  'id' | 'locationId' | 'entryId' | 'kind' | 'channel' | 'body'
+> {
+  attempts: number;
+  phone: string | null;
+  entryStatus: EntryStatus;
+  lane: string;
+  /** A ready text, or one that a ready text is waiting behind. */
+  urgent: boolean;
+}
+
+export interface OverdueText extends Pick<Message, 'id' | 'locationId'> {
+  /** A server claimed it and never said what came of it. */
+  abandoned: boolean;
+}
+
+const UNCLAIMED = `status = 'queued' AND claimed_at IS NULL`;
+const DUE_AT = 'coalesce(send_after, queued_at)';
+
+/**
+ * Hops through the index from one location to the next and reads only the front of each lane, so a
+ * backlog costs nothing. A text at the front stands for its guest's earliest unsent one: that keeps
+ * a guest's order, and lets a ready text pull its join text forward.
+ */
+const CLAIM_SQL = `
+  WITH RECURSIVE hops(id) AS (
+    (SELECT location_id FROM messages WHERE ${UNCLAIMED} ORDER BY location_id LIMIT 1)
+    UNION ALL
+    SELECT (SELECT location_id FROM messages WHERE ${UNCLAIMED} AND location_id > hops.id ORDER BY location_id LIMIT 1)
+    FROM hops WHERE id IS NOT NULL
+  ), lanes AS MATERIALIZED (
+    SELECT id AS location_id, urgent, lane, ${LANE_WIDTH} - coalesce(($1::jsonb ->> lane)::int, 0) AS room
+    FROM locations, (VALUES (true), (false)) kinds(urgent), concat(account_id, urgent) lane
+    WHERE id = ANY(ARRAY(SELECT id FROM hops))
+  ), fronts AS (
+    SELECT id, lane, urgent, room, row_number() OVER (PARTITION BY lane ORDER BY turn, due_at) AS place
+    FROM lanes, LATERAL (
+      SELECT earliest.id, waiting.due_at, row_number() OVER (ORDER BY waiting.due_at ROWS CURRENT ROW) AS turn
+      FROM (
+        SELECT entry_id, ${DUE_AT} AS due_at FROM messages
+        WHERE ${UNCLAIMED} AND location_id = lanes.location_id AND (kind = 'ready') = urgent
+      ) waiting, LATERAL (
+        SELECT id, claimed_at, ${DUE_AT} AS due_at FROM messages
+        WHERE entry_id = waiting.entry_id AND status = 'queued' ORDER BY seq LIMIT 1
+      ) earliest
+      WHERE waiting.due_at <= now() AND earliest.due_at <= now() AND earliest.claimed_at IS NULL
+      ORDER BY waiting.due_at LIMIT ${LANE_WIDTH}
+    ) front WHERE room > 0
+  ), locked AS MATERIALIZED (
+    SELECT chosen.*, free FROM (
+      SELECT DISTINCT ON (id) id, lane, urgent FROM fronts WHERE place <= room ORDER BY id, urgent DESC
+    ) chosen, LATERAL (
+      SELECT ${UNCLAIMED} AND ${DUE_AT} <= now() AS free FROM messages
+      WHERE id = chosen.id FOR NO KEY UPDATE SKIP LOCKED
+    ) latest
+  ), claimed AS (
+    UPDATE messages SET claimed_at = now() WHERE id = ANY(ARRAY(SELECT id FROM locked WHERE free)) RETURNING *
+  )
+  SELECT id, location_id AS "locationId", entry_id AS "entryId", kind, channel, body, attempts, lane, urgent, guest.*
+  FROM claimed JOIN locked USING (id),
+    LATERAL (SELECT phone, status AS "entryStatus" FROM entries WHERE id = entry_id LIMIT 1) guest
+  ORDER BY urgent DESC, seq`;
+
+/** Takes as many texts as the lanes have room for. No other server will send them. */
+export function claimTexts(db: Database, inFlight: Map<string, number>): Promise<ClaimedText[]> {
+  return db.rows(CLAIM_SQL, [JSON.stringify(Object.fromEntries(inFlight))]);
+}
+
+export interface Postponement {
+  id: string;
+  /** As claimed, so that storing this twice cannot release a later claim. */
+  attempts: number;
+  pauseMs: number;
+}
+
+export async function postponeTexts(db: Database, postponements: Postponement[]): Promise<void> {
+  await db.rows(
+    `UPDATE messages SET claimed_at = NULL, attempts = messages.attempts + 1,
+       send_after = now() + "pauseMs" * interval '1 ms'
+     FROM json_to_recordset($1::json) AS sent(id uuid, attempts int, "pauseMs" int)
+     WHERE messages.id = sent.id AND messages.attempts = sent.attempts AND status = 'queued'`,
+    [JSON.stringify(postponements)],
+  );
+}
+
+interface OverdueSearch {
+  abandoned: boolean;
+  unsent: boolean;
+  exceptIds: string[];
+}
+
+/** Claims texts that are past a deadline, so that one server alone fails them and none sends them. */
+export function claimOverdue(db: Database, search: OverdueSearch): Promise<OverdueText[]> {
+  return db.rows(
+    `WITH abandoned AS (
+       SELECT id FROM messages WHERE $1 AND claimed_at < now() - interval '${LONGEST_CLAIM_MS} ms'
+         AND id <> ALL($3::uuid[]) FOR NO KEY UPDATE SKIP LOCKED
+     ), unsent AS (
+       SELECT id FROM messages WHERE $2 AND ${UNCLAIMED}
+         AND queued_at < now() - interval '${LONGEST_WAIT_MS} ms' FOR NO KEY UPDATE SKIP LOCKED
+     )
+     UPDATE messages SET claimed_at = now() WHERE id = ANY(ARRAY(TABLE abandoned UNION ALL TABLE unsent))
+     RETURNING id, location_id AS "locationId", id IN (TABLE abandoned) AS abandoned`,
+    [search.abandoned, search.unsent, search.exceptIds],
+  );
+}

@@ -1,0 +1,61 @@
+import type { GatewayStatus, StatusUpdate } from '@turnlark/rules/schemas/gateway';
+import type { Message } from '@turnlark/rules/types/message';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import { failed } from './attempt';
+
+type SentText = Pick<Message, 'id' | 'locationId' | 'channel'>;
+
+/** The latest one, since a gateway may use an id again. */
+function sentTextSql(providerId: string): string {
+  return `SELECT id, location_id AS "locationId", channel FROM messages
+    WHERE provider_id = ${providerId} ORDER BY seq DESC LIMIT 1`;
+}
+
+async function applyStatus(
+  { line }: ServerContext,
+  { id, locationId, channel }: SentText,
+  status: GatewayStatus,
+): Promise<void> {
+  const report = status === 'failed' ? failed(id, 'undelivered') : { messageId: id, status };
+  await line.write({
+    locationId,
+    command: { type: 'report', reports: [report] },
+    actor: 'system',
+    // A second copy of a WhatsApp failure must not fail the SMS that replaces it.
+    idempotencyKey: status === 'failed' && channel === 'whatsapp' ? `fallback ${id}` : undefined,
+  });
+}
+
+/** A status can overtake the answer that gives us its id, so an unknown one is kept for a while. */
+export async function receiveStatus(
+  context: ServerContext,
+  { providerId, status }: StatusUpdate,
+): Promise<void> {
+  // Every text that has a provider's id is already past "queued".
+  if (status === 'sent') return;
+  const [text] = await context.db.rows<SentText>(sentTextSql('$1'), [providerId]);
+  if (text) return applyStatus(context, text, status);
+  await context.db.rows(
+    'INSERT INTO early_statuses (provider_id, status) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+    [providerId, status],
+  );
+}
+
+export async function applyEarlyStatuses(context: ServerContext): Promise<void> {
+  // Of two for one text, "delivered" sorts first and wins.
+  const matched = await context.db.rows<SentText & StatusUpdate>(
+    `SELECT DISTINCT ON (provider_id) provider_id AS "providerId", status, sent.*
+     FROM early_statuses early, LATERAL (${sentTextSql('early.provider_id')}) sent
+     ORDER BY provider_id, status`,
+  );
+  if (matched.length === 0) return;
+  await Promise.all(matched.map((text) => applyStatus(context, text, text.status)));
+  await context.db.rows('DELETE FROM early_statuses WHERE provider_id = ANY($1)', [
+    matched.map(({ providerId }) => providerId),
+  ]);
+}
+
+export async function forgetUnmatchedStatuses(db: Database): Promise<void> {
+  await db.rows(`DELETE FROM early_statuses WHERE created_at < now() - interval '10 minutes'`);
+}
