@@ -17,7 +17,9 @@ const tz = singleLine(64).test({
   skipAbsent: true,
   test: isTimeZone,
 });
-const country = rawText().oneOf(COUNTRIES, problem('countryInvalid'));
+const country = rawText()
+  .transform((value: unknown) => (typeof value === 'string' ? value.trim().toUpperCase() : value))
+  .oneOf(COUNTRIES, problem('countryInvalid'));
 
 export const locationEditSchema = yup.object({
   name,

@@ -15,6 +15,6 @@ export interface NoticeBus {
   publish<Name extends keyof Notices>(name: Name, notice: Notices[Name]): void;
   subscribe<Name extends keyof Notices>(
     name: Name,
-    listener: (notice: Notices[Name]) => void,
+    listener: (notice: Notices[Name]) => unknown,
   ): void;
 }

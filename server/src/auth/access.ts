@@ -1,0 +1,88 @@
+import { can, canReach, type Permission } from '@turnlark/rules/permissions';
+import { Refusal } from '@turnlark/rules/refusal';
+import type { RouteDefinition } from '@turnlark/rules/routes/define';
+import { UUID } from '@turnlark/rules/schemas/parts';
+import type { Member } from '@turnlark/rules/types/account';
+import type { Location } from '@turnlark/rules/types/location';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import { keyedHash } from '../hashing';
+import { RENEWAL_DUE_SQL, renewSession } from './sessions';
+
+type Scope = NonNullable<RouteDefinition['scope']>;
+
+export type ScopedLocation = Pick<Location, 'id' | 'accountId' | 'tz' | 'country'>;
+
+export interface Caller {
+  member: Member;
+  tokenHash: string;
+}
+
+export interface Access extends Caller {
+  /** Null when the claim has no scope. */
+  location: ScopedLocation | null;
+}
+
+/** What someone asks to do. The token and id are as they were sent. */
+interface Claim {
+  token: unknown;
+  permission: Permission;
+  scope?: Scope;
+  id?: unknown;
+}
+
+const LOCATION_ID_SQL: Record<Scope, string> = {
+  location: '$2',
+  entry: '(SELECT location_id FROM entries WHERE id = $2)',
+  message: '(SELECT location_id FROM messages WHERE id = $2)',
+};
+
+const MEMBER_SQL = `json_build_object('id', members.id, 'accountId', account_id, 'email', email,
+  'role', role, 'locationIds', location_ids, 'status', status) AS member`;
+
+const SIGNED_IN_SQL = `FROM sessions JOIN members ON members.id = member_id
+  WHERE expires_at > now() AND status = 'active'`;
+
+function accessSql(scope: Scope): string {
+  return `SELECT ${MEMBER_SQL}, ${RENEWAL_DUE_SQL} AS "renewalDue",
+    (SELECT json_build_object('id', id, 'accountId', account_id, 'tz', tz, 'country', country)
+     FROM locations WHERE id = ${LOCATION_ID_SQL[scope]}) AS location
+    ${SIGNED_IN_SQL} AND token_hash = $1`;
+}
+
+/** The one check for routes and sockets. It costs one statement. */
+export async function authorize(
+  { db, settings }: ServerContext,
+  { token, permission, scope, id }: Claim,
+): Promise<Access> {
+  if (typeof token !== 'string') throw new Refusal('signedOut', 'signedOut');
+  const tokenHash = keyedHash(settings, token);
+  const [found] = await db.rows<Omit<Access, 'tokenHash'> & { renewalDue: boolean }>(
+    accessSql(scope ?? 'location'),
+    [tokenHash, scope && typeof id === 'string' && UUID.test(id) ? id : null],
+  );
+  if (!found) throw new Refusal('signedOut', 'signedOut');
+  const { member, location, renewalDue } = found;
+
+  if (scope) {
+    // Another account's id gets the same answer as one that does not exist.
+    if (location?.accountId !== member.accountId)
+      throw new Refusal('missing', scope === 'entry' ? 'entryNotFound' : 'notFound');
+    if (!canReach(member, location)) throw new Refusal('forbidden', 'locationForbidden');
+  }
+  if (!can(member.role, permission)) throw new Refusal('forbidden', 'forbidden');
+  if (renewalDue) await renewSession(db, tokenHash);
+  return { member, tokenHash, location };
+}
+
+/** The members behind those sessions that are still good, by token hash. */
+export async function readSignedIn(
+  db: Database,
+  tokenHashes: string[],
+): Promise<Map<string, Member>> {
+  const callers = await db.rows<Caller>(
+    `SELECT token_hash AS "tokenHash", ${MEMBER_SQL} ${SIGNED_IN_SQL} AND token_hash = ANY($1)`,
+    [tokenHashes],
+  );
+  return new Map(callers.map(({ tokenHash, member }) => [tokenHash, member]));
+}

@@ -1,0 +1,74 @@
+import { LIMITS } from '@turnlark/rules/limits';
+import { Refusal } from '@turnlark/rules/refusal';
+import type { RouteDefinition } from '@turnlark/rules/routes/define';
+import { routes, type RouteName, type Routes } from '@turnlark/rules/routes/table';
+import { parseInput } from '@turnlark/rules/schemas/parse';
+import { promisify } from 'node:util';
+import express, { Router, type Request, type RequestHandler, type Response } from 'express';
+import { authorize, type Access } from '../auth/access';
+import type { ServerContext } from '../context';
+import { localLimiter } from '../limits/limiter';
+import { bearerToken } from './bearerToken';
+import type { Handlers } from './handlers';
+
+/** `Handlers` has already matched each handler to its route. */
+type AnyHandler = (context: ServerContext, request: object) => Promise<unknown>;
+
+const parseJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
+
+async function readSent(
+  route: RouteDefinition,
+  request: Request,
+  response: Response,
+): Promise<unknown> {
+  if (route.method === 'GET') return request.query;
+  await parseJson(request, response);
+  // A body in another format must not pass for an empty edit.
+  if (request.body === undefined) throw new Refusal('invalid', 'badBody');
+  return request.body;
+}
+
+/** Mounts exactly the route table, each route behind the guards that the table names. */
+export function apiRouter(context: ServerContext, handlers: Handlers<Routes>): Router {
+  const max = LIMITS.callsPerMinute;
+  const calls = localLimiter({ name: 'calls', max, windowMin: 1 });
+
+  async function admit(
+    { access: permission, scope }: RouteDefinition,
+    token?: string,
+    id?: string,
+  ): Promise<Access | undefined> {
+    if (permission === 'public') return undefined;
+    const access = await authorize(context, { token, permission, scope, id });
+    const { allowed } = await calls.take(access.member.id);
+    if (!allowed) throw new Refusal('throttled', 'tooManyCalls', { values: { max } });
+    return access;
+  }
+
+  function serve(route: RouteDefinition, handler: AnyHandler): RequestHandler<{ id?: string }> {
+    return async (request, response) => {
+      response.setHeader('Cache-Control', 'no-store');
+      const id = request.params.id?.toLowerCase();
+      const access = await admit(route, bearerToken(request), id);
+      const input: unknown =
+        route.input &&
+        parseInput(route.input, await readSent(route, request, response), {
+          country: access?.location?.country,
+        });
+      const answer = await handler(context, {
+        ...(access ?? { address: request.ip ?? '' }),
+        id,
+        input,
+        idempotencyKey: request.get('Idempotency-Key') || undefined,
+      });
+      response.status(route.answer.status).json(answer);
+    };
+  }
+
+  const router = Router();
+  for (const [name, route] of Object.entries(routes)) {
+    const method = route.method.toLowerCase() as Lowercase<RouteDefinition['method']>;
+    router[method](route.path, serve(route, handlers[name as RouteName] as AnyHandler));
+  }
+  return router;
+}

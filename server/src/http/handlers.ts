@@ -1,0 +1,18 @@
+import type { Answer, RouteDefinition, RouteGroup } from '@turnlark/rules/routes/define';
+import type { AnySchema, InferType } from 'yup';
+import type { Caller, ScopedLocation } from '../auth/access';
+import type { ServerContext } from '../context';
+
+/** What a handler is given, once the caller is allowed and the input is clean. */
+export type HandlerRequest<Route extends RouteDefinition> = {
+  input: Route extends { input: infer Schema extends AnySchema } ? InferType<Schema> : undefined;
+  idempotencyKey?: string;
+} & (Route['access'] extends 'public' ? { address: string } : Caller) &
+  (Route extends { scope: string } ? { id: string; location: ScopedLocation } : unknown);
+
+export type Handler<Route extends RouteDefinition> = (
+  context: ServerContext,
+  request: HandlerRequest<Route>,
+) => Promise<Route['answer'] extends Answer<infer Body> ? Body : never>;
+
+export type Handlers<Group extends RouteGroup> = { [Name in keyof Group]: Handler<Group[Name]> };

@@ -1,0 +1,60 @@
+import { Refusal } from '@turnlark/rules/refusal';
+import compression from 'compression';
+import type { Express, RequestHandler } from 'express';
+import { guestPages } from '../../guest/routes';
+import { authHandlers } from '../auth/routes';
+import type { ServerContext } from '../context';
+import { lineHandlers } from '../line/routes';
+import { locationHandlers } from '../locations/routes';
+import { gatewayCallbacks } from '../texts/callbacks';
+import { textHandlers } from '../texts/routes';
+import { apiRouter } from './api';
+import { answerErrors } from './errors';
+import { logRequests } from './requestLog';
+import { securityHeaders } from './securityHeaders';
+import { webApp } from './webApp';
+
+/** An entry point's own middleware or routers. */
+export interface Additions {
+  /** Sees every request first. */
+  before?: (context: ServerContext) => RequestHandler;
+  /** Gets what no route answered. */
+  after?: (context: ServerContext) => RequestHandler;
+}
+
+function notFound(): never {
+  throw new Refusal('missing', 'notFound');
+}
+
+/** Everything served over HTTP, in the order it is tried. */
+export function mountSite(
+  app: Express,
+  context: ServerContext,
+  { before, after }: Additions,
+): void {
+  const { db, log, parts, settings } = context;
+  app.set('trust proxy', settings.trustProxy);
+  app.set('etag', false);
+
+  if (log.isLevelEnabled('debug')) app.use(logRequests(log));
+  if (before) app.use(before(context));
+  app.use(securityHeaders(settings));
+  // One entry's answer stays below this, so a tap never waits for gzip.
+  app.use(compression({ threshold: '2kb' }));
+
+  app.use(
+    apiRouter(context, { ...authHandlers, ...locationHandlers, ...lineHandlers, ...textHandlers }),
+  );
+  app.use('/api', notFound);
+  app.get('/health', async (_request, response) => {
+    await db.rows('SELECT 1');
+    response.set('Cache-Control', 'no-store').json({ status: 'ok' });
+  });
+  app.use(gatewayCallbacks(context));
+  app.use(guestPages(context));
+  if (parts.webAppDir) app.use(webApp(parts.webAppDir));
+  if (after) app.use(after(context));
+
+  app.use(notFound);
+  app.use(answerErrors(context));
+}

@@ -1,0 +1,37 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Server as HttpServer } from 'node:http';
+import type { Pool, PoolClient } from 'pg';
+import type { Logger } from 'pino';
+import { Server } from 'socket.io';
+import { openPool } from '../db/pool';
+
+const ADAPTER_POOL_SIZE = 3;
+/** Clients send nothing but their handshake. */
+const MAX_PACKET_BYTES = 10_000;
+
+/**
+ * The adapter never gives back a LISTEN connection that died, so each outage would cost its pool
+ * a place for good. This pool takes them back itself.
+ */
+export function openAdapterPool(url: string, log: Logger): Pool {
+  const pool = openPool(url, log, ADAPTER_POOL_SIZE);
+  const lent = new WeakSet<PoolClient>();
+  pool.on('acquire', (client) => lent.add(client));
+  pool.on('release', (_error, client) => lent.delete(client));
+  pool.on('connect', (client) =>
+    client.once('end', () => {
+      if (lent.has(client)) client.release(true);
+    }),
+  );
+  return pool;
+}
+
+export function createSocketServer(httpServer: HttpServer, adapterPool: Pool, log: Logger): Server {
+  return new Server(httpServer, {
+    serveClient: false,
+    maxHttpBufferSize: MAX_PACKET_BYTES,
+    adapter: createAdapter(adapterPool, {
+      errorHandler: (err) => log.warn({ err }, 'A notice between servers was lost'),
+    }),
+  });
+}

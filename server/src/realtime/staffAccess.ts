@@ -1,0 +1,50 @@
+import { can, canReach } from '@turnlark/rules/permissions';
+import type { ExtendedError, Socket } from 'socket.io';
+import { authorize, readSignedIn, type Caller, type ScopedLocation } from '../auth/access';
+import type { ServerContext } from '../context';
+import { asRefusal, statusOf } from '../http/errors';
+
+const PERMISSION = 'runLine';
+
+type Watcher = Caller & { location: ScopedLocation };
+
+export function watcherOf(socket: Socket): Watcher {
+  return socket.data as Watcher;
+}
+
+/** Resolves to the error that turns the socket away, if any. */
+export async function admitStaff(
+  context: ServerContext,
+  socket: Socket,
+): Promise<ExtendedError | undefined> {
+  try {
+    const { token, locationId: id }: Record<string, unknown> = socket.handshake.auth;
+    socket.data = await authorize(context, {
+      token,
+      permission: PERMISSION,
+      scope: 'location',
+      id,
+    });
+    return undefined;
+  } catch (err) {
+    const refusal = asRefusal(err);
+    const status = statusOf(refusal);
+    if (status >= 500) context.log.error({ err }, 'A socket could not be checked');
+    return Object.assign(new Error(refusal?.problem.code ?? 'unexpected'), { data: { status } });
+  }
+}
+
+/** Drops those of the sockets that would no longer be let in. */
+export async function dropRevoked({ db }: ServerContext, sockets: Socket[]): Promise<void> {
+  if (sockets.length === 0) return;
+  const members = await readSignedIn(
+    db,
+    sockets.map((socket) => watcherOf(socket).tokenHash),
+  );
+  for (const socket of sockets) {
+    const { tokenHash, location } = watcherOf(socket);
+    const member = members.get(tokenHash);
+    if (!member || !canReach(member, location) || !can(member.role, PERMISSION))
+      socket.disconnect(true);
+  }
+}

@@ -1,0 +1,63 @@
+import { toInstant } from '@turnlark/rules/time';
+import type { StaffEventPayloads } from '@turnlark/rules/types/line';
+import type { Server, Socket } from 'socket.io';
+import type { ServerContext } from '../context';
+import { repeat } from '../jobs/repeat';
+import { admitStaff, dropRevoked, watcherOf } from './staffAccess';
+
+const HEARTBEAT_MS = 5_000;
+
+/** Staff devices, on the default namespace, with a room per location. */
+export function startStaffChannel(context: ServerContext, io: Server): () => Promise<void> {
+  const { db, log, notices, parts } = context;
+  const staff = io.of('/');
+  const connected = (): Socket[] => [...staff.sockets.values()];
+
+  function tellRoom<Name extends keyof StaffEventPayloads>(
+    locationId: string,
+    name: Name,
+    payload: StaffEventPayloads[Name],
+  ): void {
+    // Socket.IO would encode the event even for an empty room.
+    if (staff.adapter.rooms.has(locationId)) staff.local.to(locationId).emit<string>(name, payload);
+  }
+
+  /** Checks access too: a sign-out's notice can be lost, or pass a socket that is connecting. */
+  async function sendHeartbeats(sockets: Socket[]): Promise<void> {
+    if (sockets.length === 0) return;
+    await dropRevoked(context, sockets);
+    const rows = await db.rows<{ id: string; revision: number }>(
+      'SELECT id, revision FROM locations WHERE id = ANY($1)',
+      [sockets.map((socket) => watcherOf(socket).location.id)],
+    );
+    const revisions = new Map(rows.map(({ id, revision }) => [id, revision]));
+    const now = toInstant(parts.clock());
+    for (const socket of sockets) {
+      const revision = revisions.get(watcherOf(socket).location.id);
+      if (revision === undefined) socket.disconnect(true);
+      else if (socket.connected)
+        socket.emit('heartbeat', { revision, now } satisfies StaffEventPayloads['heartbeat']);
+    }
+  }
+
+  staff.use((socket, next) => void admitStaff(context, socket).then(next));
+  staff.on('connection', (socket) => {
+    void socket.join(watcherOf(socket).location.id);
+    sendHeartbeats([socket]).catch((err: unknown) => log.error({ err }, 'A heartbeat failed'));
+  });
+
+  notices.subscribe('commit', ({ locationId, events }) => {
+    for (const { name, payload } of events) tellRoom(locationId, name, payload);
+  });
+  notices.subscribe('locationChanged', ({ locationId }) =>
+    tellRoom(locationId, 'location.updated', { locationId }),
+  );
+  notices.subscribe('accessChanged', ({ memberId }) =>
+    dropRevoked(
+      context,
+      connected().filter((socket) => watcherOf(socket).member.id === memberId),
+    ),
+  );
+
+  return repeat(log, HEARTBEAT_MS, () => sendHeartbeats(connected()));
+}
