@@ -1,0 +1,88 @@
+import type { Entry } from '@turnlark/rules/types/entry';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import PencilLine from 'react-native-remix-icon/src/icons/PencilLine';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type Glyph } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useIsOnline } from '@/features/sync/useIsOnline';
+import { useServerNow } from '@/features/sync/useServerNow';
+import type { Tone } from '@/theme/colors';
+import { themedStyles } from '@/theme/themedStyles';
+import { useTheme } from '@/theme/useTheme';
+import { HOST_ACTIONS, offeredActions, type HostAction } from './hostActions';
+import { useSettling } from './useSettling';
+import { useTakeAction } from './useTakeAction';
+
+export function ActionTiles({ entry }: { entry: Entry }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('guest');
+  const now = useServerNow();
+  const isOnline = useIsOnline();
+  const takeAction = useTakeAction();
+  const [justTaken, settle] = useSettling<HostAction>();
+
+  function take(action: HostAction): void {
+    if (justTaken) return;
+    settle(action);
+    takeAction(entry, action);
+  }
+
+  return (
+    <View style={[styles.tiles, justTaken && styles.settling]}>
+      {offeredActions(entry, now).map((action) => (
+        <Tile
+          key={action}
+          icon={HOST_ACTIONS[action].icon}
+          tone={HOST_ACTIONS[action].tone}
+          label={t(`action.${action}`)}
+          disabled={HOST_ACTIONS[action].sendsText && !isOnline}
+          onPress={() => take(action)}
+        />
+      ))}
+      <Tile
+        icon={PencilLine}
+        tone="neutral"
+        label={t('action.edit')}
+        onPress={() => router.navigate({ pathname: '/guests/[id]/edit', params: { id: entry.id } })}
+      />
+    </View>
+  );
+}
+
+interface TileProps {
+  icon: Glyph;
+  tone: Tone;
+  label: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function Tile({ icon, tone, label, ...press }: TileProps): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  return (
+    <Touchable style={[styles.tile, { backgroundColor: tones[tone].tint }]} {...press}>
+      <Icon icon={icon} size={22} tone={tone} />
+      <AppText variant="badge" tone={tone} centered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ radius, space }) => ({
+  tiles: { flexDirection: 'row', gap: space.sm },
+  settling: { pointerEvents: 'box-only' },
+  tile: {
+    flex: 1,
+    minHeight: 70,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    borderRadius: radius.row,
+  },
+}));

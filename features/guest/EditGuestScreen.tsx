@@ -1,0 +1,46 @@
+import type { NewEntry } from '@turnlark/rules/schemas/entry';
+import type { Entry } from '@turnlark/rules/types/entry';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goBack } from '@/components/layout/goBack';
+import { Page } from '@/components/layout/Page';
+import { useCurrentLocation } from '@/features/session/useCurrentLocation';
+import { useLineActions } from '@/features/sync/useLineActions';
+import { changesTo, draftOf } from './guestDraft';
+import { GuestForm } from './GuestForm';
+import { guestName } from './guestName';
+import { NotLoaded } from './NotLoaded';
+import { useRoutedGuest } from './useRoutedGuest';
+
+export function EditGuestScreen(): ReactElement {
+  const { t } = useTranslation('guest');
+  const guest = useRoutedGuest();
+  if (guest.entry) return <EditGuest key={guest.entry.id} entry={guest.entry} />;
+  return (
+    <Page back title={t('form.editTitle')}>
+      <NotLoaded state={guest} />
+    </Page>
+  );
+}
+
+function EditGuest({ entry }: { entry: Entry }): ReactElement {
+  const { t } = useTranslation('guest');
+  const { country } = useCurrentLocation();
+  const actions = useLineActions();
+  const [opened] = useState(entry);
+
+  async function save(input: NewEntry): Promise<void> {
+    const changes = changesTo(opened, input);
+    if (Object.keys(changes).length > 0) await actions.edit(entry, changes);
+    goBack();
+  }
+
+  return (
+    <GuestForm
+      title={t('form.editTitle')}
+      subtitle={guestName(opened)}
+      draft={draftOf(opened, country)}
+      onSave={save}
+    />
+  );
+}

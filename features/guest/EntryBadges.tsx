@@ -1,0 +1,49 @@
+import { isAwaitingTurn, isUpcoming } from '@turnlark/rules/line/order';
+import { isLate } from '@turnlark/rules/line/waits';
+import type { Entry, EntryStatus, Instant } from '@turnlark/rules/types/entry';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import CalendarLine from 'react-native-remix-icon/src/icons/CalendarLine';
+import { Badge } from '@/components/ui/Badge';
+import { useServerNow } from '@/features/sync/useServerNow';
+import type { Tone } from '@/theme/colors';
+import { useLocalTime } from './useLocalTime';
+
+type ShownStatus = EntryStatus | 'booked' | 'late';
+
+const TONES: Record<ShownStatus, Tone> = {
+  waiting: 'neutral',
+  booked: 'neutral',
+  notified: 'brand',
+  late: 'warning',
+  confirmed: 'success',
+  serving: 'brand',
+  served: 'success',
+  cancelled: 'danger',
+  no_show: 'warning',
+};
+
+function shownStatus(entry: Entry, now: Instant): ShownStatus {
+  if (isUpcoming(entry)) return 'booked';
+  return isLate(entry, now) ? 'late' : entry.status;
+}
+
+/** Walk-in or appointment, the status, and any extra time. The parent lays them out. */
+export function EntryBadges({ entry }: { entry: Entry }): ReactElement {
+  const { t } = useTranslation('guest');
+  const localTime = useLocalTime();
+  const status = shownStatus(entry, useServerNow());
+  return (
+    <>
+      {entry.appointmentAt ? (
+        <Badge tone="brand" icon={CalendarLine} label={localTime(entry.appointmentAt)} />
+      ) : (
+        <Badge label={t('walkIn')} />
+      )}
+      <Badge tone={TONES[status]} label={t(`status.${status}`)} />
+      {entry.extraTimeMin > 0 && isAwaitingTurn(entry) && (
+        <Badge tone="warning" label={t('extraTime', { minutes: entry.extraTimeMin })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { formatPhone } from '@turnlark/rules/phones';
+import type { Entry } from '@turnlark/rules/types/entry';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Coupon2Line from 'react-native-remix-icon/src/icons/Coupon2Line';
+import GroupLine from 'react-native-remix-icon/src/icons/GroupLine';
+import PhoneLine from 'react-native-remix-icon/src/icons/PhoneLine';
+import StickyNoteLine from 'react-native-remix-icon/src/icons/StickyNoteLine';
+import TimeLine from 'react-native-remix-icon/src/icons/TimeLine';
+import WhatsappLine from 'react-native-remix-icon/src/icons/WhatsappLine';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { useCurrentLocation } from '@/features/session/useCurrentLocation';
+import { themedStyles } from '@/theme/themedStyles';
+import { ActionTiles } from './ActionTiles';
+import { EntryBadges } from './EntryBadges';
+import { Fact } from './Fact';
+import { guestName } from './guestName';
+import { PendingMark } from './PendingMark';
+import { RankCircle } from './RankCircle';
+import { useTimeWaited } from './useTimeWaited';
+
+interface Props {
+  entry: Entry;
+  position: number | null;
+  isPending: boolean;
+}
+
+/** Who the guest is, where they stand, and what can be done next. */
+export function GuestCard({ entry, position, isPending }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('guest');
+  const { country } = useCurrentLocation();
+  const waited = useTimeWaited(entry);
+  const { name, ticket, phone, notes } = entry;
+  return (
+    <Card>
+      <View style={styles.header}>
+        <RankCircle entry={entry} position={position} size={48} />
+        <View style={styles.titles}>
+          <AppText role="heading" aria-level={2} variant="title">
+            {guestName(entry)}
+          </AppText>
+          <View style={styles.badges}>
+            <EntryBadges entry={entry} />
+            {entry.optedOut && <Badge tone="warning" label={t('optedOut')} />}
+            {isPending && <PendingMark />}
+          </View>
+        </View>
+      </View>
+      <View style={styles.facts}>
+        <Fact icon={GroupLine} text={t('party', { size: entry.partySize })} />
+        {waited !== null && <Fact icon={TimeLine} text={t('waited', { time: waited })} />}
+        <Fact
+          icon={entry.channel === 'whatsapp' ? WhatsappLine : PhoneLine}
+          text={phone ? formatPhone(phone, country) : t('noPhone')}
+        />
+        {name !== '' && ticket !== null && (
+          <Fact icon={Coupon2Line} text={t('ticket', { ticket })} />
+        )}
+      </View>
+      {notes !== '' && (
+        <View style={styles.notes}>
+          <Fact icon={StickyNoteLine} text={notes} />
+        </View>
+      )}
+      {!entry.anonymized && <ActionTiles entry={entry} />}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  titles: { flex: 1, gap: space.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
+  notes: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.subtle },
+}));

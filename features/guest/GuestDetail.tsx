@@ -1,0 +1,17 @@
+import { Fragment, type ReactElement } from 'react';
+import type { ShownEntry } from '@/features/sync/useEntry';
+import { GuestCard } from './GuestCard';
+import { GuestRecord } from './GuestRecord';
+import { NotLoaded } from './NotLoaded';
+
+/** Everything about one guest, for a scrolling page or the pane beside the list. */
+export function GuestDetail({ guest }: { guest: ShownEntry }): ReactElement {
+  const { entry, position, isPending } = guest;
+  if (!entry) return <NotLoaded state={guest} />;
+  return (
+    <Fragment key={entry.id}>
+      <GuestCard entry={entry} position={position} isPending={isPending} />
+      <GuestRecord guest={guest} />
+    </Fragment>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Entry } from '@turnlark/rules/types/entry';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/ui/showToast';
+import { useLineActions } from '@/features/sync/useLineActions';
+import { guestName } from './guestName';
+import type { HostAction } from './hostActions';
+
+export type TakeAction = (entry: Entry, action: HostAction) => void;
+
+/** Acts on a guest. When that moves them to the other tab, a toast says so. */
+export function useTakeAction(): TakeAction {
+  const { t } = useTranslation('guest');
+  const actions = useLineActions();
+
+  function announce(entry: Entry, action: HostAction): void {
+    const name = guestName(entry);
+    if (action === 'restore') {
+      showToast({ tone: 'success', message: t('toast.restored', { name }) });
+    } else if (action === 'serve' || action === 'cancel') {
+      const status = action === 'serve' ? 'served' : 'cancelled';
+      const undo = (): void => void actions.act({ ...entry, status }, 'restore');
+      showToast({
+        tone: action === 'serve' ? 'success' : 'neutral',
+        message: t(`toast.${status}`, { name }),
+        action: { label: t('undo'), onPress: undo },
+      });
+    }
+  }
+
+  return (entry, action) => {
+    // First, so that a refusal's toast always replaces this one.
+    announce(entry, action);
+    void actions.act(entry, action);
+  };
+}

@@ -1,0 +1,75 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { Entry } from '@turnlark/rules/types/entry';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import type { HostAction } from '@/features/guest/hostActions';
+import { useSettling } from '@/features/guest/useSettling';
+import { useTakeAction } from '@/features/guest/useTakeAction';
+import { useLine } from '@/features/sync/useLine';
+import { themedStyles } from '@/theme/themedStyles';
+import { GuestRow } from './GuestRow';
+import type { ListItem } from './listItems';
+
+type Props = Pick<
+  FlashListProps<ListItem>,
+  'data' | 'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'
+>;
+
+export function GuestList(list: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('waitlist');
+  const { pendingIds } = useLine();
+  const takeAction = useTakeAction();
+  const [lastTap, settle] = useSettling<{ id: string; action: HostAction }>();
+
+  /** Notify changes only its own button. Any other action moves rows under the finger. */
+  function isSettling({ id }: Entry): boolean {
+    return lastTap !== undefined && (lastTap.id === id || lastTap.action !== 'notify');
+  }
+
+  function act(entry: Entry, action: HostAction): void {
+    if (isSettling(entry)) return;
+    settle({ id: entry.id, action });
+    takeAction(entry, action);
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    return item.type === 'heading' ? (
+      <View style={styles.heading}>
+        <SectionHeading>{t(`sections.${item.key}`)}</SectionHeading>
+      </View>
+    ) : (
+      <GuestRow
+        entry={item.entry}
+        position={item.position}
+        isPending={pendingIds.has(item.key)}
+        isSettling={isSettling(item.entry)}
+        onAction={act}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      // Otherwise a guest who enters at the top is put out of sight above the first row.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      {...list}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ size, space }) => ({
+  content: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    // The last row scrolls clear of the Add guest button.
+    paddingBottom: size.control + space.xxl,
+  },
+  heading: { paddingTop: space.md, paddingBottom: space.sm },
+}));

@@ -1,0 +1,32 @@
+import type { Entry } from '@turnlark/rules/types/entry';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/IconButton';
+import { guestName } from '@/features/guest/guestName';
+import { HOST_ACTIONS, nextAction } from '@/features/guest/hostActions';
+import type { TakeAction } from '@/features/guest/useTakeAction';
+import { useIsOnline } from '@/features/sync/useIsOnline';
+import { useServerNow } from '@/features/sync/useServerNow';
+
+interface Props {
+  entry: Entry;
+  onAction: TakeAction;
+}
+
+export function NextActionButton({ entry, onAction }: Props): ReactElement | null {
+  const { t } = useTranslation('guest');
+  const isOnline = useIsOnline();
+  const action = nextAction(entry, useServerNow());
+  if (!action) return null;
+  const { icon, tone, sendsText } = HOST_ACTIONS[action];
+  return (
+    <IconButton
+      variant="tinted"
+      icon={icon}
+      tone={tone}
+      label={t(`actionOn.${action}`, { name: guestName(entry) })}
+      disabled={sendsText && !isOnline}
+      onPress={() => onAction(entry, action)}
+    />
+  );
+}
