@@ -1,0 +1,40 @@
+import type { Response } from 'express';
+import { Headline, type Emblem } from './Headline';
+import { sendPage } from './sendPage';
+import { Shell } from './Shell';
+import type { Words } from './words';
+
+type NoticeName = keyof Words['notices'];
+
+const EMBLEMS: Record<NoticeName, Emblem> = {
+  repeated: { icon: 'message', tone: 'success' },
+  unknownLink: { icon: 'unlink', tone: 'neutral' },
+  unreadable: { icon: 'warning', tone: 'warning' },
+  fault: { icon: 'warning', tone: 'warning' },
+};
+
+/** A page that only says something. Its action, if it has one, opens the same address afresh. */
+export function sendNotice(
+  response: Response,
+  words: Words,
+  name: NoticeName,
+  heading = 'Turnlark',
+): void {
+  const notice: { title: string; body: string; action?: string } = words.notices[name];
+  sendPage(response, {
+    language: words.language,
+    title: `${notice.title} · ${heading}`,
+    content: (
+      <Shell heading={heading}>
+        <section class="card">
+          <Headline {...EMBLEMS[name]} title={notice.title} body={notice.body} />
+        </section>
+        {notice.action && (
+          <a class="button outline" href={response.req.originalUrl}>
+            {notice.action}
+          </a>
+        )}
+      </Shell>
+    ),
+  });
+}

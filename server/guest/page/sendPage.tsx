@@ -1,0 +1,40 @@
+import type { Response } from 'express';
+import type { VNode } from 'preact';
+import { renderToString } from 'preact-render-to-string';
+
+export const ASSETS_PATH = '/guest-assets';
+
+interface Page {
+  language: string;
+  title: string;
+  content: VNode;
+  script?: 'join' | 'room';
+  /** What the script starts from. */
+  data?: object;
+}
+
+export function sendPage(
+  response: Response,
+  { language, title, content, script, data }: Page,
+): void {
+  const html = renderToString(
+    <html lang={language}>
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="light dark" />
+        <meta name="robots" content="noindex" />
+        <title>{title}</title>
+        <link rel="icon" href={`${ASSETS_PATH}/favicon.png`} />
+        <link rel="stylesheet" href={`${ASSETS_PATH}/guest.css`} />
+        {script && <script type="module" src={`${ASSETS_PATH}/${script}.js`} />}
+      </head>
+      <body>
+        <div id="page" data-start={data && JSON.stringify(data)}>
+          {content}
+        </div>
+      </body>
+    </html>,
+  );
+  response.type('html').send(`<!doctype html>${html}`);
+}

@@ -1,0 +1,99 @@
+import { waitRange } from '@turnlark/rules/line/quotes';
+import { formatInZone } from '@turnlark/rules/time';
+import type { VNode } from 'preact';
+import { Headline, type Emblem } from '../page/Headline';
+import { fill, wordRange, type Words } from '../page/words';
+import type { OwnEntry, RoomState } from './state';
+
+export type RoomWords = Pick<Words, 'language' | 'wait' | 'room'>;
+
+export interface StandingProps {
+  words: RoomWords;
+  state: RoomState;
+}
+
+const STEPS = ['joined', 'close', 'turn'] as const;
+const CLOSE_FROM_POSITION = 3;
+
+const EMBLEMS: Record<Exclude<OwnEntry['stage'], 'waiting'>, Emblem> = {
+  upcoming: { icon: 'calendar', tone: 'brand' },
+  notified: { icon: 'bell', tone: 'calling' },
+  confirmed: { icon: 'walk', tone: 'success' },
+  serving: { icon: 'smile', tone: 'brand' },
+  served: { icon: 'check', tone: 'success' },
+  cancelled: { icon: 'close', tone: 'neutral' },
+  no_show: { icon: 'clock', tone: 'warning' },
+};
+
+function Progress({ words, at }: { words: RoomWords; at: (typeof STEPS)[number] }): VNode {
+  return (
+    <ol
+      class={`progress ${at === 'turn' ? 'success' : 'brand'}`}
+      aria-label={words.room.steps.label}
+    >
+      {STEPS.map((step, index) => (
+        <li
+          key={step}
+          class={index <= STEPS.indexOf(at) ? 'reached' : undefined}
+          aria-current={step === at ? 'step' : undefined}
+        >
+          {words.room.steps[step]}
+        </li>
+      ))}
+    </ol>
+  );
+}
+
+/** A booking is called at its time, so minutes worked out from its place would mislead. */
+function wordOutlook({ words, state }: StandingProps, position: number): string | null {
+  const { entry, pace, venue } = state;
+  if (entry.appointmentAt)
+    return fill(words.room.bookedFor, {
+      time: formatInZone(entry.appointmentAt, venue.tz, 'time', words.language),
+    });
+  const range = waitRange(position, pace, venue);
+  return range && fill(words.room.about, { range: wordRange(words.wait, range) });
+}
+
+function Place({ words, state, position }: StandingProps & { position: number }): VNode {
+  const outlook = wordOutlook({ words, state }, position);
+  return (
+    <>
+      <div class="place" aria-atomic="true">
+        <h2>{words.room.place}</h2>
+        <p class="position" data-testid="position">
+          {position.toLocaleString(words.language)}
+        </p>
+        {position === 1 && <p class="pill brand">{words.room.next}</p>}
+        {outlook && <p class="key-fact">{outlook}</p>}
+      </div>
+      <Progress words={words} at={position <= CLOSE_FROM_POSITION ? 'close' : 'joined'} />
+      <p class="aside">{state.entry.getsTexts ? words.room.willText : words.room.wontText}</p>
+    </>
+  );
+}
+
+/** One view for each stage of a visit. */
+export function Standing({ words, state }: StandingProps): VNode | null {
+  const { position, venue } = state;
+  const { stage, appointmentAt, ticket } = state.entry;
+  if (stage === 'waiting')
+    return position === null ? null : <Place words={words} state={state} position={position} />;
+
+  const isCalled = stage === 'notified' || stage === 'confirmed';
+  return (
+    <>
+      <Headline {...EMBLEMS[stage]} {...words.room.states[stage]}>
+        {stage === 'upcoming' && appointmentAt && (
+          <p class="key-fact">
+            {formatInZone(appointmentAt, venue.tz, 'dayAndTime', words.language)}
+          </p>
+        )}
+        {isCalled && ticket !== null && (
+          <p class="key-fact">{fill(words.room.ticket, { ticket })}</p>
+        )}
+      </Headline>
+      {isCalled && <Progress words={words} at="turn" />}
+    </>
+  );
+}

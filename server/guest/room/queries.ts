@@ -1,0 +1,99 @@
+import { STARTING_PACE } from '@turnlark/rules/line/quotes';
+import type { EntryStatus } from '@turnlark/rules/types/entry';
+import type { Pace } from '@turnlark/rules/types/line';
+import type { Database } from '../../src/db/database';
+import { POSITION_SQL } from '../../src/line/positions';
+import { isLinkToken } from '../linkToken';
+import {
+  OWN_ENTRY_SOURCES,
+  ownEntry,
+  type OwnEntrySource,
+  type RoomState,
+  type Venue,
+} from './state';
+
+/** Past this many rooms, numbering the line once is cheaper than counting for each. */
+const COUNT_EACH_UP_TO = 8;
+
+const VENUE_SQL = `json_build_object('name', locations.name, 'tz', tz,
+  'defaultServiceMin', default_service_min, 'longTerm', long_term)`;
+
+const NUMBERED_LINE_SQL = `LEFT JOIN (
+  SELECT id, row_number() OVER (ORDER BY priority DESC, sort_key, id) AS place
+  FROM entries WHERE location_id = $1 AND ranked
+) numbered USING (id)`;
+
+/** What a guest's link leads to. */
+export interface GuestLink {
+  token: string;
+  entryId: string;
+  locationId: string;
+  status: EntryStatus;
+  publicSlug: string;
+}
+
+export interface LineHead {
+  locationId: string;
+  revision: number;
+  venue: Venue;
+}
+
+export interface RoomsSnapshot extends Omit<LineHead, 'locationId'> {
+  pace: Pace;
+  /** By token. A link that no longer works is left out. */
+  rooms: Map<string, RoomState>;
+}
+
+interface SnapshotRow extends Omit<LineHead, 'locationId'> {
+  pace: Pace | null;
+  guests: (OwnEntrySource & { token: string; position: number | null })[] | null;
+}
+
+export async function findGuestLink(db: Database, token: unknown): Promise<GuestLink | undefined> {
+  if (!isLinkToken(token)) return undefined;
+  const [link] = await db.rows<GuestLink>(
+    `SELECT guest_token AS token, entries.id AS "entryId", location_id AS "locationId", status,
+       public_slug AS "publicSlug"
+     FROM entries JOIN locations ON locations.id = location_id WHERE guest_token = $1`,
+    [token],
+  );
+  return link;
+}
+
+export function readLineHeads(db: Database, locationIds: string[]): Promise<LineHead[]> {
+  return db.rows<LineHead>(
+    `SELECT id AS "locationId", revision, ${VENUE_SQL} AS venue FROM locations WHERE id = ANY($1)`,
+    [locationIds],
+  );
+}
+
+/** Any number of one location's rooms. One statement, so that positions and revision agree. */
+export async function readRooms(
+  db: Database,
+  locationId: string,
+  tokens: string[],
+): Promise<RoomsSnapshot | undefined> {
+  const needed = new Set<string>(OWN_ENTRY_SOURCES);
+  const unneeded = Object.keys(db.Entry.getAttributes()).filter((name) => !needed.has(name));
+  const countEach = tokens.length <= COUNT_EACH_UP_TO;
+  const [row] = await db.rows<SnapshotRow>(
+    `SELECT revision, ${VENUE_SQL} AS venue, tally->'pace' AS pace, (
+       SELECT json_agg(guest) FROM (
+         SELECT ${db.raw.entries.columnsWithout(unneeded)}, guest_token AS token,
+           ${countEach ? POSITION_SQL : 'numbered.place'} AS position
+         FROM entries ${countEach ? '' : NUMBERED_LINE_SQL}
+         WHERE guest_token = ANY($2)
+       ) guest
+     ) AS guests FROM locations WHERE id = $1`,
+    [locationId, tokens],
+  );
+  if (!row) return undefined;
+  const line = { revision: row.revision, venue: row.venue, pace: row.pace ?? STARTING_PACE };
+  const rooms = new Map(
+    row.guests?.map((guest) => [
+      guest.token,
+      { ...line, entry: ownEntry(guest), position: guest.position },
+    ]),
+  );
+  return { ...line, rooms };
+}

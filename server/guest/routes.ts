@@ -1,0 +1,37 @@
+import { Refusal, REFUSAL_STATUS } from '@turnlark/rules/refusal';
+import express, { Router, type ErrorRequestHandler, type RequestHandler } from 'express';
+import type { ServerContext } from '../src/context';
+import { asRefusal, statusOf } from '../src/http/errors';
+import { GUEST_PATHS } from '../src/links';
+import { joinRoutes } from './join/routes';
+import words from './locales/en.json';
+import { pageHeaders } from './page/headers';
+import { sendNotice } from './page/sendNotice';
+import { ASSETS_PATH } from './page/sendPage';
+import { roomRoutes } from './room/routes';
+
+const refuseUnknownLink: RequestHandler = () => {
+  throw new Refusal('missing', 'notFound');
+};
+
+/** Guests get a page where the API would answer JSON. */
+function showError({ log }: ServerContext): ErrorRequestHandler {
+  return (error: unknown, _request, response, _next) => {
+    const status = error instanceof URIError ? REFUSAL_STATUS.missing : statusOf(asRefusal(error));
+    response.status(status);
+    if (status === REFUSAL_STATUS.missing) return sendNotice(response, words, 'unknownLink');
+    if (status < 500) return sendNotice(response, words, 'unreadable');
+    log.error({ err: error }, 'A guest page failed');
+    sendNotice(response, words, 'fault');
+  };
+}
+
+export function guestPages(context: ServerContext): Router {
+  const pages = [GUEST_PATHS.join, GUEST_PATHS.waitingRoom];
+  return Router()
+    .use(ASSETS_PATH, express.static(context.parts.guestAssetsDir))
+    .use(pages, pageHeaders(context.settings.publicUrl))
+    .use(GUEST_PATHS.join, joinRoutes(context, words))
+    .use(GUEST_PATHS.waitingRoom, roomRoutes(context, words))
+    .use(pages, refuseUnknownLink, showError(context));
+}

@@ -1,0 +1,4 @@
+@import './palette.css';
+@import './page.css';
+@import './join.css';
+@import './room.css';

@@ -1,0 +1,72 @@
+.figures {
+  display: flex;
+  padding: 16px 0;
+  text-align: center;
+}
+.figures div {
+  flex: auto;
+  padding-inline: 12px;
+}
+.figures div + div {
+  border-inline-start: 1px solid var(--divider);
+}
+.figures dt {
+  color: var(--text-muted);
+  font-size: 0.8125rem;
+}
+.figures dd {
+  color: var(--brand);
+  font-size: 1.375rem;
+  font-weight: 700;
+}
+
+.field {
+  display: grid;
+  gap: 6px;
+}
+.field label {
+  color: var(--text-secondary);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.control {
+  display: flex;
+  gap: 8px;
+}
+.control input {
+  width: 100%;
+  min-width: 0;
+  min-height: 48px;
+  padding: 8px 14px;
+  border: 1px solid var(--input-border);
+  border-radius: 10px;
+  background: var(--surface);
+  color: inherit;
+  outline-offset: -1px;
+}
+.control .count {
+  font-weight: 600;
+  text-align: center;
+}
+.control [aria-invalid='true'] {
+  border-color: var(--danger);
+  outline-color: var(--danger);
+}
+.step {
+  display: grid;
+  flex: 0 0 64px;
+  place-items: center;
+  border: 0;
+  border-radius: 10px;
+  background: var(--brand-tint);
+  color: var(--brand);
+  font-size: 1.125rem;
+  cursor: pointer;
+}
+.error {
+  display: flex;
+  gap: 6px;
+  color: var(--danger);
+  font-size: 0.875rem;
+  line-height: 1.25;
+}
