@@ -21,7 +21,7 @@ import { startStaffChannel } from './realtime/staffChannel';
 import type { Settings } from './settings';
 import { startSender } from './texts/sender';
 
-const SHARED_POOL_SIZE = 6;
+const SHARED_POOL_SIZE = 4;
 
 export interface ServerOptions extends Additions {
   /** Standard output unless given. */

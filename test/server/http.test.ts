@@ -1,0 +1,168 @@
+import { LIMITS } from '@turnlark/rules/limits';
+import type { RouteDefinition } from '@turnlark/rules/routes/define';
+import { routes, type RouteName } from '@turnlark/rules/routes/table';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import type { AnyObjectSchema } from 'yup';
+import {
+  LOCATION,
+  newBusiness,
+  PASSWORD,
+  startTestServer,
+  uniqueEmail,
+  uniquePhone,
+  waitUntil,
+  type Business,
+  type TestServer,
+} from '../support';
+
+let server: TestServer;
+let business: Business;
+let webAppDir: string;
+beforeAll(async () => {
+  webAppDir = await mkdtemp(join(tmpdir(), 'turnlark-web-'));
+  await mkdir(join(webAppDir, '_expo/static'), { recursive: true });
+  await writeFile(join(webAppDir, 'index.html'), '<title>Staff app</title>');
+  await writeFile(join(webAppDir, '_expo/static/app-1a2b.js'), 'void 0;'.repeat(1_000));
+  server = await startTestServer({ webAppDir });
+  business = await newBusiness(server);
+});
+afterAll(async () => {
+  await server.close();
+  await rm(webAppDir, { recursive: true });
+});
+
+const get = (path: string) => fetch(`${server.url}${path}`);
+
+describe('bad input', () => {
+  test.each([
+    ['cut-off JSON', '{"name":', {}, 400, 'badJson'],
+    ['a bare value', 'null', {}, 400, 'badJson'],
+    ['a list', '[]', {}, 400, 'badBody'],
+    ['deep nesting', `{"name":${'['.repeat(1e5)}${']'.repeat(1e5)}}`, {}, 400, expect.any(String)],
+    ['a form', 'name=A', { 'Content-Type': 'application/x-www-form-urlencoded' }, 400, 'badBody'],
+    ['an odd charset', '{}', { 'Content-Type': 'application/json; charset=x' }, 400, 'badRequest'],
+    ['broken gzip', '{}', { 'Content-Encoding': 'gzip' }, 400, 'badRequest'],
+    ['too much', JSON.stringify({ name: 'x'.repeat(LIMITS.jsonBytes) }), {}, 413, 'bodyTooLarge'],
+  ])('a body of %s is refused', async (_what, body, headers, status, code) => {
+    const response = await fetch(`${server.url}/api/locations/${business.locationId}`, {
+      method: 'PATCH',
+      headers: {
+        Authorization: `Bearer ${business.token}`,
+        'Content-Type': 'application/json',
+        ...headers,
+      },
+      body,
+    });
+    expect([response.status, (await response.json()).error.code]).toEqual([status, code]);
+  });
+
+  test.each([
+    ['/api/entries/%E0%A4%A', 400],
+    ['/%E0%A4%A', 400],
+    ['/api/nothing', 404],
+    ['/_expo/static/gone.js', 404],
+  ])('%s answers %i', async (path, status) => {
+    const response = await get(path);
+    expect(response.status).toBe(status);
+    expect(await response.json()).toEqual({
+      error: { code: expect.any(String), message: expect.any(String) },
+    });
+  });
+
+  const ODD_VALUES = [
+    null,
+    '',
+    'a\u0000b',
+    '\ud800',
+    '$1',
+    'x'.repeat(3_000),
+    -1,
+    1e308,
+    true,
+    [[]],
+    { toString: 1 },
+  ];
+  const withInput = Object.entries<RouteDefinition>(routes).filter(([, route]) => route.input);
+
+  test.each(withInput)('no odd value in a field of %s is a fault', async (name, route) => {
+    const id =
+      route.scope === 'entry'
+        ? (await business.addGuest()).id
+        : (await business.api.call('createLocation', { input: LOCATION })).id;
+    for (const field of [...Object.keys((route.input as AnyObjectSchema).fields), '__proto__']) {
+      await Promise.all(
+        ODD_VALUES.map(async (value) => {
+          const valid = {
+            ...LOCATION,
+            email: uniqueEmail(),
+            password: PASSWORD,
+            businessName: 'Juniper',
+            phone: uniquePhone(),
+            partySize: 2,
+            action: 'notify',
+          };
+          const sent =
+            route.method === 'GET' && typeof value === 'object' ? JSON.stringify(value) : value;
+          const { status } = await business.api.send(name as RouteName, {
+            id,
+            input: { ...valid, [field]: sent },
+          });
+          expect(status, `${field}: ${JSON.stringify(value)}`).toBeLessThan(500);
+        }),
+      );
+    }
+  });
+});
+
+test('a conflict carries the entry as the server has it', async () => {
+  const { id } = await business.addGuest();
+  await business.act(id, 'serve');
+  const { status, body } = await business.api.send('actOnEntry', {
+    id: id.toUpperCase(),
+    input: { action: 'notify', expectedStatus: 'waiting' },
+  });
+  expect(status).toBe(409);
+  expect(body.entry).toMatchObject({ id, status: 'served' });
+});
+
+describe('the staff web app', () => {
+  test('opens at any screen, under a policy that works without HTTPS', async () => {
+    const response = await get('/guests/new');
+    expect(await response.text()).toContain('Staff app');
+    expect(response.headers.get('Cache-Control')).toContain('max-age=0');
+    expect(response.headers.get('Content-Security-Policy')).toContain("script-src 'self'");
+    expect(response.headers.get('Content-Security-Policy')).not.toContain('upgrade-insecure');
+    expect(response.headers.has('Strict-Transport-Security')).toBe(false);
+  });
+
+  test('has its hashed files compressed and cached for good', async () => {
+    const { headers } = await get('/_expo/static/app-1a2b.js');
+    expect(headers.get('Content-Encoding')).toMatch(/gzip|br/);
+    expect(headers.get('Cache-Control')).toContain('immutable');
+  });
+});
+
+describe('the log', () => {
+  test('names routes by their pattern', async () => {
+    const { guestUrl } = await business.addGuest();
+    await fetch(guestUrl!);
+    await waitUntil(() => server.logs.some((line) => line.includes('/:token')));
+    expect(server.logs.join()).not.toContain(guestUrl!.split('/').pop());
+    expect(server.logs.join()).not.toContain(business.token);
+  });
+
+  test("keeps a database error's code, and none of its data", async () => {
+    const { db, pool, log } = server.context;
+    const report = (err: unknown) => log.warn({ err }, 'Provoked');
+    await db.rows('SELECT $1::uuid', ['Zenobia\n    at Zenobia']).catch(report);
+    await pool.query("INSERT INTO accounts (name) VALUES ('Zenobia')").catch(report);
+    await db.User.create({ email: business.email, passwordHash: 'Zenobia' }).catch(report);
+
+    const lines = server.logs.filter((line) => line.includes('Provoked'));
+    expect(lines.map((line) => JSON.parse(line).err.code)).toEqual(['22P02', '23502', '23505']);
+    expect(lines.join()).not.toMatch(/Zenobia|example\.com/);
+  });
+});
