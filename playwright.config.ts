@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+
+// Workers inherit this, so each run has a folder to itself and several can go at once.
+process.env.E2E_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: `test-results/${process.env.E2E_RUN_ID}`,
+  globalSetup: './test/e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
