@@ -1,4 +1,4 @@
-import { configureStore, type EnhancedStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, REHYDRATE, persistReducer, persistStore } from 'redux-persist';
 import type { ListableStorage } from '@/services/storage/types';
 import { deviceSlice, type DeviceState } from './deviceSlice';
@@ -24,20 +24,21 @@ export interface PersistedStore {
 export function createStore(storage: ListableStorage, onEditNotStored: () => void): PersistedStore {
   // With a timeout, slow storage would start the app with an empty queue.
   const common = { keyPrefix: 'turnlark.', timeout: 0 };
+  const reducer = combineReducers({
+    device: persistReducer({ ...common, key: 'device', storage }, deviceSlice.reducer),
+    edits: persistReducer(
+      {
+        ...common,
+        key: 'edits',
+        storage: createEditRows(storage),
+        writeFailHandler: onEditNotStored,
+      },
+      editsSlice.reducer,
+    ),
+    session: sessionSlice.reducer,
+  });
   const store = configureStore({
-    reducer: {
-      device: persistReducer({ ...common, key: 'device', storage }, deviceSlice.reducer),
-      edits: persistReducer(
-        {
-          ...common,
-          key: 'edits',
-          storage: createEditRows(storage),
-          writeFailHandler: onEditNotStored,
-        },
-        editsSlice.reducer,
-      ),
-      session: sessionSlice.reducer,
-    },
+    reducer,
     middleware: (defaults) =>
       defaults({
         immutableCheck: false,

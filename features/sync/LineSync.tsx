@@ -8,9 +8,9 @@ import { useEngine } from './EngineContext';
 export function LineSync(): null {
   const engine = useEngine();
   const memberId = useAppSelector(selectMemberId);
-  const locationId = useCurrentLocation()?.id;
+  const locationId = useCurrentLocation().id;
   useEffect(
-    () => (memberId && locationId ? engine.follow(locationId) : undefined),
+    () => (memberId ? engine.follow(locationId) : undefined),
     [engine, memberId, locationId],
   );
   return null;

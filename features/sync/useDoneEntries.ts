@@ -17,7 +17,7 @@ export interface DoneEntries extends LoadState {
 
 export function useDoneEntries(): DoneEntries {
   const { line } = useShownLine();
-  const query = useInfiniteQuery(doneQuery(useServices().api, useCurrentLocation()?.id));
+  const query = useInfiniteQuery(doneQuery(useServices().api, useCurrentLocation().id));
   const { hasNextPage, isFetching, fetchNextPage } = query;
   return {
     entries: showDone(line, query.data),

@@ -11,10 +11,7 @@ import { useEngine } from './EngineContext';
 export function useShownLine(): { line: ShownLine; query: UseQueryResult<CachedLine> } {
   const { lineOf, clock } = useEngine();
   const location = useCurrentLocation();
-  const query = useQuery({
-    ...lineOf(location?.id ?? '').query,
-    enabled: location !== undefined,
-  });
+  const query = useQuery(lineOf(location.id).query);
   const edited = withPendingEdits(query.data?.rows, useAppSelector(selectOwnEdits), location);
   const dueTime = useSyncExternalStore(clock.onTick, () => lastDueTime(edited, clock.lastTick()));
   return { line: showLine(edited, dueTime, location), query };

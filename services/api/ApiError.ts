@@ -1,12 +1,12 @@
 import { Refusal, REFUSAL_STATUS, type Problem } from '@turnlark/rules/refusal';
-import type { EntryView } from '@turnlark/rules/types/entry';
+import type { EntryAnswer } from '@turnlark/rules/types/entry';
 
 /** The status of a call that got no answer. */
 export const NO_ANSWER = 0;
 
 interface ApiErrorDetail {
   problems?: Record<string, Problem>;
-  entry?: EntryView;
+  entry?: EntryAnswer;
 }
 
 export class ApiError extends Error {
@@ -15,7 +15,7 @@ export class ApiError extends Error {
   /** By field name. */
   readonly problems?: Record<string, Problem>;
   /** With a 409: the entry as the server has it. */
-  readonly entry?: EntryView;
+  readonly entry?: EntryAnswer;
 
   constructor(status: number, problem: Problem, detail: ApiErrorDetail = {}) {
     super(problem.code);

@@ -9,8 +9,10 @@ type TurnStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
  * The turn is a short lease rather than a Web Lock, which plain-HTTP origins lack and a frozen tab
  * would keep. Should two tabs ever overlap, idempotency keys make that harmless.
  */
-export function createTabs(storage: TurnStorage = localStorage): Tabs {
-  const channel = new BroadcastChannel('turnlark');
+export function createTabs(
+  storage: TurnStorage = localStorage,
+  channel = new BroadcastChannel('turnlark'),
+): Tabs {
   let ownTurn: string | undefined;
 
   return {

@@ -19,7 +19,7 @@ export interface Engine extends EngineParts {
   session: Session;
   start(): () => void;
   follow(locationId: string): () => void;
-  actionsAt(location: Location | undefined): LineActions;
+  actionsAt(location: Location): LineActions;
 }
 
 export function createEngine(services: Services, notices: Notices): Engine {

@@ -1,13 +1,13 @@
 import type { Problem } from '@turnlark/rules/refusal';
+import type { EntryAnswer } from '@turnlark/rules/types/entry';
 import { editMade, editSettled, type PendingEdit } from '@/store/editsSlice';
 import { selectOwnEdits } from '@/store/selectors';
 import { refreshDetails } from './queries';
-import type { AnsweredEntry } from './sendEdit';
 import type { EngineParts } from './types';
 
 export interface Settlement {
   editId: string;
-  answer?: AnsweredEntry;
+  answer?: EntryAnswer;
   /** Why the edit was dropped. */
   problem?: Problem;
 }
@@ -25,10 +25,8 @@ export function createEditQueue(parts: EngineParts): EditQueue {
   const { services, store, flush, queryClient, notices, lineOf } = parts;
   const list = (): PendingEdit[] => selectOwnEdits(store.getState());
 
-  function takeAnswer({ revision, ...entry }: AnsweredEntry): void {
-    const line = lineOf(entry.locationId);
-    if (revision !== undefined) line.takeAnswer(entry, revision);
-    else void queryClient.invalidateQueries({ queryKey: line.query.queryKey });
+  function takeAnswer({ revision, ...entry }: EntryAnswer): void {
+    lineOf(entry.locationId).takeAnswer(entry, revision);
     void refreshDetails(queryClient, [entry.id]);
   }
 

@@ -51,7 +51,7 @@ export function createLineActions(
   { services, store, clock, notices }: EngineParts,
   queue: EditQueue,
   sender: Sender,
-  location: Location | undefined,
+  location: Location,
 ): LineActions {
   /** Later than every queued edit, even if the clock was just set back. */
   function nextMadeAt(): Instant {
@@ -81,14 +81,13 @@ export function createLineActions(
       location,
     );
     const command = { type: 'add', input, source: 'staff' } as const;
-    const entry = location && previewCommand(new Map(), command, location, clock.now())[0];
-    if (!entry) throw new Refusal('missing', 'notFound');
+    const entry = previewCommand(new Map(), command, location, clock.now())[0];
+    if (!entry) throw new Refusal('missing', 'entryNotFound');
     await submit(entry, command);
     return entry;
   }
 
   async function edit(entry: Entry, changedFields: EntryEdit): Promise<void> {
-    if (!location) throw new Refusal('missing', 'notFound');
     const input = parseInput(entryEditSchema, changedFields, location);
     const command = { type: 'edit', entryId: entry.id, input } as const;
     previewCommand(new Map([[entry.id, entry]]), command, location, clock.now());

@@ -14,7 +14,7 @@ export type DonePages = InfiniteData<LineView>;
 
 export function doneQuery(
   api: Api,
-  locationId: string | undefined,
+  locationId: string,
 ): UseInfiniteQueryOptions<LineView, Error, DonePages, QueryKey, string | null> {
   return {
     queryKey: ['done', locationId],
@@ -26,7 +26,6 @@ export function doneQuery(
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: Infinity,
-    enabled: locationId !== undefined,
   };
 }
 

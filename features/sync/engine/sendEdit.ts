@@ -1,11 +1,8 @@
-import type { EntryView } from '@turnlark/rules/types/entry';
+import type { EntryAnswer } from '@turnlark/rules/types/entry';
 import type { Api } from '@/services/api/types';
 import type { PendingEdit } from '@/store/editsSlice';
 
-/** An entry, and the line's revision at which the server saw it so. */
-export type AnsweredEntry = EntryView & { revision?: number };
-
-export function sendEdit(api: Api, edit: PendingEdit): Promise<AnsweredEntry> {
+export function sendEdit(api: Api, edit: PendingEdit): Promise<EntryAnswer> {
   const { id: idempotencyKey, command, entry } = edit;
   const madeAt = edit.sendsText ? undefined : edit.madeAt;
   const target = { id: entry.id, idempotencyKey };

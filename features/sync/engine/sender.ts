@@ -1,7 +1,7 @@
 import { toApiError, type ApiError } from '@/services/api/ApiError';
 import type { PendingEdit } from '@/store/editsSlice';
 import type { EditQueue } from './editQueue';
-import { sendEdit, type AnsweredEntry } from './sendEdit';
+import { sendEdit } from './sendEdit';
 import type { EngineParts } from './types';
 
 const FIRST_RETRY_MS = 1_000;
@@ -18,7 +18,7 @@ function isFinal({ status }: ApiError): boolean {
 }
 
 /** Sends the signed-in member's pending edits, one at a time and in order. */
-export function createSender({ services, store, lineOf }: EngineParts, queue: EditQueue): Sender {
+export function createSender({ services, store }: EngineParts, queue: EditQueue): Sender {
   let isStarted = false;
   let isSending = false;
   let wasAskedAgain = false;
@@ -27,18 +27,13 @@ export function createSender({ services, store, lineOf }: EngineParts, queue: Ed
 
   /** Gives the error if the edit has to wait. */
   async function send(edit: PendingEdit): Promise<ApiError | undefined> {
-    const line = lineOf(edit.entry.locationId);
-    const before = line.read();
     try {
       queue.settle({ editId: edit.id, answer: await sendEdit(services.api, edit) });
     } catch (thrown) {
       const error = toApiError(thrown);
       if (!isFinal(error)) return error;
-      // With nothing heard since the request left, a conflict's entry is newer than the cache's.
-      const revision = before && before === line.read() ? before.revision + 1 : undefined;
-      const answer: AnsweredEntry | undefined = error.entry && { revision, ...error.entry };
       const problem = Object.values(error.problems ?? {})[0] ?? error.problem;
-      queue.settle({ editId: edit.id, answer, problem });
+      queue.settle({ editId: edit.id, answer: error.entry, problem });
     }
   }
 

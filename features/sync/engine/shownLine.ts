@@ -36,12 +36,12 @@ function preview(byId: Map<string, Entry>, edit: PendingEdit, location: Location
 
 /** Like the others here, it remembers its last result, so that all callers share one. */
 export const withPendingEdits = lruMemoize(
-  (rows: CachedLine['rows'] | undefined, edits: PendingEdit[], location?: Location): EditedLine => {
+  (rows: CachedLine['rows'] | undefined, edits: PendingEdit[], location: Location): EditedLine => {
     const byId = new Map(rows?.map(({ entry }) => [entry.id, entry]));
     const pendingIds = new Set<string>();
     for (const edit of edits) {
       const { entry } = edit;
-      if (entry.locationId !== location?.id) continue;
+      if (entry.locationId !== location.id) continue;
       pendingIds.add(entry.id);
       if (!byId.has(entry.id) && !isLive(entry)) byId.set(entry.id, entry);
       for (const changed of preview(byId, edit, location)) byId.set(changed.id, changed);
@@ -59,9 +59,9 @@ export function lastDueTime(line: EditedLine, now: Instant): Instant | undefined
 }
 
 export const showLine = lruMemoize(
-  (line: EditedLine, dueTime: Instant | undefined, location?: Location): ShownLine => {
+  (line: EditedLine, dueTime: Instant | undefined, location: Location): ShownLine => {
     const byId = new Map(line.byId);
-    if (dueTime && location) {
+    if (dueTime) {
       const admitted = previewCommand(line.byId, { type: 'tick' }, location, dueTime);
       for (const entry of admitted) byId.set(entry.id, entry);
     }
