@@ -1,7 +1,8 @@
+import { LOCATION_DEFAULTS } from '@turnlark/rules/locations';
 import { COUNTRIES } from '@turnlark/rules/phones';
 import type { LocationSettings } from '@turnlark/rules/types/location';
-import { rawTimeZones } from '@vvo/tzdb';
 import { getCalendars, getLocales } from 'expo-localization';
+import { findZone } from './findZone';
 
 /** A location as its form holds it: numbers are still text. */
 export type LocationDraft = Pick<LocationSettings, 'name' | 'tz' | 'country' | 'longTerm'> &
@@ -10,19 +11,9 @@ export type LocationDraft = Pick<LocationSettings, 'name' | 'tz' | 'country' | '
 export function draftFromDevice(name: string): LocationDraft {
   const tz = getCalendars()[0].timeZone ?? 'UTC';
   // The clock is the better clue: browsers the world over are set to US English.
-  const region =
-    rawTimeZones.find((zone) => zone.name === tz)?.countryCode ?? getLocales()[0].regionCode;
+  const region = findZone(tz)?.countryCode ?? getLocales()[0].regionCode;
   const country = COUNTRIES.find((code) => code === region) ?? 'US';
-  return {
-    name,
-    tz,
-    country,
-    longTerm: false,
-    defaultServiceMin: '5',
-    lat: '',
-    lng: '',
-    geofenceM: '0',
-  };
+  return draftOf({ ...LOCATION_DEFAULTS, name, tz, country });
 }
 
 export function draftOf(location: LocationSettings): LocationDraft {

@@ -7,13 +7,7 @@ function ruleFor(field: keyof typeof newLocationSchema.fields): NumberSchema {
 }
 
 function coordinate(schema: NumberSchema): NumberSchema<number | null | undefined> {
-  return schema
-    .nullable()
-    .transform((value: unknown) => value ?? null)
-    .when('geofenceM', {
-      is: (radius: number) => radius > 0,
-      then: (centre) => centre.required(problem('required')),
-    });
+  return schema.nullable().transform((value: unknown) => value ?? null);
 }
 
 /** To the API a missing value means "leave it"; in a form, an emptied field means "clear it". */

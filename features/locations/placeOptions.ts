@@ -2,6 +2,7 @@ import { callingCode, COUNTRIES } from '@turnlark/rules/phones';
 import { rawTimeZones } from '@vvo/tzdb';
 import type { TFunction } from 'i18next';
 import type { SelectProps } from '@/components/ui/Select';
+import { findZone } from './findZone';
 
 type Options = SelectProps['options'];
 
@@ -11,9 +12,7 @@ function cityOf(tz: string): string {
 
 /** Zones by their everyday names, found by any large city in them. `current` is always there. */
 export function timeZoneOptions(current: string, t: TFunction<'locations'>): Options {
-  const own =
-    rawTimeZones.find(({ name }) => name === current) ??
-    rawTimeZones.find(({ group }) => group.includes(current));
+  const own = findZone(current);
   const options = rawTimeZones.map((zone) => {
     const value = zone === own ? current : zone.name;
     const label = t('form.zoneOption', { zone: zone.alternativeName, city: cityOf(value) });
