@@ -1,3 +1,4 @@
+import { urlToHttpOptions } from 'node:url';
 import { sendAnswerSchema } from '@turnlark/rules/schemas/gateway';
 import { parseInput } from '@turnlark/rules/schemas/parse';
 import { Agent, buildConnector, request, type Dispatcher } from 'undici';
@@ -33,13 +34,18 @@ async function readAnswer({ statusCode, body }: Dispatcher.ResponseData): Promis
 /** POSTs each text as JSON to `url`. */
 export function createHttpGateway(url: string, timeoutMs = SEND_TIMEOUT_MS): TextGateway {
   const dispatcher = new Agent({ connect: markingConnector(), maxResponseSize: ANSWER_BYTES });
+  const { auth } = urlToHttpOptions(new URL(url));
+  const headers = {
+    'content-type': 'application/json',
+    ...(auth && { authorization: `Basic ${Buffer.from(auth).toString('base64')}` }),
+  };
   return {
     async send(channel, to, body, { ref, kind }): Promise<SendResult> {
       try {
         const answer = await request(url, {
           dispatcher,
           method: 'POST',
-          headers: { 'content-type': 'application/json' },
+          headers,
           body: JSON.stringify({ channel, to, body, ref, kind }),
           signal: AbortSignal.timeout(timeoutMs),
         });

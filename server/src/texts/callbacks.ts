@@ -6,6 +6,7 @@ import { parseInput } from '@turnlark/rules/schemas/parse';
 import express, { Router, type RequestHandler } from 'express';
 import type { ServerContext } from '../context';
 import { keyedHash } from '../hashing';
+import { bearerToken } from '../http/bearerToken';
 import type { Settings } from '../settings';
 import { receiveInbound } from './inbound';
 import { receiveStatus } from './statuses';
@@ -18,8 +19,7 @@ function requireGatewayToken(settings: Settings): RequestHandler {
     expected !== null && typeof token === 'string' && timingSafeEqual(digest(token), expected);
 
   return (request, _response, next) => {
-    const bearer = /^Bearer +(\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
-    if (!matches(bearer) && !matches(request.query.token))
+    if (!matches(bearerToken(request)) && !matches(request.query.token))
       throw new Refusal('signedOut', 'signedOut');
     next();
   };

@@ -15,11 +15,10 @@ const CLAIM_GAP_MS = 20;
 const TIDY_EVERY_MS = 60_000;
 
 function entriesCalledIn({ events }: Commit): string[] {
-  return events.flatMap((event) =>
-    'message' in event && event.message.kind === 'ready' && event.message.status === 'queued'
-      ? [event.message.entryId]
-      : [],
-  );
+  return events
+    .flatMap((event) => (event.name === 'message.updated' ? event.payload.messages : []))
+    .filter(({ kind, status }) => kind === 'ready' && status === 'queued')
+    .map(({ entryId }) => entryId);
 }
 
 /** Sends queued texts. The function it returns stops it, once the sends in flight are recorded. */
