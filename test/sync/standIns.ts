@@ -1,0 +1,77 @@
+import { EventEmitter } from 'node:events';
+import { NO_ANSWER } from '@/services/api/ApiError';
+import { createHttpTransport } from '@/services/api/httpTransport';
+import type { ApiRequest, ApiResponse, Transport } from '@/services/api/types';
+import type { Connectivity } from '@/services/connectivity/types';
+import { createSocketRealtime } from '@/services/realtime/socketRealtime';
+import type { Realtime, StaffEvent } from '@/services/realtime/types';
+import type { ListableStorage } from '@/services/storage/types';
+
+export function memoryStorage(rows: Map<string, string>): ListableStorage {
+  return {
+    getAllKeys: async () => [...rows.keys()],
+    getItem: async (key) => rows.get(key) ?? null,
+    setItem: async (key, value) => void rows.set(key, value),
+    removeItem: async (key) => void rows.delete(key),
+  };
+}
+
+/** The real HTTP and socket clients, behind a network that a test can spoil. */
+export class Network {
+  isUp = true;
+  requests: ApiRequest[] = [];
+  carryCall = (_request: ApiRequest, send: () => Promise<ApiResponse>) => send();
+  carryEvent = (_event: StaffEvent, deliver: () => void): unknown => deliver();
+  private signals = new EventEmitter();
+
+  constructor(private serverUrl: string) {}
+
+  transport: Transport = async (request) => {
+    if (!this.isUp) return { status: NO_ANSWER };
+    this.requests.push(request);
+    return this.carryCall(request, () => createHttpTransport(this.serverUrl)(request));
+  };
+
+  realtime: Realtime = {
+    join: (auth, listener) =>
+      createSocketRealtime(this.serverUrl).join(auth, {
+        ...listener,
+        onEvent: (event) => {
+          if (this.isUp) this.carryEvent(event, () => listener.onEvent(event));
+          this.signals.emit('event');
+        },
+      }),
+  };
+
+  connectivity: Connectivity = {
+    onNetworkChange: (listener) => this.on('change', () => listener(this.isUp)),
+    onWake: (listener) => this.on('wake', listener),
+  };
+
+  on(signal: 'change' | 'wake' | 'event', listener: () => void) {
+    this.signals.on(signal, listener);
+    return () => void this.signals.off(signal, listener);
+  }
+
+  setUp(isUp: boolean) {
+    this.isUp = isUp;
+    this.signals.emit('change');
+  }
+
+  wake() {
+    this.signals.emit('wake');
+  }
+
+  mend() {
+    this.carryCall = (_request, send) => send();
+    this.carryEvent = (_event, deliver) => deliver();
+    this.setUp(true);
+  }
+}
+
+/** A promise that a test opens when it chooses. */
+export function gate() {
+  let open!: () => void;
+  const opened = new Promise<void>((resolve) => (open = resolve));
+  return { open, opened };
+}
