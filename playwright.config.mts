@@ -1,4 +1,7 @@
+import { register } from 'node:module';
 import { defineConfig } from '@playwright/test';
+
+register('./test/e2e/support/jsonImports.js', import.meta.url);
 
 // Workers inherit this, so each run has a folder to itself and several can go at once.
 process.env.E2E_RUN_ID ??= String(process.pid);
