@@ -18,7 +18,7 @@ export function postForm(url: string, fields: Record<string, string> = {}) {
 
 /** What a page shows, without its markup or the data for its script. */
 export function textOf({ html }: { html: string }) {
-  return html.replace(/="[^"]*"/g, '').replace(/(<[^>]*>)+/g, ' ');
+  return html.replace(/="[^"]*"/g, '').replace(/(<[^>]*>|\s)+/g, ' ');
 }
 
 /** A waiting room's socket, followed as the page follows it. Resolves at its first snapshot. */

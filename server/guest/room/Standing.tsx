@@ -55,8 +55,15 @@ function wordOutlook({ words, state }: StandingProps, position: number): string 
   return range && fill(words.room.about, { range: wordRange(words.wait, range) });
 }
 
+function wordAdvice({ words: { room }, state }: StandingProps, isClose: boolean): string {
+  if (!state.entry.getsTexts) return room.wontText;
+  if (state.venue.longTerm) return room.longTerm;
+  return isClose ? room.stayClose : room.willText;
+}
+
 function Place({ words, state, position }: StandingProps & { position: number }): VNode {
   const outlook = wordOutlook({ words, state }, position);
+  const isClose = position <= CLOSE_FROM_POSITION;
   return (
     <>
       <div class="place" aria-atomic="true">
@@ -67,8 +74,8 @@ function Place({ words, state, position }: StandingProps & { position: number })
         {position === 1 && <p class="pill brand">{words.room.next}</p>}
         {outlook && <p class="key-fact">{outlook}</p>}
       </div>
-      <Progress words={words} at={position <= CLOSE_FROM_POSITION ? 'close' : 'joined'} />
-      <p class="aside">{state.entry.getsTexts ? words.room.willText : words.room.wontText}</p>
+      <Progress words={words} at={isClose ? 'close' : 'joined'} />
+      <p class="aside">{wordAdvice({ words, state }, isClose)}</p>
     </>
   );
 }

@@ -7,6 +7,9 @@
   flex: auto;
   padding-inline: 12px;
 }
+.figures div:first-child {
+  flex-shrink: 0;
+}
 .figures div + div {
   border-inline-start: 1px solid var(--divider);
 }
@@ -16,7 +19,7 @@
 }
 .figures dd {
   color: var(--brand);
-  font-size: 1.375rem;
+  font-size: 1.25rem;
   font-weight: 700;
 }
 
