@@ -48,13 +48,12 @@ export function Select({
         onFocus={() => setOpen(true)}
         onBlur={() => setOpen(false)}
         search
-        mode="modal"
-        dropdownPosition="bottom"
+        mode="auto"
+        inverted={false}
         autoScroll={false}
         accessibilityLabel={t('chosen', { label, value: chosen?.label ?? t('choose') })}
         placeholder={t('choose')}
         activeColor={tones.brand.tint}
-        backgroundColor={colors.scrim}
         style={[field.box, styles.box, open && field.focused, Boolean(error) && field.invalid]}
         containerStyle={styles.list}
         selectedTextStyle={[field.text, styles.chosen]}
@@ -89,20 +88,18 @@ export function Select({
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+const useStyles = themedStyles(({ colors, radius, shadow, size, space }) => ({
   box: { paddingHorizontal: space.md },
   chosen: { paddingVertical: space.md },
   list: {
-    width: size.dialog,
-    maxWidth: '92%',
-    height: 420,
-    alignSelf: 'center',
-    borderWidth: 0,
-    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.row,
     backgroundColor: colors.surface,
+    boxShadow: shadow.floating,
     overflow: 'hidden',
   },
-  search: { margin: space.md, paddingHorizontal: space.md },
+  search: { margin: space.sm, paddingHorizontal: space.md },
   option: {
     minHeight: size.target,
     flexDirection: 'row',

@@ -20,12 +20,14 @@ export function ProfileCard(): ReactElement {
         <View style={styles.who}>
           <IconTile icon={UserLine} />
           <View style={styles.names}>
-            <AppText variant="heading">{profile.account.name}</AppText>
+            <View style={styles.business}>
+              <AppText variant="heading">{profile.account.name}</AppText>
+              <Badge label={t(`roles.${profile.member.role}`)} tone="brand" />
+            </View>
             <AppText variant="caption" color="textMuted">
               {profile.member.email}
             </AppText>
           </View>
-          <Badge label={t(`roles.${profile.member.role}`)} tone="brand" />
         </View>
       )}
       <SignOutButton />
@@ -36,5 +38,6 @@ export function ProfileCard(): ReactElement {
 const useStyles = themedStyles(({ radius, space }) => ({
   card: { padding: space.md, borderRadius: radius.row },
   who: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  names: { flex: 1 },
+  names: { flex: 1, gap: 2 },
+  business: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 }));
