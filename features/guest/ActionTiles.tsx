@@ -80,9 +80,10 @@ const useStyles = themedStyles(({ radius, space }) => ({
     flex: 1,
     minHeight: 70,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: space.xs,
-    padding: space.xs,
+    paddingHorizontal: 2,
+    paddingTop: 14,
+    paddingBottom: space.sm,
     borderRadius: radius.row,
   },
 }));

@@ -1,4 +1,4 @@
-import { isAwaitingTurn, isUpcoming } from '@turnlark/rules/line/order';
+import { endedAt, isAwaitingTurn, isUpcoming } from '@turnlark/rules/line/order';
 import { isLate } from '@turnlark/rules/line/waits';
 import type { Entry, EntryStatus, Instant } from '@turnlark/rules/types/entry';
 import type { ReactElement } from 'react';
@@ -28,11 +28,12 @@ function shownStatus(entry: Entry, now: Instant): ShownStatus {
   return isLate(entry, now) ? 'late' : entry.status;
 }
 
-/** Walk-in or appointment, the status, and any extra time. The parent lays them out. */
+/** Walk-in or appointment, the status, then the end or any extra time. The parent lays them out. */
 export function EntryBadges({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation('guest');
   const localTime = useLocalTime();
   const status = shownStatus(entry, useServerNow());
+  const ended = endedAt(entry);
   return (
     <>
       {entry.appointmentAt ? (
@@ -41,6 +42,7 @@ export function EntryBadges({ entry }: { entry: Entry }): ReactElement {
         <Badge label={t('walkIn')} />
       )}
       <Badge tone={TONES[status]} label={t(`status.${status}`)} />
+      {ended && <Badge label={localTime(ended)} />}
       {entry.extraTimeMin > 0 && isAwaitingTurn(entry) && (
         <Badge tone="warning" label={t('extraTime', { minutes: entry.extraTimeMin })} />
       )}

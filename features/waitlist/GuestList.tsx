@@ -64,12 +64,7 @@ export function GuestList(list: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ size, space }) => ({
-  content: {
-    paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    // The last row scrolls clear of the Add guest button.
-    paddingBottom: size.control + space.xxl,
-  },
+const useStyles = themedStyles(({ space }) => ({
+  content: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   heading: { paddingTop: space.md, paddingBottom: space.sm },
 }));

@@ -9,10 +9,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import UserAddLine from 'react-native-remix-icon/src/icons/UserAddLine';
+import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { useLine } from '@/features/sync/useLine';
 import { themedStyles } from '@/theme/themedStyles';
-import { AddGuestButton } from './AddGuestButton';
 import { DoneTab } from './DoneTab';
 import { WaitingTab } from './WaitingTab';
 
@@ -22,6 +23,8 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 /** The two lists. They are views of one page, so they stay out of the router and its history. */
 export function LineTabs(): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('waitlist');
   const theme = useNavigationTheme();
   const tabs = useNavigationContainerRef<TabParams>();
 
@@ -43,7 +46,8 @@ export function LineTabs(): ReactElement {
           <Tabs.Screen name="done" component={DoneTab} />
         </Tabs.Navigator>
       </NavigationContainer>
-      <AddGuestButton onPress={addGuest} />
+      {/* Below the list rather than floating, where it would cover a row or the QR code. */}
+      <Button label={t('add')} icon={UserAddLine} onPress={addGuest} style={styles.add} />
     </NavigationIndependentTree>
   );
 }
@@ -67,6 +71,7 @@ function TabChips({ state, navigation }: BottomTabBarProps): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
+const useStyles = themedStyles(({ radius, space }) => ({
+  add: { marginHorizontal: space.lg, marginVertical: space.sm, borderRadius: radius.pill },
   chips: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
 }));

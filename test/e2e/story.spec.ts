@@ -1,0 +1,85 @@
+import type { Locator } from '@playwright/test';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { PASSWORD, uniqueEmail } from '../support/business';
+import { button, callBack, EMPTY_LINE, field, history, row, showTab, textsTo } from './host';
+import { expect, signIn, test } from './support';
+
+async function scan(code: Locator) {
+  const { data, width, height } = PNG.sync.read(await code.screenshot({ animations: 'disabled' }));
+  return jsQR(new Uint8ClampedArray(data), width, height)?.data ?? 'unreadable';
+}
+
+test('a new business runs its first guest from the QR code to served', async ({
+  page: host,
+  newDevice,
+  server,
+}) => {
+  const login = { email: uniqueEmail(), password: PASSWORD };
+  const phone = '+12025550177';
+  const desk = await newDevice({ viewport: { width: 1280, height: 800 } });
+  const guest = await newDevice();
+
+  async function expectStaffToSee(status: string) {
+    for (const device of [host, desk])
+      await expect(row(device, 'Lucía Vega')).toContainText(status);
+  }
+
+  await test.step('the owner signs up and creates a location', async () => {
+    await host.goto('/sign-up');
+    await field(host, 'Business name').fill('Juniper');
+    await field(host, 'Email').fill(login.email);
+    await host.getByLabel('Password', { exact: true }).fill(login.password);
+    await button(host, 'Create account').click();
+    await field(host, 'Location name').fill('Juniper Downtown');
+    await button(host, 'Create location').click();
+    await expect(host.getByText(EMPTY_LINE)).toBeVisible();
+    await signIn(desk, login);
+  });
+
+  await test.step('a guest scans the code and joins', async () => {
+    await button(host, 'Show the check-in QR code').click();
+    const sheet = host.getByRole('dialog');
+    const link = await scan(sheet.getByRole('img', { name: 'QR code' }));
+    await expect(sheet.getByText(link, { exact: true })).toBeVisible();
+    await button(host, 'Close').click();
+
+    await guest.goto(link);
+    await guest.getByLabel('Name').fill('Lucía Vega');
+    await guest.getByLabel('Mobile number').fill('202 555 0177');
+    await button(guest, 'Join the line').click();
+    await expect(guest.getByText('Your place in line')).toBeVisible();
+    await expect(guest).toHaveTitle(/Number 1 in line/);
+    await expectStaffToSee('Waiting');
+  });
+
+  await test.step('the host notifies, and the guest gets a text', async () => {
+    await button(host, 'Notify Lucía Vega').click();
+    await expect
+      .poll(() => textsTo(server, phone, 'ready'))
+      .toMatchObject([{ body: expect.stringContaining('your turn') }]);
+    await expect(guest.getByRole('heading', { name: 'It’s your turn' })).toBeVisible();
+    await expectStaffToSee('Notified');
+  });
+
+  await test.step('the guest replies Y', async () => {
+    await callBack(server, '/inbound', { from: phone, body: 'Y' });
+    await expect(guest.getByRole('heading', { name: 'See you in a moment' })).toBeVisible();
+    await expectStaffToSee('Confirmed');
+  });
+
+  await test.step('the desk serves them', async () => {
+    await button(desk, 'Open Lucía Vega').click();
+    await button(desk, 'Serve Lucía Vega').click();
+    await expect(guest.getByRole('heading', { name: 'Thanks for coming' })).toBeVisible();
+    for (const device of [host, desk]) await showTab(device, 'Served/Cancelled');
+    await expectStaffToSee('Served');
+    await showTab(desk, 'History');
+    await expect(history(desk)).toHaveText([
+      /^Joined the line.*by the guest$/,
+      new RegExp(`^Notified.*by ${login.email}$`),
+      /^Confirmed.*by the guest$/,
+      new RegExp(`^Served.*by ${login.email}$`),
+    ]);
+  });
+});
