@@ -1,13 +1,10 @@
 import { parseArgs } from 'node:util';
 import { chooseAddresses } from './addresses';
 import { startAppServer } from './appServer';
+import { claimDevDatabase } from './devDatabase';
 import { startDevServer } from './devServer';
 import { directions } from './directions';
-import { ensureDatabase } from './postgres';
 import { SetupProblem } from './SetupProblem';
-
-/** Always one of its own, so that test logins never land in a database that DATABASE_URL names. */
-const DATABASE = 'turnlark_dev';
 
 /** Keeps listening, because Ctrl-C arrives from the terminal and again through npm. */
 function askedToStop(): Promise<true> {
@@ -19,7 +16,7 @@ function askedToStop(): Promise<true> {
 async function develop(): Promise<void> {
   const { values } = parseArgs({ options: { lan: { type: 'boolean', default: false } } });
   const addresses = await chooseAddresses(values.lan);
-  const server = await startDevServer(addresses, await ensureDatabase(DATABASE));
+  const server = await startDevServer(addresses, await claimDevDatabase());
   const welcome = await directions(server.context, addresses);
   const app = startAppServer(addresses, () => console.log(welcome));
 

@@ -4,11 +4,12 @@ import { SetupProblem } from './SetupProblem';
 
 /** Where Debian and Fedora, then Homebrew and Postgres.app, keep the server's socket. */
 const SOCKET_DIRS = ['/var/run/postgresql', '/tmp'];
+const NO_SUCH_DATABASE = '3D000';
 const OR_SET_URL = 'Or set DATABASE_URL to postgres://USER:PASSWORD@HOST:5432/postgres.';
 
 let found: Promise<string> | undefined;
 
-/** The address of a running PostgreSQL server on which we may create databases. */
+/** The address of a running PostgreSQL server: DATABASE_URL, or else this computer's. */
 export function findPostgres(): Promise<string> {
   const givenUrl = process.env.DATABASE_URL;
   found ??= givenUrl ? checkGivenServer(givenUrl) : findLocalServer();
@@ -19,10 +20,11 @@ export function findPostgres(): Promise<string> {
 export async function ensureDatabase(name: string): Promise<string> {
   const serverUrl = await findPostgres();
   const existing = await query(serverUrl, 'SELECT 1 FROM pg_database WHERE datname = $1', [name]);
-  if (existing.length === 0) await query(serverUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
-  const url = new URL(serverUrl);
-  url.pathname = name;
-  return url.href;
+  if (existing.length === 0) {
+    requireCreateDb(await readRole(serverUrl));
+    await query(serverUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+  }
+  return withDatabase(serverUrl, name);
 }
 
 export async function dropDatabase(name: string): Promise<void> {
@@ -30,15 +32,24 @@ export async function dropDatabase(name: string): Promise<void> {
   await query(await findPostgres(), sql);
 }
 
+function withDatabase(serverUrl: string, name: string): string {
+  // Not through URL, which refuses the socket form postgres://user@/database.
+  return serverUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${encodeURIComponent(name)}`);
+}
+
 export async function checkGivenServer(url: string): Promise<string> {
-  const role = await readRole(url).catch((error: NodeJS.ErrnoException) => {
+  try {
+    await readRole(url);
+    return url;
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    const defaultUrl = withDatabase(url, 'postgres');
+    if (code === NO_SUCH_DATABASE && url !== defaultUrl) return checkGivenServer(defaultUrl);
     throw new SetupProblem(
-      `Could not use the PostgreSQL server in DATABASE_URL (${error.message || error.code}).`,
+      `Could not use the PostgreSQL server in DATABASE_URL (${message || code}).`,
       'Check the address, or unset it to use the server on this computer.',
     );
-  });
-  requireCreateDb(role);
-  return url;
+  }
 }
 
 async function findLocalServer(): Promise<string> {
@@ -94,7 +105,7 @@ function requireCreateDb({ name, mayCreate }: Role): void {
   );
 }
 
-async function query<Row extends object>(
+export async function query<Row extends object>(
   url: string,
   sql: string,
   values?: string[],

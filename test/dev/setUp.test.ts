@@ -3,7 +3,8 @@ import { createServer, type AddressInfo } from 'node:net';
 import type { NetworkInterfaceInfo } from 'node:os';
 import { expect, onTestFinished, test } from 'vitest';
 import { chooseAddresses } from '../../dev/addresses';
-import { checkGivenServer } from '../../dev/postgres';
+import { claimDevDatabase } from '../../dev/devDatabase';
+import { checkGivenServer, dropDatabase, query } from '../../dev/postgres';
 
 function adapter(address: string, internal = false) {
   return [{ address, internal, family: 'IPv4' } as NetworkInterfaceInfo];
@@ -41,4 +42,15 @@ test('a DATABASE_URL that does not answer is named, without its password', async
   const { message } = await checkGivenServer(url).catch((error) => error);
   expect(message).toContain('DATABASE_URL');
   expect(message).not.toContain('hunter2');
+});
+
+test('development takes an empty database or its own, and never one with other data', async () => {
+  const name = `turnlark_test_claim_${process.pid}`;
+  onTestFinished(() => dropDatabase(name));
+  const url = await claimDevDatabase(name);
+  await query(url, 'CREATE TABLE accounts ()');
+  expect(await claimDevDatabase(name)).toBe(url);
+
+  await query(url, 'DROP SCHEMA demo');
+  await expect(claimDevDatabase(name)).rejects.toThrow('already holds other data');
 });
