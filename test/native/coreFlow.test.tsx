@@ -1,0 +1,61 @@
+import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import { configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { createServices } from '@/services/createServices';
+import { ServicesContext } from '@/services/ServicesContext';
+import { startServerProcess } from './serverProcess';
+
+configure({ asyncUtilTimeout: 20_000 });
+const user = userEvent.setup();
+
+let server: Awaited<ReturnType<typeof startServerProcess>>;
+beforeAll(async () => {
+  server = await startServerProcess();
+});
+afterAll(() => server.close());
+
+async function press(name: string) {
+  await user.press(await screen.findByRole(/button|link|tab/, { name, disabled: false }));
+}
+
+async function fill(label: string, text: string) {
+  await user.paste(await screen.findByLabelText(label), text);
+}
+
+test('an owner signs up, opens a line, and notifies and serves a guest who replies Y', async () => {
+  // renderRouter would switch to fake timers, which a real server cannot follow.
+  render(
+    <ServicesContext value={createServices(server.url)}>
+      <ExpoRoot context={getMockContext('./app')} location="/" />
+    </ServicesContext>,
+  );
+
+  await press('Create an account');
+  await fill('Business name', 'Juniper Kitchen');
+  await fill('Email', 'owner@example.com');
+  await fill('Password', 'correct horse battery');
+  await press('Create account');
+  await press('Create location');
+  await screen.findByText('No one waiting — add a guest or share your check-in link');
+
+  await press('Add guest');
+  await fill('Mobile number', '(202) 555-0123');
+  await fill('Name', 'Ana');
+  await press('Save');
+  await screen.findByLabelText('Position 1');
+
+  await press('Notify Ana');
+  await waitFor(async () => {
+    expect((await server.sentTexts()).at(-1)).toMatchObject({ kind: 'ready', to: '+12025550123' });
+  });
+  await server.reply('+12025550123', 'Y');
+  await screen.findByText('Confirmed');
+
+  await press('Open Ana');
+  await screen.findByText('Y');
+  await press('Serve');
+  await press('Back');
+  await press('Served/Cancelled');
+  await screen.findByRole('button', { name: 'Restore Ana' });
+});

@@ -1,0 +1,27 @@
+import axios from 'axios';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import type { SentText } from '../../dev/standIns/gateway';
+
+/** The real server, in a process of its own since it cannot load under React Native's preset. */
+export async function startServerProcess() {
+  const child = fork(require.resolve('./serverMain'), { execArgv: ['--import', 'tsx'] });
+  const exited = once(child, 'exit');
+  const [started] = await Promise.race([once(child, 'message'), exited]);
+  if (!started?.url) throw new Error('The server did not start');
+  const { url, gatewayToken } = started as { url: string; gatewayToken: string };
+
+  return {
+    url,
+    async sentTexts() {
+      child.send('texts');
+      return (await once(child, 'message'))[0] as SentText[];
+    },
+    reply: (from: string, body: string) =>
+      axios.post(`${url}/inbound`, { from, body }, { params: { token: gatewayToken } }),
+    async close() {
+      child.disconnect();
+      await exited;
+    },
+  };
+}
