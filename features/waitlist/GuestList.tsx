@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Entry } from '@turnlark/rules/types/entry';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -11,17 +11,21 @@ import { useLine } from '@/features/sync/useLine';
 import { themedStyles } from '@/theme/themedStyles';
 import { GuestRow } from './GuestRow';
 import type { ListItem } from './listItems';
+import { useHasLayout } from './useHasLayout';
 
 type Props = Pick<
   FlashListProps<ListItem>,
   'data' | 'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'
 >;
 
-export function GuestList(list: Props): ReactElement {
+export function GuestList(list: Props): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation('waitlist');
   const { pendingIds } = useLine();
   const takeAction = useTakeAction();
+  const hasLayout = useHasLayout();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const scrolledTo = useRef(0);
   const [lastTap, settle] = useSettling<{ id: string; action: HostAction }>();
 
   /** Notify changes only its own button. Any other action moves rows under the finger. */
@@ -51,8 +55,16 @@ export function GuestList(list: Props): ReactElement {
     );
   }
 
+  if (!hasLayout) return null;
   return (
     <FlashList
+      ref={listRef}
+      onScroll={({ nativeEvent }) => {
+        scrolledTo.current = nativeEvent.contentOffset.y;
+      }}
+      onLoad={() =>
+        listRef.current?.scrollToOffset({ offset: scrolledTo.current, animated: false })
+      }
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -9,6 +10,7 @@ import { useEntry } from '@/features/sync/useEntry';
 import { themedStyles } from '@/theme/themedStyles';
 import { useIsWide } from '@/theme/useIsWide';
 import { LineTabs } from './LineTabs';
+import { PageFocusContext } from './PageFocusContext';
 import { SelectionContext } from './SelectionContext';
 
 /** The lists and, on a wide screen, the chosen guest beside them. */
@@ -16,12 +18,15 @@ export function LinePanes(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation(['waitlist', 'guest']);
   const isWide = useIsWide();
+  const isFocused = useIsFocused();
   const [selectedId, select] = useState<string>();
   return (
     <View style={styles.panes}>
       <View style={[styles.lists, isWide && styles.listsBeside]}>
         <SelectionContext value={isWide ? { selectedId, select } : null}>
-          <LineTabs />
+          <PageFocusContext value={isFocused}>
+            <LineTabs />
+          </PageFocusContext>
         </SelectionContext>
       </View>
       {isWide && (

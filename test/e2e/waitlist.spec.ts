@@ -149,3 +149,16 @@ test('offline, Notify is disabled and Serve waits as pending', async ({
   await expect.poll(async () => (await business.readEntry(ana.id)).status).toBe('served');
   await expect(messages(page)).toHaveCount(1);
 });
+
+test('the list keeps its place while a guest is opened', async ({ staffPage: page, business }) => {
+  for (let place = 1; place <= 40; place++) await business.addGuest({ name: `Guest ${place}` });
+  await expect(page.getByRole('tab', { name: 'Waiting 40' })).toBeVisible();
+  await row(page, 'Guest 1').hover();
+  await page.mouse.wheel(0, 2_600);
+  await expect(row(page, 'Guest 30')).toBeInViewport();
+
+  await button(page, 'Open Guest 30').click();
+  await expect(messages(page)).toHaveCount(1);
+  await button(page, 'Back').click();
+  await expect(row(page, 'Guest 30')).toBeInViewport();
+});
