@@ -2,16 +2,15 @@ import { isDeepStrictEqual } from 'node:util';
 import { compareText } from '@turnlark/rules/line/order';
 import type { Entry } from '@turnlark/rules/types/entry';
 import type { Pace } from '@turnlark/rules/types/line';
-import type { Namespace, Socket } from 'socket.io';
+import type { DefaultEventsMap, Namespace, Socket } from 'socket.io';
 import { ownEntry, type OwnEntry, type RoomState, type Spot, type Venue } from '../room/state';
 import { Groups } from './Groups';
 import type { GuestEvents, Step } from './protocol';
 
-type NoEvents = Record<string, never>;
 type Identity = { token: string; entryId: string; locationId: string };
 
-export type GuestNamespace = Namespace<NoEvents, GuestEvents, NoEvents, Identity>;
-export type GuestSocket = Socket<NoEvents, GuestEvents, NoEvents, Identity>;
+export type GuestNamespace = Namespace<DefaultEventsMap, GuestEvents, DefaultEventsMap, Identity>;
+export type GuestSocket = Socket<DefaultEventsMap, GuestEvents, DefaultEventsMap, Identity>;
 
 /** A step with the entry that made it, which stays on the server. */
 export type EntryStep = Step & { id: string };
