@@ -53,6 +53,10 @@ describe.each(['/inbound', '/status'])('%s', (path) => {
       callBack(tokenless, `${path}?token=`, body, null),
     ]);
     expect(answers.map(({ status }) => status)).toEqual(answers.map(() => 401));
+    for (const { body } of answers)
+      expect(body).toMatchObject({
+        error: { code: 'gatewayTokenWrong', message: expect.stringContaining('GATEWAY_TOKEN') },
+      });
     expect(await thread()).toEqual([message]);
   });
 
@@ -99,12 +103,36 @@ describe('a delivery status', () => {
       .toMatchObject({ lastMessageStatus: 'delivered' });
   });
 
-  test('settles an unknown outcome by our own id', async () => {
+  test.each([
+    [['sent'], { status: 'sent', failure: null }],
+    [['delivered'], { status: 'delivered', failure: null }],
+    [['failed', 'sent'], { status: 'failed', failure: 'undelivered' }],
+  ])('%j settles an unknown outcome by our own id', async (statuses, settled) => {
     gateway.answer(() => Promise.reject(new Error('No answer')));
     const { message, thread } = await addTexted();
     expect(message.failure).toBe('outcomeUnknown');
-    await report(message.id, 'delivered');
-    expect(await thread()).toMatchObject([{ status: 'delivered', failure: null }]);
+    for (const status of statuses) await report(message.id, status);
+    expect(await thread()).toMatchObject([settled]);
+  });
+
+  test('of sent counts when the send then ends without an answer', async () => {
+    gateway.answer(async ({ ref }) => {
+      await report(ref, 'sent');
+      throw new Error('No answer');
+    });
+    const ana = await business.addGuest();
+    await expect
+      .poll(() => business.readEntry(ana.id))
+      .toMatchObject({ lastMessageStatus: 'sent' });
+  });
+
+  test('of failed sends an SMS for a WhatsApp text whose outcome was unknown', async () => {
+    gateway.answer(({ channel }) =>
+      channel === 'whatsapp' ? Promise.reject(new Error('No answer')) : undefined,
+    );
+    const { message, thread } = await addTexted({ channel: 'whatsapp' });
+    await report(message.id, 'failed');
+    expect(await thread()).toMatchObject([{ status: 'sent', channel: 'sms', fellBack: true }]);
   });
 
   test('of a failed WhatsApp text sends one SMS, however often it comes', async () => {

@@ -2,7 +2,7 @@ import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { findPostgres } from '../../dev/postgres';
 import { LANE_WIDTH } from '../../server/src/texts/queue';
-import { newBusiness, waitUntil, type TestServerOptions } from '../support';
+import { newBusiness, waitUntil, type Business, type TestServerOptions } from '../support';
 import { createScriptedGateway, settledThread, startOwnServer } from './texting';
 
 async function setUp(options?: TestServerOptions) {
@@ -48,6 +48,31 @@ test('a text stuck behind a hanging gateway fails, and Retry starts its wait ane
   release();
   expect(await settledThread(business, ana)).toMatchObject([{ status: 'sent' }]);
   expect(gateway.sentTo(ben)).toEqual([]);
+});
+
+test('a text behind a moving backlog waits its turn, while a stalled account’s fails', async () => {
+  const { gateway, server, business, alterTexts } = await setUp();
+  const stalled = await newBusiness(server);
+  server.clock.advanceMinutes(1);
+  await settledThread(business, await business.addGuest());
+  const release = gateway.hold();
+
+  async function queueBehindJoinText(owner: Business) {
+    const guest = await owner.addGuest();
+    await waitUntil(() => gateway.sentTo(guest).length);
+    await owner.act(guest.id, 'notify');
+    await alterTexts(guest, `queued_at = ${LONG_AGO}`);
+    return guest;
+  }
+  const ana = await queueBehindJoinText(business);
+  const ben = await queueBehindJoinText(stalled);
+  await expect.poll(() => stalled.readEntry(ben.id)).toMatchObject({ lastMessageStatus: 'failed' });
+
+  release();
+  expect(await settledThread(business, ana)).toMatchObject([
+    { status: 'sent' },
+    { status: 'sent' },
+  ]);
 });
 
 test('an outcome outlasts a database outage', async () => {

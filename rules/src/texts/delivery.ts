@@ -4,15 +4,20 @@ import { Refusal } from '../refusal';
 import type { Message, MessageFailure, MessageStatus } from '../types/message';
 import { admitText } from './outbox';
 
-// Proof of delivery outranks a failure, which may only have been a timeout.
-const PROGRESS: Record<MessageStatus, number> = {
+// Any word from the gateway outranks not knowing, and proof of delivery outranks a failure.
+const PROGRESS: Record<MessageStatus | 'outcomeUnknown', number> = {
   queued: 0,
-  sent: 1,
-  failed: 2,
-  delivered: 3,
-  skipped: 3,
-  received: 3,
+  outcomeUnknown: 1,
+  sent: 2,
+  failed: 3,
+  delivered: 4,
+  skipped: 4,
+  received: 4,
 };
+
+function progressOf({ status, failure }: Message | DeliveryReport): number {
+  return PROGRESS[failure === 'outcomeUnknown' ? failure : status];
+}
 
 /** Failures after which WhatsApp surely did not deliver, so an SMS cannot be a second copy. */
 const FALLS_BACK: readonly (MessageFailure | undefined)[] = [
@@ -31,7 +36,7 @@ function updateMessage(draft: Draft, message: Message, patch: Partial<Message>):
 
 export function recordDelivery(draft: Draft, report: DeliveryReport): void {
   const message = draft.message(report.messageId);
-  if (!message || PROGRESS[report.status] <= PROGRESS[message.status]) return;
+  if (!message || progressOf(report) <= progressOf(message)) return;
 
   if (
     report.status === 'failed' &&

@@ -13,6 +13,14 @@ export function failed(messageId: string, failure: MessageFailure): DeliveryRepo
   return { messageId, status: 'failed', failure };
 }
 
+/** Whether the gateway answered, be it with a refusal. */
+export function gotThrough(outcome: SendOutcome): boolean {
+  if (!('status' in outcome)) return false;
+  return (
+    outcome.status === 'sent' || outcome.status === 'delivered' || outcome.failure === 'refused'
+  );
+}
+
 function outcomeOf({ id, attempts }: ClaimedText, { status, providerId }: SendResult): SendOutcome {
   if (status === 'failed') return failed(id, 'refused');
   if (status !== 'unreachable') return { messageId: id, status, providerId: providerId ?? id };

@@ -20,7 +20,7 @@ function requireGatewayToken(settings: Settings): RequestHandler {
 
   return (request, _response, next) => {
     if (!matches(bearerToken(request)) && !matches(request.query.token))
-      throw new Refusal('signedOut', 'signedOut');
+      throw new Refusal('signedOut', 'gatewayTokenWrong');
     next();
   };
 }

@@ -1,5 +1,6 @@
 // The longest wait, then the longest claim, and a sweep after each, come to 30 seconds.
 export const SWEEP_EVERY_MS = 1_000;
+/** Applies only once none of the account's sends has got through for as long. */
 export const LONGEST_WAIT_MS = 15_000;
 export const LONGEST_CLAIM_MS = 13_000;
 

@@ -96,6 +96,8 @@ interface OverdueSearch {
   abandoned: boolean;
   unsent: boolean;
   exceptIds: string[];
+  /** Unsent texts in these locations' accounts are only waiting their turn. */
+  movingLocationIds: string[];
 }
 
 /** Claims texts that are past a deadline, so that one server alone fails them and none sends them. */
@@ -106,10 +108,13 @@ export function claimOverdue(db: Database, search: OverdueSearch): Promise<Overd
          AND id <> ALL($3::uuid[]) FOR NO KEY UPDATE SKIP LOCKED
      ), unsent AS (
        SELECT id FROM messages WHERE $2 AND ${UNCLAIMED}
-         AND queued_at < now() - interval '${LONGEST_WAIT_MS} ms' FOR NO KEY UPDATE SKIP LOCKED
+         AND queued_at < now() - interval '${LONGEST_WAIT_MS} ms'
+         AND location_id NOT IN (
+           SELECT id FROM locations WHERE account_id IN (SELECT account_id FROM locations WHERE id = ANY($4::uuid[]))
+         ) FOR NO KEY UPDATE SKIP LOCKED
      )
      UPDATE messages SET claimed_at = now() WHERE id = ANY(ARRAY(TABLE abandoned UNION ALL TABLE unsent))
      RETURNING id, location_id AS "locationId", id IN (TABLE abandoned) AS abandoned`,
-    [search.abandoned, search.unsent, search.exceptIds],
+    [search.abandoned, search.unsent, search.exceptIds, search.movingLocationIds],
   );
 }

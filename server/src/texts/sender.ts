@@ -29,7 +29,7 @@ export function startSender(context: ServerContext): () => Promise<void> {
   const justCalled = new Set<string>();
   const claimer = new Batcher(claim);
   const recorder = createRecorder(context, wake);
-  const failOverdue = createOverdueSweep(context, recorder);
+  const overdue = createOverdueSweep(context, recorder);
   let lastClaimAt = -Infinity;
   let stopped = false;
 
@@ -40,6 +40,7 @@ export function startSender(context: ServerContext): () => Promise<void> {
   async function send(text: ClaimedText): Promise<void> {
     const outcome = await attemptSend(context, text);
     sending.delete(text);
+    overdue.noteOutcome(text.locationId, outcome);
     recorder.record(text.locationId, outcome, text.urgent || justCalled.has(text.entryId));
     wake(text.urgent);
   }
@@ -70,7 +71,7 @@ export function startSender(context: ServerContext): () => Promise<void> {
   const sweeps = [
     repeat(log, SWEEP_EVERY_MS, async () => {
       wake(false);
-      await failOverdue([...sending.keys()].map(({ id }) => id));
+      await overdue.run([...sending.keys()].map(({ id }) => id));
     }),
     repeat(log, SWEEP_EVERY_MS, () => applyEarlyStatuses(context)),
     repeat(log, TIDY_EVERY_MS, async () => {

@@ -4,19 +4,21 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { failed } from './attempt';
 
-type SentText = Pick<Message, 'id' | 'locationId' | 'channel'>;
+type SentText = Pick<Message, 'id' | 'locationId' | 'channel' | 'failure'>;
 
 /** The latest one, since a gateway may use an id again. */
 function sentTextSql(providerId: string): string {
-  return `SELECT id, location_id AS "locationId", channel FROM messages
+  return `SELECT id, location_id AS "locationId", channel, failure FROM messages
     WHERE provider_id = ${providerId} ORDER BY seq DESC LIMIT 1`;
 }
 
 async function applyStatus(
   { line }: ServerContext,
-  { id, locationId, channel }: SentText,
+  { id, locationId, channel, failure }: SentText,
   status: GatewayStatus,
 ): Promise<void> {
+  // Any other text with a provider's id is at least sent, so the line need not be locked.
+  if (status === 'sent' && failure !== 'outcomeUnknown') return;
   const report = status === 'failed' ? failed(id, 'undelivered') : { messageId: id, status };
   await line.write({
     locationId,
@@ -32,8 +34,6 @@ export async function receiveStatus(
   context: ServerContext,
   { providerId, status }: StatusUpdate,
 ): Promise<void> {
-  // Every text that has a provider's id is already past "queued".
-  if (status === 'sent') return;
   const [text] = await context.db.rows<SentText>(sentTextSql('$1'), [providerId]);
   if (text) return applyStatus(context, text, status);
   await context.db.rows(
@@ -43,7 +43,7 @@ export async function receiveStatus(
 }
 
 export async function applyEarlyStatuses(context: ServerContext): Promise<void> {
-  // Of two for one text, "delivered" sorts first and wins.
+  // Of several for one text, the furthest sorts first and wins: delivered, failed, sent.
   const matched = await context.db.rows<SentText & StatusUpdate>(
     `SELECT DISTINCT ON (provider_id) provider_id AS "providerId", status, sent.*
      FROM early_statuses early, LATERAL (${sentTextSql('early.provider_id')}) sent
@@ -51,9 +51,12 @@ export async function applyEarlyStatuses(context: ServerContext): Promise<void> 
   );
   if (matched.length === 0) return;
   await Promise.all(matched.map((text) => applyStatus(context, text, text.status)));
-  await context.db.rows('DELETE FROM early_statuses WHERE provider_id = ANY($1)', [
-    matched.map(({ providerId }) => providerId),
-  ]);
+  // A further status that was stored meanwhile stays for the next round.
+  await context.db.rows(
+    `DELETE FROM early_statuses early USING json_to_recordset($1::json) AS applied("providerId" text, status text)
+     WHERE early.provider_id = applied."providerId" AND early.status >= applied.status`,
+    [JSON.stringify(matched)],
+  );
 }
 
 export async function forgetUnmatchedStatuses(db: Database): Promise<void> {
