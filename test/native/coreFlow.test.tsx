@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
-import { configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { createServices } from '@/services/createServices';
@@ -7,6 +8,14 @@ import { ServicesContext } from '@/services/ServicesContext';
 import { startServerProcess } from './serverProcess';
 
 configure({ asyncUtilTimeout: 20_000 });
+// The cache's five-minute clean-up timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
 const user = userEvent.setup();
 
 let server: Awaited<ReturnType<typeof startServerProcess>>;
@@ -49,7 +58,7 @@ test('an owner signs up, opens a line, and notifies and serves a guest who repli
   await waitFor(async () => {
     expect((await server.sentTexts()).at(-1)).toMatchObject({ kind: 'ready', to: '+12025550123' });
   });
-  await server.reply('+12025550123', 'Y');
+  await act(() => server.reply('+12025550123', 'Y'));
   await screen.findByText('Confirmed');
 
   await press('Open Ana');

@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { NO_ANSWER } from '@/services/api/ApiError';
 import { newBusiness, startTestServer, waitUntil, type TestServer } from '../support';
 import { namesOf, openApp } from './device';
@@ -174,6 +174,8 @@ test("tabs see and keep each other's edits, and one sends them", async () => {
 test('an edit that cannot be stored says so, and is still sent', async () => {
   const business = await newBusiness(server);
   const app = await openApp(server, business);
+  // redux-persist logs the failure too.
+  onTestFinished(vi.spyOn(console, 'error').mockReturnValue().mockRestore);
   app.engine.services.storage.setItem = async (key) => {
     if (key.includes('edits')) throw new Error('The quota is exceeded');
   };
