@@ -9,13 +9,11 @@ import { useTheme } from '@/theme/useTheme';
 import { LinkActions } from './LinkActions';
 
 /** The current location's join link: as a QR code, as text, and to pass on. */
-export function CheckInLink({ codeSize }: { codeSize: number }): ReactElement | null {
+export function CheckInLink({ codeSize }: { codeSize: number }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation('checkin');
-  const location = useCurrentLocation();
-  if (!location) return null;
-  const { name, joinUrl } = location;
+  const { name, joinUrl } = useCurrentLocation();
   return (
     <>
       <AppText variant="small" color="textMuted">

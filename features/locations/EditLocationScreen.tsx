@@ -10,15 +10,14 @@ import { draftOf } from './locationDraft';
 import { LocationForm } from './LocationForm';
 import type { LocationInput } from './locationFormSchema';
 
-export function EditLocationScreen(): ReactElement | null {
+export function EditLocationScreen(): ReactElement {
   const { t } = useTranslation('locations', { keyPrefix: 'edit' });
   const { api } = useServices();
   const location = useCurrentLocation();
   const storeLocation = useStoreLocation();
-  if (!location) return null;
 
-  async function save(id: string, input: LocationInput): Promise<void> {
-    storeLocation(await api.call('updateLocation', { id, input }));
+  async function save(input: LocationInput): Promise<void> {
+    storeLocation(await api.call('updateLocation', { id: location.id, input }));
     showToast({ tone: 'success', message: t('saved') });
     router.dismissTo('/');
   }
@@ -32,7 +31,7 @@ export function EditLocationScreen(): ReactElement | null {
         subtitle={location.name}
         draft={draftOf(location)}
         submitLabel={t('submit')}
-        onSave={(input) => save(location.id, input)}
+        onSave={save}
       />
     </RequirePermission>
   );

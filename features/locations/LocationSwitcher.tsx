@@ -13,7 +13,7 @@ import { LocationsSheet } from './LocationsSheet';
 export function LocationSwitcher(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('locations');
-  const name = useCurrentLocation()?.name;
+  const { name } = useCurrentLocation();
   const [open, setOpen] = useState(false);
   return (
     <>

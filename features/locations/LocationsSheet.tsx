@@ -39,7 +39,7 @@ export function LocationsSheet({ visible, onClose }: Props): ReactElement {
   return (
     <Sheet visible={visible} title={t('switcher.title')} onClose={onClose}>
       {locations?.map(({ id, name }) => {
-        const isCurrent = id === current?.id;
+        const isCurrent = id === current.id;
         return (
           <MenuCard
             key={id}

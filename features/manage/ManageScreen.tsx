@@ -24,7 +24,7 @@ export function ManageScreen(): ReactElement {
   const mayAdd = useCan('addLocations');
   const [showingLink, setShowingLink] = useState(false);
   return (
-    <Page title={t('title')} subtitle={location?.name}>
+    <Page title={t('title')} subtitle={location.name}>
       <ScrollColumn>
         <View style={styles.section}>
           <SectionHeading>{t('location')}</SectionHeading>
