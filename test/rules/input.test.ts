@@ -40,3 +40,15 @@ test('local times are right across clock changes', () => {
   expect(resolveTime('2027-11-07T01:30', 'America/Denver')).toBe('2027-11-07T07:30:00.000Z');
   expect(resolveTime('2027-06-01T09:00', 'Asia/Kolkata')).toBe('2027-06-01T03:30:00.000Z');
 });
+
+test('null for an optional detail of a new guest is the same as leaving it out', () => {
+  const nulls = {
+    id: null,
+    channel: null,
+    notes: null,
+    appointmentAt: null,
+    noPhone: null,
+    madeAt: null,
+  };
+  expect(parse(nulls)).toEqual(parse({}));
+});

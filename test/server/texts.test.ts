@@ -4,6 +4,7 @@ import { LANE_WIDTH } from '../../server/src/texts/queue';
 import {
   newBusiness,
   startTestServer,
+  uniquePhone,
   waitUntil,
   type Business,
   type TestServer,
@@ -163,4 +164,13 @@ test('without a gateway a text fails and says why', async () => {
   expect(await settledThread(unconnected, await unconnected.addGuest())).toMatchObject([
     { status: 'failed', failure: 'noGateway' },
   ]);
+});
+
+test('a corrected number is not sent the waiting text with the old, dead link', async () => {
+  const { release } = await jamWithJoinTexts();
+  const { id } = await business.addGuest();
+  const ana = await business.api.call('editEntry', { id, input: { phone: uniquePhone() } });
+  release();
+  await queueEmptied();
+  expect(gateway.sentTo(ana)).toMatchObject([{ body: expect.stringContaining(ana.guestUrl!) }]);
 });

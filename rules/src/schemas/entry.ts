@@ -59,7 +59,17 @@ export const selfJoinSchema = yup.object({
   channel,
 });
 
-export const newEntrySchema = selfJoinSchema.shape({ id: uuid(), ...staffDetails });
+const optionalDetails = { id: uuid(), channel, ...staffDetails };
+
+/** Many JSON libraries write a detail that was left out as null. */
+function withoutNullOptions(sent: unknown): unknown {
+  if (typeof sent !== 'object' || sent === null || Array.isArray(sent)) return sent;
+  return Object.fromEntries(
+    Object.entries(sent).filter(([key, value]) => value !== null || !(key in optionalDetails)),
+  );
+}
+
+export const newEntrySchema = selfJoinSchema.shape(optionalDetails).transform(withoutNullOptions);
 
 export const entryEditSchema = yup.object({
   phone: phone({ required: false }),

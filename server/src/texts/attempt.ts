@@ -3,7 +3,9 @@ import { isPointless } from '@turnlark/rules/texts/pointless';
 import type { MessageFailure } from '@turnlark/rules/types/message';
 import pTimeout from 'p-timeout';
 import type { ServerContext } from '../context';
+import { guestPageUrl } from '../links';
 import type { SendResult } from '../parts';
+import type { Settings } from '../settings';
 import { BACKOFF_MS, SEND_TIMEOUT_MS } from './deadlines';
 import type { ClaimedText, Postponement } from './queue';
 
@@ -28,13 +30,23 @@ function outcomeOf({ id, attempts }: ClaimedText, { status, providerId }: SendRe
   return pauseMs === undefined ? failed(id, 'unreachable') : { id, attempts, pauseMs };
 }
 
+/** Correcting a guest's number replaces their link, which an earlier text may still hold. */
+function holdsDeadLink(settings: Settings, { body, guestToken }: ClaimedText): boolean {
+  const holdsLink = body.includes(guestPageUrl(settings, 'waitingRoom', ''));
+  return holdsLink && (guestToken === null || !body.includes(guestToken));
+}
+
 /** Hands a text to the gateway at most once. Never rejects. */
 export async function attemptSend(
-  { parts: { gateway }, log }: ServerContext,
+  { parts: { gateway }, log, settings }: ServerContext,
   text: ClaimedText,
 ): Promise<SendOutcome> {
   const { id, kind, phone } = text;
-  if (phone === null || isPointless(kind, { status: text.entryStatus }))
+  if (
+    phone === null ||
+    isPointless(kind, { status: text.entryStatus }) ||
+    holdsDeadLink(settings, text)
+  )
     return { messageId: id, status: 'skipped' };
   if (!gateway) return failed(id, 'noGateway');
   try {

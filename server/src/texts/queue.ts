@@ -13,6 +13,7 @@ export interface ClaimedText extends Pick<
   attempts: number;
   phone: string | null;
   entryStatus: EntryStatus;
+  guestToken: string | null;
   lane: string;
   /** A ready text, or one that a ready text is waiting behind. */
   urgent: boolean;
@@ -67,7 +68,7 @@ const CLAIM_SQL = `
   )
   SELECT id, location_id AS "locationId", entry_id AS "entryId", kind, channel, body, attempts, lane, urgent, guest.*
   FROM claimed JOIN locked USING (id),
-    LATERAL (SELECT phone, status AS "entryStatus" FROM entries WHERE id = entry_id LIMIT 1) guest
+    LATERAL (SELECT phone, status AS "entryStatus", guest_token AS "guestToken" FROM entries WHERE id = entry_id LIMIT 1) guest
   ORDER BY urgent DESC, seq`;
 
 /** Takes as many texts as the lanes have room for. No other server will send them. */
