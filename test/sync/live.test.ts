@@ -1,6 +1,6 @@
 import { plusMinutes } from '@turnlark/rules/time';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
-import { newBusiness, startTestServer, waitUntil, type TestServer } from '../support';
+import { newBusiness, startTestServer, type TestServer } from '../support';
 import { namesOf, openApp } from './device';
 import { gate } from './standIns';
 
