@@ -37,6 +37,14 @@ test('Restore returns a guest to their old place, for 24 hours', () => {
   expect(refusalOf(() => line.act(ana, 'restore'))).toBe('restoreExpired');
 });
 
+test('undoing Serve on a future booking takes it out of the line again', () => {
+  const line = memoryLine();
+  const ana = line.add('Ana', { appointmentAt: '2027-03-08T16:00' });
+  line.act(ana, 'serve');
+  line.act(ana, 'restore');
+  expect(line.get(ana)).toMatchObject({ status: 'waiting', joinedAt: null, ticket: null });
+});
+
 test('minutes waited stop when the wait ends', () => {
   const line = memoryLine();
   const ana = line.add('Ana');

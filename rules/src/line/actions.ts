@@ -30,6 +30,8 @@ function restore(draft: Draft, entry: Entry): void {
     cancelledAt: null,
     serviceMin: null,
     followUpAt: null,
+    // A booking that entered the line only by being served goes back to being expected.
+    ...(entry.dueAt && !entry.arrivedAt && !entry.notifiedAt && { joinedAt: null, ticket: null }),
   });
 }
 
