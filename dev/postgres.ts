@@ -28,8 +28,14 @@ export async function ensureDatabase(name: string): Promise<string> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  const sql = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`;
-  await query(await findPostgres(), sql);
+  const serverUrl = await findPostgres();
+  // FORCE may not end an autovacuum worker, which a plain DROP stops by itself.
+  await query(
+    serverUrl,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
+  );
+  await query(serverUrl, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
 }
 
 function withDatabase(serverUrl: string, name: string): string {

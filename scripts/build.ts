@@ -1,5 +1,6 @@
+// npm run build [-- FOLDER]. WEB_APP_DIR names a ready export of the web app.
 import { existsSync } from 'node:fs';
-import { rm, writeFile } from 'node:fs/promises';
+import { cp, rm, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 import rulesPackage from '../rules/package.json';
 import { buildGuestAssets } from '../server/guest/build';
@@ -13,10 +14,14 @@ const installedPackages = Object.keys({
   ...rulesPackage.dependencies,
 }).filter((name) => name !== rulesPackage.name && !existsSync(`server/node_modules/${name}`));
 
-await rm('dist', { recursive: true, force: true });
+const [outDir = 'dist'] = process.argv.slice(2);
+const { WEB_APP_DIR } = process.env;
+
+for (const part of ['server', 'guest', 'web'])
+  await rm(`${outDir}/${part}`, { recursive: true, force: true });
 await build({
   entryPoints: ['server/src/main.ts'],
-  outfile: 'dist/server/main.js',
+  outfile: `${outDir}/server/main.js`,
   bundle: true,
   external: installedPackages,
   platform: 'node',
@@ -25,6 +30,8 @@ await build({
   sourcemap: true,
   logLevel: 'info',
 });
-await writeFile('dist/server/package.json', JSON.stringify({ type: 'module' }));
-await buildGuestAssets('dist/guest');
-await exportWebApp('dist/web');
+await writeFile(`${outDir}/server/package.json`, JSON.stringify({ type: 'module' }));
+await buildGuestAssets(`${outDir}/guest`);
+await (WEB_APP_DIR
+  ? cp(WEB_APP_DIR, `${outDir}/web`, { recursive: true })
+  : exportWebApp(`${outDir}/web`));

@@ -1,11 +1,10 @@
 import { routes, type RouteAnswer, type RouteName } from '@turnlark/rules/routes/table';
-import type { EntryAnswer } from '@turnlark/rules/types/entry';
 import type { ErrorBody } from '@turnlark/rules/types/error';
 import { ApiError, isUnreachable } from './ApiError';
 import type { Api, ApiRequest, ApiResponse, CallOptions, CallWatcher, Transport } from './types';
 
 function errorFrom({ status, body }: ApiResponse): ApiError {
-  const { error, entry } = (body ?? {}) as Partial<ErrorBody> & { entry?: EntryAnswer };
+  const { error, entry } = (body ?? {}) as Partial<ErrorBody>;
   if (!error?.code) {
     return new ApiError(status, { code: isUnreachable(status) ? 'unreachable' : 'unexpected' });
   }

@@ -1,5 +1,5 @@
 import type { Problem } from '../refusal';
-import type { EntryView } from './entry';
+import type { EntryAnswer } from './entry';
 
 /** The body of every 4xx and 5xx answer. */
 export interface ErrorBody {
@@ -11,5 +11,5 @@ export interface ErrorBody {
     problems?: Record<string, Problem>;
   };
   /** With a 409: the entry as the server has it. */
-  entry?: EntryView;
+  entry?: EntryAnswer;
 }
