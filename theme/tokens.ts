@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = {
@@ -28,10 +30,19 @@ export const shadow = {
 } as const;
 
 /** Each weight is its own family: Android does not pick a loaded font by `fontWeight`. */
-export const fonts = {
+export const fontFaces = {
   regular: 'NotoSans_400Regular',
   semibold: 'NotoSans_600SemiBold',
   bold: 'NotoSans_700Bold',
+} as const;
+
+/** A browser draws in the system's typeface until ours arrives. */
+const FALLBACK = Platform.select({ web: ', system-ui, sans-serif', default: '' });
+
+export const fonts = {
+  regular: fontFaces.regular + FALLBACK,
+  semibold: fontFaces.semibold + FALLBACK,
+  bold: fontFaces.bold + FALLBACK,
 } as const;
 
 export const typography = {
