@@ -1,38 +1,45 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/showToast';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useStoreLocation } from '@/features/session/useStoreLocation';
 import { RequirePermission } from '@/features/shell/RequirePermission';
 import { useServices } from '@/services/ServicesContext';
-import { draftOf } from './locationDraft';
+import { changedSettings, draftOf } from './locationDraft';
 import { LocationForm } from './LocationForm';
 import type { LocationInput } from './locationFormSchema';
 
 export function EditLocationScreen(): ReactElement {
+  const { id } = useCurrentLocation();
+  return (
+    <RequirePermission to="editSettings">
+      <EditLocation key={id} />
+    </RequirePermission>
+  );
+}
+
+function EditLocation(): ReactElement {
   const { t } = useTranslation('locations', { keyPrefix: 'edit' });
   const { api } = useServices();
-  const location = useCurrentLocation();
+  const [opened] = useState(useCurrentLocation());
   const storeLocation = useStoreLocation();
 
-  async function save(input: LocationInput): Promise<void> {
-    storeLocation(await api.call('updateLocation', { id: location.id, input }));
+  async function save(saved: LocationInput): Promise<void> {
+    const input = changedSettings(opened, saved);
+    storeLocation(await api.call('updateLocation', { id: opened.id, input }));
     showToast({ tone: 'success', message: t('saved') });
     router.dismissTo('/');
   }
 
   return (
-    <RequirePermission to="editSettings">
-      <LocationForm
-        key={location.id}
-        back
-        title={t('title')}
-        subtitle={location.name}
-        draft={draftOf(location)}
-        submitLabel={t('submit')}
-        onSave={save}
-      />
-    </RequirePermission>
+    <LocationForm
+      back
+      title={t('title')}
+      subtitle={opened.name}
+      draft={draftOf(opened)}
+      submitLabel={t('submit')}
+      onSave={save}
+    />
   );
 }

@@ -3,6 +3,7 @@ import { COUNTRIES } from '@turnlark/rules/phones';
 import type { LocationSettings } from '@turnlark/rules/types/location';
 import { getCalendars, getLocales } from 'expo-localization';
 import { findZone } from './findZone';
+import type { LocationInput } from './locationFormSchema';
 
 /** A location as its form holds it: numbers are still text. */
 export type LocationDraft = Pick<LocationSettings, 'name' | 'tz' | 'country' | 'longTerm'> &
@@ -28,4 +29,16 @@ export function draftOf(location: LocationSettings): LocationDraft {
     lng: String(location.lng ?? ''),
     geofenceM: String(location.geofenceM),
   };
+}
+
+/** Only what was changed in this form, so that a colleague's edit to another setting survives. */
+export function changedSettings(
+  opened: LocationSettings,
+  saved: LocationInput,
+): Partial<LocationInput> {
+  return Object.fromEntries(
+    Object.entries(saved).filter(
+      ([setting, value]) => value !== opened[setting as keyof LocationSettings],
+    ),
+  );
 }

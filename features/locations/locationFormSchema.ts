@@ -1,3 +1,4 @@
+import { LOCATION_DEFAULTS } from '@turnlark/rules/locations';
 import { newLocationSchema } from '@turnlark/rules/schemas/location';
 import { problem } from '@turnlark/rules/schemas/parts';
 import { reach, type InferType, type NumberSchema } from 'yup';
@@ -14,7 +15,7 @@ function coordinate(schema: NumberSchema): NumberSchema<number | null | undefine
 export const locationFormSchema = newLocationSchema.shape({
   lat: coordinate(ruleFor('lat')),
   lng: coordinate(ruleFor('lng')),
-  geofenceM: ruleFor('geofenceM').default(0),
+  geofenceM: ruleFor('geofenceM').default(LOCATION_DEFAULTS.geofenceM),
   defaultServiceMin: ruleFor('defaultServiceMin').required(problem('required')),
 });
 
