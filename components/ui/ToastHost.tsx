@@ -81,6 +81,6 @@ const useStyles = themedStyles(({ colors, dark, radius, shadow }) => ({
     overflow: 'hidden',
   },
   stripe: { width: 5, alignSelf: 'stretch' },
-  message: { flex: 1, padding: space.md },
+  message: { flex: 1, minWidth: 0, padding: space.md },
   action: { paddingHorizontal: space.sm },
 }));
