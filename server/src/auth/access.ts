@@ -6,6 +6,7 @@ import type { Member } from '@turnlark/rules/types/account';
 import type { Location } from '@turnlark/rules/types/location';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { sharedLookup } from '../db/sharedLookup';
 import { keyedHash } from '../hashing';
 import { RENEWAL_DUE_SQL, renewSession } from './sessions';
 
@@ -32,9 +33,9 @@ interface Claim {
 }
 
 const LOCATION_ID_SQL: Record<Scope, string> = {
-  location: '$2',
-  entry: '(SELECT location_id FROM entries WHERE id = $2)',
-  message: '(SELECT location_id FROM messages WHERE id = $2)',
+  location: 'asked.id',
+  entry: '(SELECT location_id FROM entries WHERE id = asked.id)',
+  message: '(SELECT location_id FROM messages WHERE id = asked.id)',
 };
 
 const MEMBER_SQL = `json_build_object('id', members.id, 'accountId', account_id, 'email', email,
@@ -43,12 +44,24 @@ const MEMBER_SQL = `json_build_object('id', members.id, 'accountId', account_id,
 const SIGNED_IN_SQL = `FROM sessions JOIN members ON members.id = member_id
   WHERE expires_at > now() AND status = 'active'`;
 
-function accessSql(scope: Scope): string {
-  return `SELECT ${MEMBER_SQL}, ${RENEWAL_DUE_SQL} AS "renewalDue",
-    (SELECT json_build_object('id', id, 'accountId', account_id, 'tz', tz, 'country', country)
-     FROM locations WHERE id = ${LOCATION_ID_SQL[scope]}) AS location
-    ${SIGNED_IN_SQL} AND token_hash = $1`;
+type Found = Omit<Access, 'tokenHash'> & { renewalDue: boolean };
+type Asked = { tokenHash: string; id: string | null };
+
+function accessLookup(scope: Scope): (db: Database, asked: Asked) => Promise<Found | null> {
+  return sharedLookup(
+    '"tokenHash" text, id uuid',
+    `SELECT ${MEMBER_SQL}, ${RENEWAL_DUE_SQL} AS "renewalDue",
+       (SELECT json_build_object('id', id, 'accountId', account_id, 'tz', tz, 'country', country)
+        FROM locations WHERE id = ${LOCATION_ID_SQL[scope]}) AS location
+     ${SIGNED_IN_SQL} AND token_hash = asked."tokenHash"`,
+  );
 }
+
+const FIND_ACCESS = {
+  location: accessLookup('location'),
+  entry: accessLookup('entry'),
+  message: accessLookup('message'),
+};
 
 /** The one check for routes and sockets. It costs one statement. */
 export async function authorize(
@@ -57,10 +70,10 @@ export async function authorize(
 ): Promise<Access> {
   if (typeof token !== 'string') throw new Refusal('signedOut', 'signedOut');
   const tokenHash = keyedHash(settings, token);
-  const [found] = await db.rows<Omit<Access, 'tokenHash'> & { renewalDue: boolean }>(
-    accessSql(scope ?? 'location'),
-    [tokenHash, scope && typeof id === 'string' && UUID.test(id) ? id : null],
-  );
+  const found = await FIND_ACCESS[scope ?? 'location'](db, {
+    tokenHash,
+    id: scope && typeof id === 'string' && UUID.test(id) ? id : null,
+  });
   if (!found) throw new Refusal('signedOut', 'signedOut');
   const { member, location, renewalDue } = found;
 

@@ -3,15 +3,18 @@ import type { Entry } from '@turnlark/rules/types/entry';
 import type { Transaction } from 'sequelize';
 import type { Database } from '../db/database';
 
-/** Counts new entries as visits. Sorted, so that two locations lock shared guests in one order. */
-export function recordVisitsSql(accountId: string, newEntries: string): string {
+/**
+ * Counts new entries as visits, given their locations as `lines`. Sorted, so that two transactions
+ * lock shared guests in one order.
+ */
+export function recordVisitsSql(newEntries: string): string {
   return `INSERT INTO guests (account_id, phone_e164, name, last_fields, visit_count)
-    SELECT DISTINCT ON (phone) ${accountId}::uuid, phone, name, fields, count(*) OVER (PARTITION BY phone)
-    FROM json_to_recordset(${newEntries}) AS sent(phone text, name text, fields jsonb)
-    WHERE phone IS NOT NULL ORDER BY phone
+    SELECT DISTINCT ON ("accountId", phone) "accountId", phone, name, fields, count(*) OVER (PARTITION BY "accountId", phone)
+    FROM json_to_recordset(${newEntries}) AS sent("locationId" uuid, phone text, name text, fields jsonb)
+    JOIN lines ON lines.id = "locationId" WHERE phone IS NOT NULL ORDER BY "accountId", phone
     ON CONFLICT (account_id, phone_e164) DO UPDATE SET name = excluded.name,
       last_fields = excluded.last_fields, visit_count = guests.visit_count + excluded.visit_count
-    RETURNING id, phone_e164`;
+    RETURNING id, account_id, phone_e164`;
 }
 
 function editedPhones(changes: Change<Entry>[]): string[] {

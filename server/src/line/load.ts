@@ -1,7 +1,5 @@
 import type { Batch } from '@turnlark/rules/line/Batch';
-import type { Needs } from '@turnlark/rules/line/needs';
 import { PACE_WINDOW, type ServedSample } from '@turnlark/rules/line/pace';
-import { Refusal } from '@turnlark/rules/refusal';
 import type { Entry, Instant } from '@turnlark/rules/types/entry';
 import type { Message } from '@turnlark/rules/types/message';
 import type { Transaction } from 'sequelize';
@@ -9,65 +7,87 @@ import type { Database } from '../db/database';
 import type { LocationRow } from '../db/models/locations';
 import { isoText } from '../db/rawTable';
 import { Statement } from '../db/Statement';
+import type { LockedTurn } from './types';
 
 /** A backlog is worked off over several ticks, so that taps get the lock in between. */
 const DUE_PER_TICK = 500;
 
 /** Must be a statement of its own: one that waits for the lock still reads from before the wait. */
-export async function lockLocation(
+export async function lockLocations(
   db: Database,
   transaction: Transaction,
-  locationId: string,
-): Promise<LocationRow> {
-  const [location] = await db.rows<LocationRow>(
-    `SELECT ${db.raw.locations.columns} FROM locations WHERE id = $1 FOR NO KEY UPDATE`,
-    [locationId],
+  locationIds: string[],
+  wait: boolean,
+): Promise<Map<string, LocationRow>> {
+  const locations = await db.rows<LocationRow>(
+    `SELECT ${db.raw.locations.columns} FROM locations WHERE id = ANY($1::uuid[]) FOR NO KEY UPDATE ${wait ? '' : 'SKIP LOCKED'}`,
+    [locationIds],
     transaction,
   );
-  if (!location) throw new Refusal('missing', 'notFound');
-  return location;
+  return new Map(locations.map((location) => [location.id, location]));
+}
+
+async function loadMessages(
+  db: Database,
+  transaction: Transaction,
+  ids: string[],
+): Promise<Message[]> {
+  if (ids.length === 0) return [];
+  return db.rows(
+    `SELECT ${db.raw.messages.columns} FROM messages WHERE id = ANY($1::uuid[])`,
+    [ids],
+    transaction,
+  );
+}
+
+/** Conditions on `entries` for what a turn cannot name by id. */
+function searchesOf({ locationId, needs }: LockedTurn, sql: Statement, now: Instant): string[] {
+  const phones = needs.flatMap((need) => need.phones ?? []);
+  return [
+    phones.length > 0 &&
+      `phone = ANY(${sql.bind(phones)}) AND served_at IS NULL AND cancelled_at IS NULL`,
+    needs.some((need) => need.due) &&
+      `wake_at <= ${sql.bind(now)} ORDER BY wake_at LIMIT ${DUE_PER_TICK}`,
+  ].flatMap((search) => (search ? `location_id = ${sql.bind(locationId)} AND ${search}` : []));
+}
+
+function namedEntryIds({ needs }: LockedTurn): string[] {
+  return needs.flatMap((need) => need.entryIds ?? []);
 }
 
 export async function loadNeeds(
   db: Database,
   transaction: Transaction,
-  batch: Batch,
-  needs: Needs[],
+  turns: LockedTurn[],
   now: Instant,
 ): Promise<void> {
-  const messageIds = needs.flatMap((need) => need.messageIds ?? []);
-  const messages =
-    messageIds.length === 0
-      ? []
-      : await db.rows<Message>(
-          `SELECT ${db.raw.messages.columns} FROM messages WHERE id = ANY($1::uuid[]) AND location_id = $2`,
-          [messageIds, batch.location.id],
-          transaction,
-        );
-
-  const entryIds = [
-    ...needs.flatMap((need) => need.entryIds ?? []),
-    ...messages.map((message) => message.entryId),
-  ];
-  const phones = needs.flatMap((need) => need.phones ?? []);
-  const sql = new Statement();
-  const here = (): string => `location_id = ${sql.bind(batch.location.id)}`;
-  const conditions = [
-    // Not limited to this location, so that the rules can refuse an id that another one holds.
-    entryIds.length > 0 && `id = ANY(${sql.bind(entryIds)}::uuid[])`,
-    phones.length > 0 &&
-      `phone = ANY(${sql.bind(phones)}) AND ${here()} AND served_at IS NULL AND cancelled_at IS NULL`,
-    needs.some((need) => need.due) &&
-      `wake_at <= ${sql.bind(now)} AND ${here()} ORDER BY wake_at LIMIT ${DUE_PER_TICK}`,
-  ].filter(Boolean);
-  const selects = conditions.map(
-    (condition) => `(SELECT ${db.raw.entries.columns} FROM entries WHERE ${condition})`,
+  const messages = await loadMessages(
+    db,
+    transaction,
+    turns.flatMap(({ needs }) => needs.flatMap((need) => need.messageIds ?? [])),
   );
-  const entries =
-    selects.length === 0
-      ? []
-      : await db.rows<Entry>(selects.join(' UNION ALL '), sql.values, transaction);
-  batch.load({ entries, messages });
+  const entryIds = [...turns.flatMap(namedEntryIds), ...messages.map((message) => message.entryId)];
+  const sql = new Statement();
+  const conditions = turns.flatMap((turn) => searchesOf(turn, sql, now));
+  if (entryIds.length > 0) conditions.push(`id = ANY(${sql.bind(entryIds)}::uuid[])`);
+  if (conditions.length === 0) return;
+
+  const selects = conditions.map((condition) => `(SELECT * FROM entries WHERE ${condition})`);
+  const entries = await db.rows<Entry>(
+    `SELECT ${db.raw.entries.columns} FROM (${selects.join(' UNION ALL ')}) entries`,
+    sql.values,
+    transaction,
+  );
+  for (const turn of turns) {
+    const named = new Set(namedEntryIds(turn));
+    turn.batch.load({
+      // A named entry of another location is loaded too, so that the rules can refuse its id.
+      entries: entries.filter(
+        (entry) => entry.locationId === turn.locationId || named.has(entry.id),
+      ),
+      messages: messages.filter((message) => message.locationId === turn.locationId),
+    });
+  }
 }
 
 export async function loadWholeLine(

@@ -13,21 +13,28 @@ export interface ReceiptBook {
   recall(request: WriteRequest): Outcome | undefined;
   record(request: WriteRequest, outcome: Outcome): void;
   /** The entries that earlier outcomes name. */
-  recalledIds: string[];
+  recalledIds(locationId: string): string[];
   added: Receipt[];
 }
 
 export async function openReceipts(
   { db, settings }: WriterContext,
   transaction: Transaction,
-  scope: string,
   requests: WriteRequest[],
 ): Promise<ReceiptBook> {
   // Per actor, so that one caller cannot replay another's answer by guessing a key.
   const keys = new Map(
     requests.flatMap((request) =>
       request.idempotencyKey
-        ? [[request, keyedHash(settings, `${request.actor} ${request.idempotencyKey}`)] as const]
+        ? [
+            [
+              request,
+              keyedHash(
+                settings,
+                `${request.locationId} ${request.actor} ${request.idempotencyKey}`,
+              ),
+            ] as const,
+          ]
         : [],
     ),
   );
@@ -35,8 +42,8 @@ export async function openReceipts(
     keys.size === 0
       ? []
       : await db.rows<LineReceipt>(
-          `SELECT ${db.raw.receipts.columns} FROM receipts WHERE scope = $1 AND key = ANY($2)`,
-          [scope, [...keys.values()]],
+          `SELECT ${db.raw.receipts.columns} FROM receipts JOIN unnest($1::uuid[], $2::text[]) AS asked(scope, key) USING (scope, key)`,
+          [[...keys.keys()].map((request) => request.locationId), [...keys.values()]],
           transaction,
         );
   const byKey = new Map(stored.map((receipt) => [receipt.key, receipt]));
@@ -46,7 +53,8 @@ export async function openReceipts(
 
   return {
     added,
-    recalledIds: stored.flatMap((receipt) => receipt.outcome.entryIds),
+    recalledIds: (locationId) =>
+      stored.flatMap(({ scope, outcome }) => (scope === locationId ? outcome.entryIds : [])),
     recall: (request) => {
       const receipt = byKey.get(keys.get(request) ?? '');
       if (receipt && receipt.fingerprint !== fingerprintOf(request))
@@ -56,7 +64,12 @@ export async function openReceipts(
     record: (request, outcome) => {
       const key = keys.get(request);
       if (!key) return;
-      const receipt = { scope, key, fingerprint: fingerprintOf(request), outcome };
+      const receipt = {
+        scope: request.locationId,
+        key,
+        fingerprint: fingerprintOf(request),
+        outcome,
+      };
       byKey.set(key, receipt);
       added.push(receipt);
     },

@@ -1,8 +1,9 @@
-import type { Batch, Change } from '@turnlark/rules/line/Batch';
+import type { Change } from '@turnlark/rules/line/Batch';
 import type { Transaction } from 'sequelize';
 import type { Database } from '../db/database';
 import type { Receipt } from '../db/models/line';
 import { Statement } from '../db/Statement';
+import type { AppliedTurn } from './applyTurn';
 import { recordVisitsSql, refreshGuests } from './guests';
 
 function created<Row>(changes: Change<Row>[]): Row[] {
@@ -13,18 +14,17 @@ function updated<Row>(changes: Change<Row>[]): Row[] {
   return changes.filter((change) => change.before).map((change) => change.after);
 }
 
-/** Stores a whole batch in one statement, made of only the parts it needs. */
-export async function saveBatch(
+/** Stores a whole transaction's changes in one statement, made of only the parts it needs. */
+export async function saveTurns(
   db: Database,
   transaction: Transaction,
-  batch: Batch,
-  revision: number,
+  turns: AppliedTurn[],
   newReceipts: Receipt[],
 ): Promise<void> {
   const { entries, messages, auditEvents, receipts } = db.raw;
-  const { id: locationId, accountId } = batch.location;
-  const entryChanges = batch.entryChanges();
-  const messageChanges = batch.messageChanges();
+  const batches = turns.map((turn) => turn.batch);
+  const entryChanges = batches.flatMap((batch) => batch.entryChanges());
+  const messageChanges = batches.flatMap((batch) => batch.messageChanges());
   const sql = new Statement();
   const steps: string[] = [];
   const step = (rows: object[], write: (json: string) => string): void => {
@@ -33,8 +33,10 @@ export async function saveBatch(
 
   step(
     created(entryChanges),
-    (rows) => `visits AS (${recordVisitsSql(sql.bind(accountId), rows)}),
-    new_entries AS (${entries.insert(rows, { guest_id: 'visits.id' })} LEFT JOIN visits ON visits.phone_e164 = sent.phone)`,
+    (rows) => `visits AS (${recordVisitsSql(rows)}),
+    new_entries AS (${entries.insert(rows, { guest_id: 'visits.id' })}
+      JOIN lines ON lines.id = sent."locationId"
+      LEFT JOIN visits ON visits.account_id = lines."accountId" AND visits.phone_e164 = sent.phone)`,
   );
   step(
     updated(entryChanges),
@@ -47,15 +49,28 @@ export async function saveBatch(
     (rows) => `changed_messages AS (${messages.insert(rows)} ${messages.orReplace},
     attempts = 0, claimed_at = NULL, send_after = NULL)`,
   );
-  step(batch.changes.audits, (rows) => `new_audits AS (${auditEvents.insert(rows)})`);
+  step(
+    batches.flatMap((batch) => batch.changes.audits),
+    (rows) => `new_audits AS (${auditEvents.insert(rows)})`,
+  );
   step(newReceipts, (rows) => `new_receipts AS (${receipts.insert(rows)})`);
   if (steps.length === 0) return;
 
+  const lines = turns.map(({ batch, commit }) => ({
+    id: commit.locationId,
+    accountId: batch.location.accountId,
+    revision: commit.revision,
+    tally: batch.changes.tally,
+  }));
   await db.rows(
-    `WITH ${steps.join(', ')} UPDATE locations
-     SET revision = ${sql.bind(revision)}, tally = ${sql.json(batch.changes.tally)} WHERE id = ${sql.bind(locationId)}`,
+    `WITH lines AS (
+       SELECT * FROM json_to_recordset(${sql.json(lines)}) AS sent(id uuid, "accountId" uuid, revision int, tally jsonb)
+     ), ${steps.join(', ')}
+     UPDATE locations SET revision = lines.revision, tally = lines.tally FROM lines
+     WHERE locations.id = lines.id AND locations.id = ANY(ARRAY(SELECT id FROM lines))`,
     sql.values,
     transaction,
   );
-  await refreshGuests(db, transaction, accountId, entryChanges);
+  for (const batch of batches)
+    await refreshGuests(db, transaction, batch.location.accountId, batch.entryChanges());
 }

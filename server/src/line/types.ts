@@ -1,4 +1,6 @@
+import type { Batch } from '@turnlark/rules/line/Batch';
 import type { Command, Outcome } from '@turnlark/rules/line/commands';
+import type { Needs } from '@turnlark/rules/line/needs';
 import type { RankKey } from '@turnlark/rules/line/order';
 import type { EntryView } from '@turnlark/rules/types/entry';
 import type { LineEvent, Pace } from '@turnlark/rules/types/line';
@@ -20,6 +22,18 @@ export interface WriteRequest {
 export interface WriteResult extends Outcome {
   revision: number;
   entries: EntryView[];
+}
+
+/** The requests that one location has in one transaction. */
+export interface Turn<Request extends WriteRequest = WriteRequest> {
+  locationId: string;
+  requests: Request[];
+}
+
+export interface LockedTurn extends Turn {
+  batch: Batch;
+  needs: Needs[];
+  storedRevision: number;
 }
 
 /** The one way to change a line. Resolves after commit, or rejects with a `Refusal`. */

@@ -1,68 +1,128 @@
+import { needsOf } from '@turnlark/rules/line/needs';
 import { Refusal } from '@turnlark/rules/refusal';
-import { ConnectionError } from 'sequelize';
-import { runRequests } from './commit';
-import type { LineWriter, WriteRequest, WriteResult } from './types';
+import { isOutage } from '../db/outage';
+import { runTurns } from './commit';
+import type { LineWriter, Turn, WriteRequest, WriteResult } from './types';
 import type { WriterContext } from './writerContext';
 
-const MAX_BATCH = 200;
+const MAX_REQUESTS = 200;
+/** A turn that touches more rows than this would keep other locations waiting. */
+const MAX_SHARED_WEIGHT = 24;
+const SHARED_TRANSACTIONS = 2;
 
-interface Pending {
-  request: WriteRequest;
+interface Pending extends WriteRequest {
   resolve: (result: WriteResult) => void;
   reject: (error: unknown) => void;
 }
 
-function takeBatch(queue: Pending[]): Pending[] {
-  const loner = queue.findIndex(({ request }) => request.alongside);
-  return queue.splice(0, Math.min(MAX_BATCH, loner === -1 ? queue.length : Math.max(1, loner)));
+function weightOf({ command, alongside }: WriteRequest): number {
+  const { entryIds = [], messageIds = [], due } = needsOf(command);
+  return alongside || due ? Infinity : Math.max(1, entryIds.length + messageIds.length);
+}
+
+function nextRequests(queue: Pending[]): Pending[] {
+  const front = queue.slice(0, MAX_REQUESTS);
+  const loner = front.findIndex((request) => request.alongside);
+  return loner === -1 ? front : front.slice(0, Math.max(1, loner));
 }
 
 /**
- * Each location has at most one transaction open, so a busy one cannot drain the pool. Requests
- * that arrive meanwhile commit together in the next.
+ * A location is in at most one transaction at a time, so a busy one cannot drain the pool.
+ * Requests that arrive meanwhile commit together in its next turn. Small turns of many locations
+ * share a transaction, which never waits for a lock; any other turn gets its own.
  */
 export function createLineWriter(context: WriterContext): LineWriter {
   const queues = new Map<string, Pending[]>();
+  const busy = new Set<string>();
+  let sharedOpen = 0;
+  let scheduled = false;
 
-  async function commitBatch(locationId: string, batch: Pending[]): Promise<void> {
+  /** Answers the turns' requests, and gives back the turns whose location it did not lock. */
+  async function commit(turns: Turn<Pending>[], waitForLock: boolean): Promise<Turn<Pending>[]> {
     let mayHaveCommitted = false;
     try {
-      const { commit, answers } = await context.db.sequelize.transaction(async (transaction) => {
-        const done = await runRequests(
-          context,
-          transaction,
-          locationId,
-          batch.map(({ request }) => request),
-        );
+      const results = await context.db.sequelize.transaction(async (transaction) => {
+        const done = await runTurns(context, transaction, turns, waitForLock);
         mayHaveCommitted = true;
         return done;
       });
-      if (commit.events.length > 0) context.notices.publish('commit', commit);
-      answers.forEach((answer, index) =>
-        answer instanceof Refusal ? batch[index]?.reject(answer) : batch[index]?.resolve(answer),
-      );
-    } catch (error) {
-      if (batch.length === 1 || mayHaveCommitted || error instanceof ConnectionError) {
-        for (const pending of batch) pending.reject(error);
-        return;
+      for (const { locationId, requests } of turns) {
+        const result = results.get(locationId);
+        if (result?.commit.events.length) context.notices.publish('commit', result.commit);
+        result?.answers.forEach((answer, index) =>
+          answer instanceof Refusal
+            ? requests[index]?.reject(answer)
+            : requests[index]?.resolve(answer),
+        );
       }
-      // One request's fault must not fail its neighbours.
-      for (const pending of batch) await commitBatch(locationId, [pending]);
+      return turns.filter((turn) => !results.has(turn.locationId));
+    } catch (error) {
+      const requests = turns.flatMap((turn) => turn.requests);
+      const isFinal = requests.length === 1 || mayHaveCommitted || isOutage(error);
+      // One request's fault must not fail its neighbours, so each is tried on its own.
+      for (const request of requests) {
+        if (isFinal) request.reject(error);
+        else await commitAlone({ locationId: request.locationId, requests: [request] });
+      }
+      return [];
     }
   }
 
-  async function drain(locationId: string, queue: Pending[]): Promise<void> {
-    queues.set(locationId, queue);
-    while (queue.length > 0) await commitBatch(locationId, takeBatch(queue));
-    queues.delete(locationId);
+  async function commitAlone(turn: Turn<Pending>): Promise<void> {
+    const [gone] = await commit([turn], true);
+    for (const request of gone?.requests ?? []) request.reject(new Refusal('missing', 'notFound'));
+  }
+
+  function release({ locationId }: Turn): void {
+    busy.delete(locationId);
+    scheduleDispatch();
+  }
+
+  function runAlone(turn: Turn<Pending>): void {
+    void commitAlone(turn).then(() => release(turn));
+  }
+
+  async function runShared(turns: Turn<Pending>[]): Promise<void> {
+    sharedOpen++;
+    const lockedElsewhere = await commit(turns, false);
+    sharedOpen--;
+    for (const turn of turns) (lockedElsewhere.includes(turn) ? runAlone : release)(turn);
+  }
+
+  function dispatch(): void {
+    scheduled = false;
+    const shared: Turn<Pending>[] = [];
+    let room = sharedOpen < SHARED_TRANSACTIONS ? MAX_REQUESTS : 0;
+    for (const [locationId, queue] of queues) {
+      if (busy.has(locationId)) continue;
+      const turn = { locationId, requests: nextRequests(queue) };
+      const isSmall =
+        turn.requests.reduce((sum, request) => sum + weightOf(request), 0) <= MAX_SHARED_WEIGHT;
+      if (isSmall && room <= 0) continue;
+
+      busy.add(locationId);
+      queue.splice(0, turn.requests.length);
+      if (queue.length === 0) queues.delete(locationId);
+      if (isSmall) {
+        shared.push(turn);
+        room -= turn.requests.length;
+      } else runAlone(turn);
+    }
+    if (shared.length > 0) void runShared(shared);
+  }
+
+  function scheduleDispatch(): void {
+    if (!scheduled) setImmediate(dispatch);
+    scheduled = true;
   }
 
   return {
     write: (request) =>
       new Promise((resolve, reject) => {
-        const queue = queues.get(request.locationId);
-        if (queue) queue.push({ request, resolve, reject });
-        else void drain(request.locationId, [{ request, resolve, reject }]);
+        const queue = queues.get(request.locationId) ?? [];
+        queue.push({ ...request, resolve, reject });
+        queues.set(request.locationId, queue);
+        scheduleDispatch();
       }),
   };
 }

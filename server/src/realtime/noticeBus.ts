@@ -18,6 +18,11 @@ export function createNoticeBus(io: Server, log: Logger): NoticeBus {
     }
   }
 
+  async function tellOtherServers(): Promise<void> {
+    const envelopes = outgoing.splice(0);
+    if ((await io.sockets.adapter.serverCount()) > 1) io.serverSideEmit('notices', envelopes);
+  }
+
   io.on('notices', (envelopes: Envelope[]) => {
     for (const envelope of envelopes) local.emit(...envelope);
   });
@@ -25,8 +30,7 @@ export function createNoticeBus(io: Server, log: Logger): NoticeBus {
   return {
     publish: (name, notice) => {
       // One NOTIFY carries all the notices of an event-loop turn.
-      if (outgoing.push([name, notice]) === 1)
-        setImmediate(() => void shielded(() => io.serverSideEmit('notices', outgoing.splice(0))));
+      if (outgoing.push([name, notice]) === 1) setImmediate(() => void shielded(tellOtherServers));
       local.emit(name, notice);
     },
     subscribe: (name, listener) => {

@@ -1,0 +1,115 @@
+import type { Batch } from '@turnlark/rules/line/Batch';
+import type { Outcome } from '@turnlark/rules/line/commands';
+import { WholeLineNeeded } from '@turnlark/rules/line/state';
+import { Refusal } from '@turnlark/rules/refusal';
+import type { Entry, EntryView, Instant } from '@turnlark/rules/types/entry';
+import type { Transaction } from 'sequelize';
+import { v7 } from 'uuid';
+import { randomToken } from '../randomToken';
+import { loadWholeLine, relearnPace } from './load';
+import { isBehindStoredLine, positionsAfter, rankShifts } from './positions';
+import { presentEntry } from './present';
+import type { ReceiptBook } from './receipts';
+import type { Commit, LockedTurn, WriteRequest, WriteResult } from './types';
+import type { WriterContext } from './writerContext';
+
+const GUEST_TOKEN_LENGTH = 22;
+
+/** What the turns of one transaction share. */
+export interface Sitting extends WriterContext {
+  transaction: Transaction;
+  receipts: ReceiptBook;
+  now: Instant;
+}
+
+export interface AppliedTurn {
+  batch: Batch;
+  commit: Commit;
+  answers: (WriteResult | Refusal)[];
+  /** The requests that were neither refused nor repeats. */
+  applied: Map<WriteRequest, Outcome>;
+}
+
+async function applyRequest(
+  { db, transaction, now }: Sitting,
+  batch: Batch,
+  { command, actor }: WriteRequest,
+): Promise<Outcome> {
+  const occasion = {
+    now,
+    actor,
+    newId: (): string => v7(),
+    newGuestToken: (): string => randomToken(GUEST_TOKEN_LENGTH),
+  };
+  try {
+    return batch.apply(command, occasion);
+  } catch (error) {
+    if (!(error instanceof WholeLineNeeded)) throw error;
+    await loadWholeLine(db, transaction, batch);
+    return batch.apply(command, occasion);
+  }
+}
+
+function describeCommit({ batch, storedRevision }: LockedTurn): Commit {
+  const events = batch.events(storedRevision);
+  const shifts = rankShifts(batch);
+  const movesNobody = shifts.every(
+    ({ before, after }) => !before && after && isBehindStoredLine(batch, after),
+  );
+  return {
+    locationId: batch.location.id,
+    revision: storedRevision + events.length,
+    events,
+    shifts: movesNobody ? [] : shifts,
+    pace: batch.changes.tally.pace,
+    textsQueued: [...batch.changes.messages.values()].some(
+      (message) => message.status === 'queued',
+    ),
+  };
+}
+
+/** Works out what a location's requests change. A refused one does not disturb the others. */
+export async function applyTurn(sitting: Sitting, turn: LockedTurn): Promise<AppliedTurn> {
+  const { db, settings, transaction, receipts } = sitting;
+  const { batch, requests } = turn;
+  const outcomes: (Outcome | Refusal)[] = [];
+  const applied = new Map<WriteRequest, Outcome>();
+  for (const request of requests) {
+    try {
+      let outcome = receipts.recall(request);
+      if (!outcome) {
+        outcome = await applyRequest(sitting, batch, request);
+        receipts.record(request, outcome);
+        applied.set(request, outcome);
+      }
+      outcomes.push(outcome);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      outcomes.push(error);
+    }
+  }
+
+  await relearnPace(db, transaction, batch);
+  const answeredIds = outcomes.flatMap((outcome) =>
+    outcome instanceof Refusal ? [] : outcome.entryIds,
+  );
+  const positions = await positionsAfter(db, transaction, batch, [
+    ...answeredIds,
+    ...batch.unsettledIds(),
+  ]);
+  const view = (entry: Entry): EntryView =>
+    presentEntry(settings, entry, positions.get(entry.id) ?? null);
+  batch.settle(view);
+
+  const commit = describeCommit(turn);
+  const answers = outcomes.map((outcome) =>
+    outcome instanceof Refusal
+      ? outcome
+      : {
+          ...outcome,
+          revision: commit.revision,
+          entries: outcome.entryIds.flatMap((id) => batch.entries.get(id) ?? []).map(view),
+        },
+  );
+  return { batch, commit, answers, applied };
+}
