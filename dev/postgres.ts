@@ -7,6 +7,9 @@ const SOCKET_DIRS = ['/var/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
 const OR_SET_URL = 'Or set DATABASE_URL to postgres://USER:PASSWORD@HOST:5432/postgres.';
 
+// As psql does for an address with no user. The driver looks only at $USER.
+process.env.PGUSER ??= userInfo().username;
+
 let found: Promise<string> | undefined;
 
 /** The address of a running PostgreSQL server: DATABASE_URL, or else this computer's. */
