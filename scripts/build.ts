@@ -15,7 +15,7 @@ const installedPackages = Object.keys({
 }).filter((name) => name !== rulesPackage.name && !existsSync(`server/node_modules/${name}`));
 
 const [outDir = 'dist'] = process.argv.slice(2);
-const { WEB_APP_DIR } = process.env;
+const readyWebApp = process.env.WEB_APP_DIR;
 
 for (const part of ['server', 'guest', 'web'])
   await rm(`${outDir}/${part}`, { recursive: true, force: true });
@@ -32,6 +32,6 @@ await build({
 });
 await writeFile(`${outDir}/server/package.json`, JSON.stringify({ type: 'module' }));
 await buildGuestAssets(`${outDir}/guest`);
-await (WEB_APP_DIR
-  ? cp(WEB_APP_DIR, `${outDir}/web`, { recursive: true })
+await (readyWebApp
+  ? cp(readyWebApp, `${outDir}/web`, { recursive: true })
   : exportWebApp(`${outDir}/web`));
