@@ -1,24 +1,32 @@
 import { englishProblems } from '@turnlark/rules/locales/en';
+import appointments from './en/appointments.json';
 import auth from './en/auth.json';
 import checkin from './en/checkin.json';
 import common from './en/common.json';
+import draws from './en/draws.json';
 import guest from './en/guest.json';
+import lineTools from './en/lineTools.json';
 import locations from './en/locations.json';
 import manage from './en/manage.json';
+import pickers from './en/pickers.json';
 import shell from './en/shell.json';
 import sync from './en/sync.json';
 import waitlist from './en/waitlist.json';
 
 /** One namespace per area of the app. */
 export const english = {
+  appointments,
   auth,
   checkin,
   common,
+  draws,
   guest,
+  lineTools,
   locations,
   manage,
-  problems: englishProblems,
+  pickers,
   shell,
   sync,
   waitlist,
+  problems: englishProblems,
 };

@@ -11,6 +11,7 @@ export const LOCATION_DEFAULTS: Omit<LocationSettings, 'name' | 'tz' | 'country'
   whatsappEnabled: false,
   joinsPerAddress: LIMITS.joinsPerAddress,
   onePlacePerPhone: false,
+  checkInState: 'open',
 };
 
 /** Refuses settings that are each valid but do not fit together. */

@@ -56,6 +56,19 @@ export function resolveTime(isoTime: string, tz: string): Instant | null {
   return match === undefined ? null : toInstant(match);
 }
 
+export function plusDays(day: string, days: number): string {
+  return toInstant(Date.parse(day) + days * DAY_MS).slice(0, 10);
+}
+
+/** Where the clocks skip midnight, the day starts at one. */
+export function startOfDay(day: string, tz: string): Instant {
+  return (
+    resolveTime(`${day}T00:00`, tz) ??
+    resolveTime(`${day}T01:00`, tz) ??
+    startOfDay(plusDays(day, 1), tz)
+  );
+}
+
 const TIME_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   date: { year: 'numeric', month: 'short', day: 'numeric' },

@@ -38,7 +38,7 @@ export function memoryLine(settings = {}, start = '2027-03-01T19:00:00.000Z') {
         now: line.now,
         actor: 'host',
         newId,
-        newGuestToken: newId,
+        newSecret: newId,
       });
       const changed = new Set(batch.paceChanges());
       batch.relearnPace([...batch.entries.values()].filter((entry) => !changed.has(entry)));

@@ -71,15 +71,13 @@ test('many guests leaving at once never makes a large message', async () => {
     entries.slice(100).map((entry) => openRoom(server, tokenOf(entry))),
   );
   await Promise.all(
-    entries
-      .slice(0, 100)
-      .map(({ id }) =>
-        server.context.line.write({
-          locationId,
-          actor: 'system',
-          command: { type: 'act', entryId: id, input: { action: 'cancel' } },
-        }),
-      ),
+    entries.slice(0, 100).map(({ id }) =>
+      server.context.line.write({
+        locationId,
+        actor: 'system',
+        command: { type: 'act', entryId: id, input: { action: 'cancel' } },
+      }),
+    ),
   );
   await expect
     .poll(() => rooms.map((room) => room.state.position))

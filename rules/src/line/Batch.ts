@@ -25,6 +25,7 @@ export class Batch {
   readonly changes: Changes;
   /** As they stand after the commands applied so far. */
   readonly entries = new Map<string, Entry>();
+  readonly positions = new Map<string, number>();
   private readonly messages = new Map<string, Message>();
   private readonly storedEntries = new Map<string, Entry>();
   private readonly storedMessages = new Map<string, Message>();
@@ -58,9 +59,9 @@ export class Batch {
 
   /** A command that throws leaves the batch as it was. */
   apply(command: Command, occasion: Occasion): Outcome {
-    const { location, entries, messages, whole } = this;
+    const { location, entries, messages, positions, whole } = this;
     const { changes, outcome } = decide(
-      { location, tally: this.changes.tally, entries, messages, whole },
+      { location, tally: this.changes.tally, entries, messages, positions, whole },
       command,
       occasion,
     );

@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
 import { localDay, resolveTime } from '../time';
 import type { AuditAction, AuditEvent, Entry, Instant } from '../types/entry';
@@ -66,6 +67,12 @@ export class Draft {
   allLive(): Entry[] {
     if (!this.state.whole && this.state.tally.live > 0) throw new WholeLineNeeded();
     return this.loadedLive();
+  }
+
+  /** Call before making an entry live. */
+  requireRoom(): void {
+    const max = LIMITS.liveEntries;
+    if (this.tally.live >= max) throw new Refusal('overLimit', 'lineAtLimit', { values: { max } });
   }
 
   put(entry: Entry): Entry {

@@ -18,6 +18,7 @@ function notify(draft: Draft, { id }: Entry): void {
 
 function restore(draft: Draft, entry: Entry): void {
   const ended = endedAt(entry);
+  if (ended) draft.requireRoom();
   const { restartedAt } = draft.tally.tickets;
   // Once the count has restarted, someone else may hold the old number.
   const ticketLapsed =

@@ -1,4 +1,3 @@
-import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
 import type { NewEntry } from '../schemas/entry';
 import { queueWelcome } from '../texts/outbox';
@@ -22,6 +21,7 @@ const UNTOUCHED = {
   cancelledAt: null,
   extraTimeMin: 0,
   quotedMin: null,
+  picked: false,
   waiverPending: false,
   waiverSignedAt: null,
   lastMessageStatus: null,
@@ -47,9 +47,7 @@ export function add(draft: Draft, input: NewEntry, source: EntrySource): string 
   const existing = draft.find(id);
   if (existing?.locationId === draft.location.id) return id;
   if (existing) throw new Refusal('conflict', 'idTaken');
-  if (draft.tally.live >= LIMITS.liveEntries) {
-    throw new Refusal('overLimit', 'lineAtLimit', { values: { max: LIMITS.liveEntries } });
-  }
+  draft.requireRoom();
 
   draft.backdate(input.madeAt);
   draft.put({
@@ -64,7 +62,7 @@ export function add(draft: Draft, input: NewEntry, source: EntrySource): string 
     channel: input.channel ?? 'sms',
     fields: {},
     notes: input.notes ?? '',
-    guestToken: draft.occasion.newGuestToken(),
+    guestToken: draft.occasion.newSecret(),
   });
   draft.audit(id, input.appointmentAt ? 'book' : 'add');
   admitIfDue(draft, id);

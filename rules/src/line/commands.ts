@@ -1,5 +1,7 @@
 import type { ActionRequest, EntryEdit, NewEntry, SelfJoin } from '../schemas/entry';
+import type { BulkRequest, DrawRequest, MoveRequest } from '../schemas/shift';
 import type { EntrySource } from '../types/entry';
+import type { Skip } from '../types/line';
 import type { MessageFailure } from '../types/message';
 
 export interface DeliveryReport {
@@ -15,6 +17,10 @@ export type Command =
   | { type: 'selfJoin'; input: SelfJoin; source: EntrySource }
   | { type: 'edit'; entryId: string; input: EntryEdit }
   | { type: 'act'; entryId: string; input: ActionRequest }
+  | { type: 'move'; entryId: string; input: MoveRequest }
+  | { type: 'bulk'; input: BulkRequest }
+  | { type: 'draw'; input: DrawRequest }
+  | { type: 'endDay' }
   /** A guest's text, already matched to its entry. `ambiguous`: it could be meant for another. */
   | { type: 'reply'; entryId: string; body: string; ambiguous: boolean }
   | { type: 'textLink'; entryId: string }
@@ -31,4 +37,9 @@ export interface Outcome {
   entryIds: string[];
   /** A self-join that matched a place already held. Its link must not be shown. */
   repeated?: boolean;
+  /** Of a bulk action. */
+  done?: number;
+  skips?: Skip[];
+  /** Of a draw. */
+  poolSize?: number;
 }

@@ -4,10 +4,13 @@ import { textLink } from '../texts/outbox';
 import { act } from './actions';
 import { add } from './add';
 import { admitIfDue, isDue } from './bookings';
+import { bulk, endDay } from './bulk';
 import type { Command, Outcome } from './commands';
 import { Draft } from './Draft';
+import { draw } from './draw';
 import { edit } from './edit';
 import { compareRank } from './order';
+import { reorder } from './reorder';
 import { selfJoin } from './selfJoin';
 import { accountForService } from './serviceGap';
 import type { Changes, LineState, Occasion } from './state';
@@ -29,6 +32,14 @@ function run(draft: Draft, command: Command): Outcome | void {
       return edit(draft, command.entryId, command.input);
     case 'act':
       return act(draft, command.entryId, command.input);
+    case 'move':
+      return reorder(draft, command.entryId, command.input);
+    case 'bulk':
+      return bulk(draft, command.input);
+    case 'draw':
+      return draw(draft, command.input);
+    case 'endDay':
+      return endDay(draft);
     case 'reply':
       return receiveReply(draft, command);
     case 'textLink':

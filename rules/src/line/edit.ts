@@ -24,7 +24,7 @@ export function edit(draft: Draft, id: string, input: EntryEdit): void {
   const phoneChanged = changed.includes('phone');
   // The old number may be a stranger's, and it was sent the link.
   if (phoneChanged && entry.phone)
-    draft.update(id, { guestToken: draft.occasion.newGuestToken(), optedOut: false });
+    draft.update(id, { guestToken: draft.occasion.newSecret(), optedOut: false });
 
   const rescheduled =
     input.appointmentAt !== undefined && reschedule(draft, id, input.appointmentAt);

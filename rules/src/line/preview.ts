@@ -16,13 +16,14 @@ export function previewCommand(
     tally: emptyTally(now, location.tz),
     entries,
     messages: new Map(),
+    positions: new Map(),
     whole: true,
   };
   const { changes } = decide(state, command, {
     now,
     actor: '',
     newId: () => '',
-    newGuestToken: () => '',
+    newSecret: () => '',
   });
   // Only the server knows the next ticket.
   return [...changes.entries.values()].map((entry) => ({

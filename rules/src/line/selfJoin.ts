@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { foldName } from '../names';
-import { fieldRefusal } from '../refusal';
+import { fieldRefusal, Refusal } from '../refusal';
 import type { SelfJoin } from '../schemas/entry';
 import { textLink } from '../texts/outbox';
 import { localDay } from '../time';
@@ -10,6 +10,7 @@ import { add } from './add';
 import type { Outcome } from './commands';
 import type { Draft } from './Draft';
 import { whyNot } from './moves';
+import { whyClosed } from './opening';
 import { isUpcoming } from './order';
 
 /** A booking for another day is no reason to turn someone away today. */
@@ -32,6 +33,8 @@ export function selfJoin(draft: Draft, input: SelfJoin, source: EntrySource): Ou
     return { entryIds: [own.id], repeated: true };
   }
 
+  const closed = whyClosed(draft.location);
+  if (closed) throw new Refusal('conflict', closed.code, closed);
   if (draft.location.onePlacePerPhone && places.length > 0)
     throw fieldRefusal('phone', 'onePlacePerPhone');
   if (places.length >= LIMITS.placesPerPhone)

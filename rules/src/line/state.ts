@@ -9,6 +9,8 @@ export interface LineState {
   tally: Tally;
   entries: ReadonlyMap<string, Entry>;
   messages: ReadonlyMap<string, Message>;
+  /** The stored positions that were asked for. Not needed with the whole line. */
+  positions: ReadonlyMap<string, number>;
   /** Whether `entries` holds every live entry. */
   whole: boolean;
 }
@@ -18,7 +20,7 @@ export interface Occasion {
   now: Instant;
   actor: string;
   newId: () => string;
-  newGuestToken: () => string;
+  newSecret: () => string;
 }
 
 export interface Changes {

@@ -3,10 +3,17 @@ import { authRoutes } from './auth';
 import type { Answer } from './define';
 import { lineRoutes } from './line';
 import { locationRoutes } from './locations';
+import { shiftRoutes } from './shift';
 import { textRoutes } from './texts';
 
 /** Every API route. The server mounts and guards exactly these; the app calls them by name. */
-export const routes = { ...authRoutes, ...locationRoutes, ...lineRoutes, ...textRoutes };
+export const routes = {
+  ...authRoutes,
+  ...locationRoutes,
+  ...lineRoutes,
+  ...shiftRoutes,
+  ...textRoutes,
+};
 
 export type Routes = typeof routes;
 export type RouteName = keyof Routes;

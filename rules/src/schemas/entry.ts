@@ -90,6 +90,8 @@ export const actionSchema = yup.object({
 export const entryListSchema = yup.object({
   view: choice(['line', 'done']).default('line'),
   cursor: singleLine(100),
+  /** Narrows the history by name, phone or ticket. */
+  search: singleLine(LIMITS.nameLength),
 });
 
 export type SelfJoin = yup.InferType<typeof selfJoinSchema>;

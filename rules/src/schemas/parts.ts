@@ -92,3 +92,22 @@ export function isoTime(): yup.StringSchema {
     test: (value) => isIsoTime(value ?? ''),
   });
 }
+
+export function isoDay(): yup.StringSchema {
+  return rawText().test({
+    message: problem('notDay'),
+    skipAbsent: true,
+    test: (value) => isIsoTime(`${value}T00:00`),
+  });
+}
+
+/** Checked in one pass: a schema per item takes too long for thousands. */
+export function uuidList(max: number): yup.MixedSchema<string[] | undefined> {
+  const isList = (value: unknown): value is string[] =>
+    Array.isArray(value) && value.every((id) => typeof id === 'string' && UUID.test(id));
+  return yup
+    .mixed(isList)
+    .transform((value: unknown) => (isList(value) ? value.map((id) => id.toLowerCase()) : value))
+    .typeError(problem('notIdList'))
+    .test({ message: problem('tooMany', { max }), test: (ids) => (ids?.length ?? 0) <= max });
+}

@@ -81,6 +81,8 @@ export interface Entry extends EntryBookkeeping {
   cancelledAt: Instant | null;
   extraTimeMin: number;
   quotedMin: number | null;
+  /** Has won a random pick. */
+  picked: boolean;
   waiverPending: boolean;
   waiverSignedAt: Instant | null;
   lastMessageStatus: MessageStatus | null;
@@ -96,7 +98,15 @@ export interface EntryView extends Entry {
 }
 
 export type AuditAction =
-  Exclude<EntryAction, 'markRead'> | 'add' | 'book' | 'edit' | 'reschedule' | 'admit' | 'move';
+  | Exclude<EntryAction, 'markRead'>
+  | 'add'
+  | 'book'
+  | 'edit'
+  | 'reschedule'
+  | 'admit'
+  | 'move'
+  | 'draw'
+  | 'picked';
 
 export interface AuditEvent {
   id: string;

@@ -2,6 +2,9 @@ import type { CountryCode } from 'libphonenumber-js';
 
 export type Country = CountryCode;
 
+export const CHECK_IN_STATES = ['open', 'paused', 'closed'] as const;
+export type CheckInState = (typeof CHECK_IN_STATES)[number];
+
 export interface LocationSettings {
   name: string;
   tz: string;
@@ -17,6 +20,8 @@ export interface LocationSettings {
   whatsappEnabled: boolean;
   joinsPerAddress: number;
   onePlacePerPhone: boolean;
+  /** The host's switch for self check-in. */
+  checkInState: CheckInState;
 }
 
 export interface Location extends LocationSettings {

@@ -6,6 +6,7 @@ import { authHandlers } from '../auth/routes';
 import type { ServerContext } from '../context';
 import { lineHandlers } from '../line/routes';
 import { locationHandlers } from '../locations/routes';
+import { shiftHandlers } from '../shift/routes';
 import { gatewayCallbacks } from '../texts/callbacks';
 import { textHandlers } from '../texts/routes';
 import { apiRouter } from './api';
@@ -43,7 +44,13 @@ export function mountSite(
   app.use(compression({ threshold: '2kb' }));
 
   app.use(
-    apiRouter(context, { ...authHandlers, ...locationHandlers, ...lineHandlers, ...textHandlers }),
+    apiRouter(context, {
+      ...authHandlers,
+      ...locationHandlers,
+      ...lineHandlers,
+      ...shiftHandlers,
+      ...textHandlers,
+    }),
   );
   app.use('/api', notFound);
   app.get('/health', async (_request, response) => {

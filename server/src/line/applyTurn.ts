@@ -13,7 +13,7 @@ import type { ReceiptBook } from './receipts';
 import type { Commit, LockedTurn, WriteRequest, WriteResult } from './types';
 import type { WriterContext } from './writerContext';
 
-const GUEST_TOKEN_LENGTH = 22;
+const SECRET_LENGTH = 22;
 
 /** What the turns of one transaction share. */
 export interface Sitting extends WriterContext {
@@ -39,7 +39,7 @@ async function applyRequest(
     now,
     actor,
     newId: (): string => v7(),
-    newGuestToken: (): string => randomToken(GUEST_TOKEN_LENGTH),
+    newSecret: (): string => randomToken(SECRET_LENGTH),
   };
   try {
     return batch.apply(command, occasion);

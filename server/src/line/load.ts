@@ -7,6 +7,7 @@ import type { Database } from '../db/database';
 import type { LocationRow } from '../db/models/locations';
 import { isoText } from '../db/rawTable';
 import { Statement } from '../db/Statement';
+import { POSITION_SQL } from './positions';
 import type { LockedTurn } from './types';
 
 /** A backlog is worked off over several ticks, so that taps get the lock in between. */
@@ -40,6 +41,30 @@ async function loadMessages(
   );
 }
 
+/** The candidates for the entry ranked next after `id`: on its side of the line, and atop each side. */
+function searchesBehind(id: string | null, sql: Statement): string[] {
+  const anchor = `FROM entries WHERE id = ${sql.bind(id)}::uuid`;
+  return [
+    'priority',
+    'NOT priority',
+    `priority = (SELECT priority ${anchor}) AND (sort_key, id) > (SELECT sort_key, id ${anchor})`,
+  ].map((side) => `ranked AND ${side} ORDER BY sort_key, id LIMIT 1`);
+}
+
+async function loadPositions(
+  db: Database,
+  transaction: Transaction,
+  turn: LockedTurn,
+): Promise<void> {
+  if (!turn.needs.some((need) => need.behind)) return;
+  const rows = await db.rows<{ id: string; position: number }>(
+    `SELECT id, ${POSITION_SQL} AS position FROM entries WHERE id = ANY($1::uuid[]) AND ranked`,
+    [namedEntryIds(turn)],
+    transaction,
+  );
+  for (const { id, position } of rows) turn.batch.positions.set(id, position);
+}
+
 /** Conditions on `entries` for what a turn cannot name by id. */
 function searchesOf({ locationId, needs }: LockedTurn, sql: Statement, now: Instant): string[] {
   const phones = needs.flatMap((need) => need.phones ?? []);
@@ -48,6 +73,7 @@ function searchesOf({ locationId, needs }: LockedTurn, sql: Statement, now: Inst
       `phone = ANY(${sql.bind(phones)}) AND served_at IS NULL AND cancelled_at IS NULL`,
     needs.some((need) => need.due) &&
       `wake_at <= ${sql.bind(now)} ORDER BY wake_at LIMIT ${DUE_PER_TICK}`,
+    ...needs.flatMap(({ behind }) => (behind ? searchesBehind(behind.id, sql) : [])),
   ].flatMap((search) => (search ? `location_id = ${sql.bind(locationId)} AND ${search}` : []));
 }
 
@@ -79,6 +105,7 @@ export async function loadNeeds(
     transaction,
   );
   for (const turn of turns) {
+    await loadPositions(db, transaction, turn);
     const named = new Set(namedEntryIds(turn));
     turn.batch.load({
       // A named entry of another location is loaded too, so that the rules can refuse its id.

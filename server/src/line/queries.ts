@@ -1,8 +1,9 @@
 import { arrangeLine, endedAt } from '@turnlark/rules/line/order';
 import { STARTING_PACE } from '@turnlark/rules/line/quotes';
+import { searchFor } from '@turnlark/rules/line/search';
 import { fieldRefusal, Refusal } from '@turnlark/rules/refusal';
 import { UUID } from '@turnlark/rules/schemas/parts';
-import { isIsoTime, toInstant } from '@turnlark/rules/time';
+import { isIsoTime, plusDays, startOfDay, toInstant } from '@turnlark/rules/time';
 import type {
   AuditEvent,
   Entry,
@@ -18,6 +19,8 @@ import { POSITION_SQL } from './positions';
 import { presentEntry } from './present';
 
 const HISTORY_PAGE = 50;
+/** A page of search results holds the matches among this many entries. */
+const SEARCHED_PAGE = 2_000;
 
 const NOT_LISTED: (keyof EntryBookkeeping)[] = [
   'serviceMin',
@@ -71,24 +74,38 @@ function parseCursor(cursor: string): [string, string] {
 export async function readHistory(
   context: ServerContext,
   locationId: string,
-  cursor?: string,
+  { cursor, search = '' }: { cursor?: string; search?: string },
 ): Promise<LineView> {
+  const pageSize = search ? SEARCHED_PAGE : HISTORY_PAGE;
   const snapshot = await readSnapshot(
     context,
-    `ended_at IS NOT NULL ${cursor ? 'AND (ended_at, id) < ($2, $3)' : ''} ORDER BY ended_at DESC, id DESC LIMIT ${HISTORY_PAGE + 1}`,
+    `ended_at IS NOT NULL ${cursor ? 'AND (ended_at, id) < ($2, $3)' : ''} ORDER BY ended_at DESC, id DESC LIMIT ${pageSize + 1}`,
     [locationId, ...(cursor ? parseCursor(cursor) : [])],
   );
   const lastOfPage =
-    snapshot.entries.length > HISTORY_PAGE ? snapshot.entries[HISTORY_PAGE - 1] : undefined;
+    snapshot.entries.length > pageSize ? snapshot.entries[pageSize - 1] : undefined;
   return {
     ...snapshot,
     entries: snapshot.entries
-      .slice(0, HISTORY_PAGE)
+      .slice(0, pageSize)
+      .filter(searchFor(search))
       .map((entry) => presentEntry(context.settings, entry, null)),
     serving: [],
     upcoming: [],
     nextCursor: lastOfPage ? `${endedAt(lastOfPage)}_${lastOfPage.id}` : null,
   };
+}
+
+export function readAppointments(
+  context: ServerContext,
+  { id, tz }: { id: string; tz: string },
+  day: string,
+): Promise<{ revision: number; entries: Entry[] }> {
+  return readSnapshot(
+    context,
+    'appointment_at >= $2 AND appointment_at < $3 ORDER BY appointment_at, id',
+    [id, startOfDay(day, tz), startOfDay(plusDays(day, 1), tz)],
+  );
 }
 
 async function readEntryWith<Extra extends object>(

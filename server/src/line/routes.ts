@@ -5,7 +5,7 @@ import { writeEntry } from './staffWrites';
 
 export const lineHandlers: Handlers<typeof lineRoutes> = {
   listEntries: (context, { id, input }) =>
-    input.view === 'done' ? readHistory(context, id, input.cursor) : readLine(context, id),
+    input.view === 'done' ? readHistory(context, id, input) : readLine(context, id),
   getEntry: (context, { id }) => readEntryDetail(context, id),
   addEntry: (context, request) =>
     writeEntry(context, request, { type: 'add', input: request.input, source: 'staff' }),

@@ -15,14 +15,20 @@ interface Pending extends WriteRequest {
   reject: (error: unknown) => void;
 }
 
-function weightOf({ command, alongside }: WriteRequest): number {
-  const { entryIds = [], messageIds = [], due } = needsOf(command);
-  return alongside || due ? Infinity : Math.max(1, entryIds.length + messageIds.length);
+function mustBeAlone({ command, alongside }: WriteRequest): boolean {
+  return Boolean(alongside ?? needsOf(command).behind);
+}
+
+function weightOf(request: WriteRequest): number {
+  const { entryIds = [], messageIds = [], due, whole } = needsOf(request.command);
+  return due || whole || mustBeAlone(request)
+    ? Infinity
+    : Math.max(1, entryIds.length + messageIds.length);
 }
 
 function nextRequests(queue: Pending[]): Pending[] {
   const front = queue.slice(0, MAX_REQUESTS);
-  const loner = front.findIndex((request) => request.alongside);
+  const loner = front.findIndex(mustBeAlone);
   return loner === -1 ? front : front.slice(0, Math.max(1, loner));
 }
 

@@ -1,6 +1,7 @@
 import { checkLocation, LOCATION_DEFAULTS } from '@turnlark/rules/locations';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { RouteInput } from '@turnlark/rules/routes/table';
+import type { LocationSettings } from '@turnlark/rules/types/location';
 import type { Transaction } from 'sequelize';
 import { v7 } from 'uuid';
 import type { Database } from '../db/database';
@@ -13,7 +14,7 @@ export async function editLocation(
   db: Database,
   transaction: Transaction,
   id: string,
-  edit: RouteInput<'updateLocation'>,
+  edit: Partial<LocationSettings>,
 ): Promise<{ id: string }> {
   const location = await db.Location.findByPk(id, {
     transaction,

@@ -2,6 +2,7 @@ import { accounts } from './001-accounts';
 import { locations } from './002-locations';
 import { line } from './003-line';
 import { texts } from './004-texts';
+import { shift } from './005-shift';
 
 /** In the order they run. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, string> = {
   '002-locations': locations,
   '003-line': line,
   '004-texts': texts,
+  '005-shift': shift,
 };

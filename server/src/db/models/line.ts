@@ -57,6 +57,7 @@ export function defineLineModels(sequelize: Sequelize): LineModels {
       extraTimeMin: INTEGER,
       quotedMin: DOUBLE,
       serviceMin: DOUBLE,
+      picked: BOOLEAN,
       waiverPending: BOOLEAN,
       waiverSignedAt: DATE,
       lastMessageId: UUID,

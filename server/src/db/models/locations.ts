@@ -33,6 +33,7 @@ export function defineLocationModels(sequelize: Sequelize): LocationModels {
       whatsappEnabled: BOOLEAN,
       joinsPerAddress: INTEGER,
       onePlacePerPhone: BOOLEAN,
+      checkInState: TEXT,
       publicSlug: TEXT,
       displayToken: TEXT,
       revision: INTEGER,

@@ -1,0 +1,33 @@
+import { Refusal } from '../refusal';
+import type { BulkRequest } from '../schemas/shift';
+import type { Skip } from '../types/line';
+import { act } from './actions';
+import type { Outcome } from './commands';
+import type { Draft } from './Draft';
+import { isRanked } from './order';
+
+/** Each entry stands on its own: one that is refused is skipped, with the reason. */
+export function bulk(draft: Draft, { action, entryIds }: BulkRequest): Outcome {
+  const ids = new Set(entryIds);
+  const skips: Skip[] = [];
+  for (const entryId of ids) {
+    try {
+      act(draft, entryId, { action });
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      skips.push({ entryId, ...error.problem });
+    }
+  }
+  return { entryIds: [], done: ids.size - skips.length, skips };
+}
+
+export function endDay(draft: Draft): Outcome {
+  if (draft.location.longTerm) throw new Refusal('conflict', 'noEndOfDay');
+  return bulk(draft, {
+    action: 'cancel',
+    entryIds: draft
+      .allLive()
+      .filter(isRanked)
+      .map((entry) => entry.id),
+  });
+}

@@ -1,0 +1,32 @@
+import type { Entry, EntryView, Instant } from './entry';
+import type { Skip } from './line';
+
+export interface BulkAnswer {
+  revision: number;
+  done: number;
+  skipped: number;
+  skips: Skip[];
+}
+
+export interface DrawAnswer {
+  /** In the order drawn. Fewer than asked for if the pool was smaller. */
+  entries: EntryView[];
+  poolSize: number;
+}
+
+export interface PastDraw {
+  id: string;
+  at: Instant;
+  actor: string;
+  seed: string;
+  count: number;
+  maxPartySize: number | null;
+  poolSize: number;
+  winners: Pick<Entry, 'id' | 'name' | 'ticket' | 'partySize' | 'status'>[];
+}
+
+/** A returning guest's last visit. */
+export interface Prefill extends Pick<Entry, 'name' | 'fields' | 'partySize' | 'channel'> {
+  visitCount: number;
+  lastVisitAt: Instant;
+}

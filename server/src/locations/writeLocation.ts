@@ -1,0 +1,38 @@
+import type { Member } from '@turnlark/rules/types/account';
+import type { LocationSettings, LocationView } from '@turnlark/rules/types/location';
+import type { Transaction } from 'sequelize';
+import type { ServerContext } from '../context';
+import { writeOnce } from '../http/writeOnce';
+import { editLocation } from './commands';
+import { readLocation } from './queries';
+
+interface LocationWrite {
+  member: Member;
+  id?: string;
+  input: object;
+  idempotencyKey?: string;
+}
+
+/** Makes the write once, then tells every device. */
+export async function writeLocation(
+  context: ServerContext,
+  { member, id, input, idempotencyKey }: LocationWrite,
+  write: (transaction: Transaction) => Promise<{ id: string }>,
+): Promise<LocationView> {
+  const { outcome } = await writeOnce(
+    context,
+    { scope: member.accountId, actor: member.id, idempotencyKey, request: ['location', id, input] },
+    write,
+  );
+  context.notices.publish('locationChanged', { locationId: outcome.id });
+  return readLocation(context, outcome.id);
+}
+
+export function changeLocation(
+  context: ServerContext,
+  request: LocationWrite & { id: string; input: Partial<LocationSettings> },
+): Promise<LocationView> {
+  return writeLocation(context, request, (transaction) =>
+    editLocation(context.db, transaction, request.id, request.input),
+  );
+}
