@@ -1,10 +1,11 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { CommandOf } from '@turnlark/rules/line/commands';
 import type { Entry, Instant } from '@turnlark/rules/types/entry';
 import { memberChanged } from './sessionSlice';
 
 export type EditCommand =
-  CommandOf<'add' | 'edit' | 'act' | 'retryText'> | { type: 'retryLastText'; entryId: string };
+  | CommandOf<'add' | 'edit' | 'act' | 'move' | 'retryText'>
+  | { type: 'retryLastText'; entryId: string };
 
 /** Something done on this device that the server has not answered yet. */
 export interface PendingEdit {
@@ -33,13 +34,13 @@ export const editsSlice = createSlice({
   name: 'edits',
   initialState,
   reducers: {
-    editMade: ({ pending }, { payload }: PayloadAction<PendingEdit>): void => {
-      if (pending.some(({ id }) => id === payload.id)) return;
-      pending.push(payload);
-      pending.sort(inOrderMade);
+    // These read the plain list: a draft would wrap each of what may be thousands of edits.
+    editsMade: (state, { payload }: PayloadAction<PendingEdit[]>): void => {
+      const byId = new Map([...current(state).pending, ...payload].map((edit) => [edit.id, edit]));
+      state.pending = [...byId.values()].sort(inOrderMade);
     },
     editSettled: (state, { payload }: PayloadAction<string>): void => {
-      state.pending = state.pending.filter(({ id }) => id !== payload);
+      state.pending = current(state).pending.filter(({ id }) => id !== payload);
     },
   },
   extraReducers: (builder) => {
@@ -49,4 +50,4 @@ export const editsSlice = createSlice({
   },
 });
 
-export const { editMade, editSettled } = editsSlice.actions;
+export const { editsMade, editSettled } = editsSlice.actions;

@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { isLive } from '@turnlark/rules/line/order';
+import { compareRank, isLive, isRanked } from '@turnlark/rules/line/order';
 import type { Entry, EntryView } from '@turnlark/rules/types/entry';
 import type { LineEvent, LineView, Pace } from '@turnlark/rules/types/line';
 
@@ -68,4 +68,12 @@ export function withoutHistory(line: CachedLine, revision: number): CachedLine {
   const settled = Math.min(revision, line.revision);
   const rows = line.rows.filter((row) => isLive(row.entry) || row.revision > settled);
   return rows.length === line.rows.length ? line : { ...line, rows };
+}
+
+/** Whether the entry, put among the cached ones, would have the position that the server gave it. */
+export function fitsIn(line: CachedLine, told: EntryView): boolean {
+  const ahead = line.rows.filter(
+    ({ entry }) => entry.id !== told.id && isRanked(entry) && compareRank(entry, told) < 0,
+  );
+  return told.position === null || told.position === ahead.length + 1;
 }

@@ -5,6 +5,7 @@ import type { Location } from '@turnlark/rules/types/location';
 import { createSession, type Session } from '@/features/session/createSession';
 import type { Services } from '@/services/types';
 import { createStore } from '@/store/createStore';
+import { createEditMaker } from './editMaker';
 import { createEditQueue } from './editQueue';
 import { followLine } from './followLine';
 import { createLineActions, type LineActions } from './lineActions';
@@ -39,6 +40,7 @@ export function createEngine(services: Services, notices: Notices): Engine {
   const session = createSession(services, persisted, queryClient);
   const queue = createEditQueue(parts);
   const sender = createSender(parts, queue);
+  const maker = createEditMaker(parts, queue, sender);
 
   return {
     ...parts,
@@ -58,6 +60,6 @@ export function createEngine(services: Services, notices: Notices): Engine {
       const token = session.token();
       return token ? followLine(parts, { token, locationId }) : () => {};
     },
-    actionsAt: (location) => createLineActions(parts, queue, sender, location),
+    actionsAt: (location) => createLineActions(parts, maker, sender, location),
   };
 }

@@ -1,6 +1,6 @@
 import type { Problem } from '@turnlark/rules/refusal';
 import type { EntryAnswer } from '@turnlark/rules/types/entry';
-import { editMade, editSettled, type PendingEdit } from '@/store/editsSlice';
+import { editsMade, editSettled, type PendingEdit } from '@/store/editsSlice';
 import { selectOwnEdits } from '@/store/selectors';
 import { refreshDetails } from './queries';
 import type { EngineParts } from './types';
@@ -15,8 +15,8 @@ export interface Settlement {
 /** The pending edits, kept the same in every tab. */
 export interface EditQueue {
   list(): PendingEdit[];
-  /** Resolves once the edit would survive a restart. */
-  add(edit: PendingEdit): Promise<void>;
+  /** Resolves once the edits would survive a restart. */
+  add(edits: PendingEdit[]): Promise<void>;
   settle(settlement: Settlement): void;
   start(onEditFromOtherTab: () => void): () => void;
 }
@@ -40,9 +40,10 @@ export function createEditQueue(parts: EngineParts): EditQueue {
 
   return {
     list,
-    add: (edit) => {
-      store.dispatch(editMade(edit));
-      if (!edit.sendsText) services.tabs.tell('editMade', edit);
+    add: (edits) => {
+      store.dispatch(editsMade(edits));
+      const lasting = edits.filter((edit) => !edit.sendsText);
+      if (lasting.length > 0) services.tabs.tell('editsMade', lasting);
       return flush();
     },
     settle: (settlement) => {
@@ -53,8 +54,8 @@ export function createEditQueue(parts: EngineParts): EditQueue {
     start: (onEditFromOtherTab) => {
       const stops = [
         services.tabs.listen('editSettled', applySettlement),
-        services.tabs.listen<PendingEdit>('editMade', (edit) => {
-          store.dispatch(editMade(edit));
+        services.tabs.listen<PendingEdit[]>('editsMade', (edits) => {
+          store.dispatch(editsMade(edits));
           onEditFromOtherTab();
         }),
       ];

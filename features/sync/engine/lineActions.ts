@@ -3,17 +3,15 @@ import { Refusal } from '@turnlark/rules/refusal';
 import {
   entryEditSchema,
   newEntrySchema,
-  type ActionRequest,
   type EntryEdit,
   type NewEntry,
 } from '@turnlark/rules/schemas/entry';
 import { parseInput } from '@turnlark/rules/schemas/parse';
-import { toInstant } from '@turnlark/rules/time';
-import type { Entry, EntryAction, Instant } from '@turnlark/rules/types/entry';
+import type { Entry, EntryAction } from '@turnlark/rules/types/entry';
 import type { Location } from '@turnlark/rules/types/location';
 import { toApiError } from '@/services/api/ApiError';
-import type { EditCommand } from '@/store/editsSlice';
-import type { EditQueue } from './editQueue';
+import { createBulkActions, type BulkActions } from './bulkActions';
+import { actionOn, isText, type EditMaker, type Intent } from './editMaker';
 import type { Sender } from './sender';
 import type { EngineParts } from './types';
 
@@ -22,56 +20,36 @@ import type { EngineParts } from './types';
  * `add` and `edit` reject with an `ApiError` if the rules refuse the input, so that a form can keep
  * what was typed. The others resolve to false if a text cannot be sent now.
  */
-export interface LineActions {
+interface GuestActions {
   add(input: NewEntry): Promise<Entry>;
   edit(entry: Entry, changedFields: EntryEdit): Promise<void>;
   act(entry: Entry, action: EntryAction): Promise<boolean>;
+  /** Puts the guest directly behind another, or first. */
+  move(entry: Entry, afterId: string | null): Promise<boolean>;
   retryMessage(entry: Entry, messageId: string): Promise<boolean>;
   retryLastMessage(entry: Entry): Promise<boolean>;
 }
 
-function actionRequest(entry: Entry, action: EntryAction): ActionRequest {
-  // Serving stays right if the guest was notified, or confirmed, in the meantime.
-  if (action === 'serve' || action === 'markRead') return { action };
-  const expectedNotifiedAt = (action === 'notifyAgain' && entry.notifiedAt) || undefined;
-  return { action, expectedStatus: entry.status, expectedNotifiedAt };
-}
+export type LineActions = GuestActions & BulkActions;
 
-function isText(command: EditCommand): boolean {
-  return command.type === 'act'
-    ? command.input.action === 'notify' || command.input.action === 'notifyAgain'
-    : command.type === 'retryText' || command.type === 'retryLastText';
-}
-
-function rethrowForForm(error: unknown): never {
+function rethrowAsApiError(error: unknown): never {
   throw error instanceof Refusal ? toApiError(error) : error;
 }
 
 export function createLineActions(
-  { services, store, clock, notices }: EngineParts,
-  queue: EditQueue,
+  parts: EngineParts,
+  maker: EditMaker,
   sender: Sender,
   location: Location,
 ): LineActions {
-  /** Later than every queued edit, even if the clock was just set back. */
-  function nextMadeAt(): Instant {
-    const now = clock.now();
-    const last = queue.list().at(-1)?.madeAt;
-    return last && last >= now ? toInstant(Date.parse(last) + 1) : now;
-  }
+  const { services, clock, notices } = parts;
+  const { bulk, endDay } = createBulkActions(parts, maker, sender, location);
 
-  async function submit(entry: Entry, command: EditCommand): Promise<boolean> {
-    const { memberId, isOnline } = store.getState().session;
-    const sendsText = isText(command);
-    if (!memberId || (sendsText && !isOnline)) {
-      notices.editRefused(entry, { code: memberId ? 'unreachable' : 'signedOut' });
-      return false;
-    }
-    const id = services.newId();
-    const stored = queue.add({ id, memberId, madeAt: nextMadeAt(), command, entry, sendsText });
-    sender.sendNow();
-    await stored;
-    return true;
+  async function submit(intent: Intent): Promise<boolean> {
+    const problem = maker.whyNot(isText(intent.command));
+    if (problem) notices.editRefused(intent.entry, problem);
+    else await maker.submit([intent]);
+    return !problem;
   }
 
   async function add(typed: NewEntry): Promise<Entry> {
@@ -83,7 +61,7 @@ export function createLineActions(
     const command = { type: 'add', input, source: 'staff' } as const;
     const entry = previewCommand(new Map(), command, location, clock.now())[0];
     if (!entry) throw new Refusal('missing', 'entryNotFound');
-    await submit(entry, command);
+    await submit({ entry, command });
     return entry;
   }
 
@@ -91,15 +69,20 @@ export function createLineActions(
     const input = parseInput(entryEditSchema, changedFields, location);
     const command = { type: 'edit', entryId: entry.id, input } as const;
     previewCommand(new Map([[entry.id, entry]]), command, location, clock.now());
-    await submit(entry, command);
+    await submit({ entry, command });
   }
 
   return {
-    add: (input) => add(input).catch(rethrowForForm),
-    edit: (entry, changedFields) => edit(entry, changedFields).catch(rethrowForForm),
-    act: (entry, action) =>
-      submit(entry, { type: 'act', entryId: entry.id, input: actionRequest(entry, action) }),
-    retryMessage: (entry, messageId) => submit(entry, { type: 'retryText', messageId }),
-    retryLastMessage: (entry) => submit(entry, { type: 'retryLastText', entryId: entry.id }),
+    add: (input) => add(input).catch(rethrowAsApiError),
+    edit: (entry, changedFields) => edit(entry, changedFields).catch(rethrowAsApiError),
+    act: (entry, action) => submit(actionOn(entry, action)),
+    move: (entry, afterId) =>
+      submit({ entry, command: { type: 'move', entryId: entry.id, input: { afterId } } }),
+    retryMessage: (entry, messageId) =>
+      submit({ entry, command: { type: 'retryText', messageId } }),
+    retryLastMessage: (entry) =>
+      submit({ entry, command: { type: 'retryLastText', entryId: entry.id } }),
+    bulk: (entries, action) => bulk(entries, action).catch(rethrowAsApiError),
+    endDay,
   };
 }

@@ -22,6 +22,8 @@ export interface LineCache {
   expect(revision: number): void;
   /** Applies the events that are waiting. False if some are still missing. */
   catchUp(): boolean;
+  /** Reads the line again unless it has this revision. Resolves even if that fails. */
+  reach(revision: number): Promise<void>;
 }
 
 export function createLineCache(
@@ -66,9 +68,20 @@ export function createLineCache(
     return isCurrent;
   }
 
+  // Entries are shared by id here; the default would compare them by index.
+  const query = { queryKey, queryFn: fetchLine, staleTime: Infinity, structuralSharing: false };
+
+  async function reach(revision: number): Promise<void> {
+    const isBehind = (): boolean => (read()?.revision ?? revision) < revision;
+    const refetch = (): Promise<void> => queryClient.prefetchQuery({ ...query, staleTime: 0 });
+    // The first may only join a read that began too early.
+    if (isBehind() && queryClient.isFetching({ queryKey })) await refetch();
+    if (isBehind()) await refetch();
+  }
+
   return {
-    // Entries are shared by id here; the default would compare them by index.
-    query: { queryKey, queryFn: fetchLine, staleTime: Infinity, structuralSharing: false },
+    query,
+    reach,
     read,
     expect,
     catchUp,

@@ -12,10 +12,11 @@ import type { Api } from '@/services/api/types';
 
 export type DonePages = InfiniteData<LineView>;
 
-export function doneQuery(
-  api: Api,
-  locationId: string,
-): UseInfiniteQueryOptions<LineView, Error, DonePages, QueryKey, string | null> {
+type DoneQuery = UseInfiniteQueryOptions<LineView, Error, DonePages, QueryKey, string | null>;
+
+const TYPING_PAUSE_MS = 200;
+
+export function doneQuery(api: Api, locationId: string): DoneQuery {
   return {
     queryKey: ['done', locationId],
     queryFn: ({ pageParam }) =>
@@ -26,6 +27,26 @@ export function doneQuery(
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: Infinity,
+  };
+}
+
+/** The server reads only so much history per call, so a page here goes on until it has a match. */
+export function doneSearchQuery(api: Api, locationId: string, search: string): DoneQuery {
+  return {
+    ...doneQuery(api, locationId),
+    queryKey: ['doneSearch', locationId, search],
+    staleTime: 0,
+    queryFn: async ({ pageParam, signal }) => {
+      if (!pageParam) await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));
+      let cursor = pageParam ?? undefined;
+      while (!signal.aborted) {
+        const input = { view: 'done', search, cursor } as const;
+        const page = await api.call('listEntries', { id: locationId, input });
+        if (page.entries.length > 0 || !page.nextCursor) return page;
+        cursor = page.nextCursor;
+      }
+      throw new Error('Another search took over.');
+    },
   };
 }
 

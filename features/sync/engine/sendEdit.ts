@@ -15,6 +15,8 @@ export function sendEdit(api: Api, edit: PendingEdit): Promise<EntryAnswer> {
       return api.call('editEntry', { ...target, input: { ...command.input, madeAt } });
     case 'act':
       return api.call('actOnEntry', { ...target, input: { ...command.input, madeAt } });
+    case 'move':
+      return api.call('moveEntry', { ...target, input: { ...command.input, madeAt } });
     case 'retryText':
       return api.call('retryMessage', { id: command.messageId, idempotencyKey });
     case 'retryLastText':

@@ -1,6 +1,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { arrangeLine, isLive } from '@turnlark/rules/line/order';
 import { previewCommand } from '@turnlark/rules/line/preview';
+import { searchFor } from '@turnlark/rules/line/search';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { Entry, Instant } from '@turnlark/rules/types/entry';
 import type { Location } from '@turnlark/rules/types/location';
@@ -69,9 +70,21 @@ export const showLine = lruMemoize(
   },
 );
 
+function entriesOf(history: DonePages | undefined): Entry[] {
+  return history?.pages.flatMap((page) => page.entries) ?? [];
+}
+
 /** The fetched history, overruled by what has happened since. */
 export const showDone = lruMemoize((line: ShownLine, history: DonePages | undefined): Entry[] => {
-  const fetched = history?.pages.flatMap((page) => page.entries) ?? [];
-  const unchanged = fetched.filter(({ id }) => !line.byId.has(id));
+  const unchanged = entriesOf(history).filter(({ id }) => !line.byId.has(id));
   return arrangeLine([...line.done, ...unchanged]).done;
 });
+
+/** The matches in the shown history, with the older ones that the server found. */
+export const showMatches = lruMemoize(
+  (line: ShownLine, done: Entry[], found: DonePages | undefined, search: string): Entry[] => {
+    const doneIds = new Set(done.map(({ id }) => id));
+    const older = entriesOf(found).filter(({ id }) => !line.byId.has(id) && !doneIds.has(id));
+    return arrangeLine([...done.filter(searchFor(search)), ...older]).done;
+  },
+);

@@ -1,0 +1,86 @@
+import { whyNot } from '@turnlark/rules/line/moves';
+import type { Problem } from '@turnlark/rules/refusal';
+import { parseInput } from '@turnlark/rules/schemas/parse';
+import { bulkSchema } from '@turnlark/rules/schemas/shift';
+import type { Entry, EntryAction } from '@turnlark/rules/types/entry';
+import type { Skip } from '@turnlark/rules/types/line';
+import type { Location } from '@turnlark/rules/types/location';
+import type { BulkAnswer } from '@turnlark/rules/types/shift';
+import { ApiError, isUnreachable, NO_ANSWER, toApiError } from '@/services/api/ApiError';
+import { selectIsOnline } from '@/store/selectors';
+import { actionOn, textsGuest, type EditMaker } from './editMaker';
+import type { Sender } from './sender';
+import type { EngineParts } from './types';
+
+export type BulkResult = Omit<BulkAnswer, 'revision'>;
+
+/** Each rejects with an `ApiError` if it fails as a whole. */
+export interface BulkActions {
+  /** Offline, each guest's edit is queued, and texts are skipped. */
+  bulk(entries: Entry[], action: EntryAction): Promise<BulkResult>;
+  /** Needs the server, which alone knows who is in line by now. */
+  endDay(): Promise<BulkResult>;
+}
+
+export function createBulkActions(
+  { services: { api }, store, clock, lineOf }: EngineParts,
+  maker: EditMaker,
+  sender: Sender,
+  location: Location,
+): BulkActions {
+  const { id } = location;
+  const isOnline = (): boolean => selectIsOnline(store.getState());
+
+  async function queueEach(entries: Entry[], action: EntryAction): Promise<Skip[]> {
+    const now = clock.now();
+    const problemWith = (entry: Entry): Problem | null =>
+      maker.whyNot(textsGuest(action)) ?? whyNot(entry, action, now);
+    const skips = entries.flatMap((entry) => {
+      const problem = problemWith(entry);
+      return problem ? { entryId: entry.id, ...problem } : [];
+    });
+    const allowed = entries.filter((entry) => !problemWith(entry));
+    await maker.submit(allowed.map((entry) => actionOn(entry, action)));
+    return skips;
+  }
+
+  async function sendTogether(entries: Entry[], action: EntryAction): Promise<Skip[]> {
+    if (entries.length === 0) return [];
+    try {
+      const input = { action, entryIds: entries.map((entry) => entry.id) };
+      const { revision, skips } = await api.call('actInBulk', { id, input });
+      await lineOf(id).reach(revision);
+      return skips;
+    } catch (error) {
+      // The call may have arrived, so only what cannot happen twice is tried again.
+      const isSafeToRepeat = !textsGuest(action) && action !== 'moreTime';
+      if (!isSafeToRepeat || !isUnreachable(toApiError(error).status)) throw error;
+      return queueEach(entries, action);
+    }
+  }
+
+  async function send(entries: Entry[], action: EntryAction): Promise<Skip[]> {
+    const unsent = await sender.sendNow();
+    if (!isOnline()) return queueEach(entries, action);
+    // A guest's edits keep their order, even when an earlier one is stuck.
+    const unsentIds = new Set(unsent.map(({ entry }) => entry.id));
+    const clear = entries.filter((entry) => !unsentIds.has(entry.id));
+    const behind = entries.filter((entry) => unsentIds.has(entry.id));
+    return [...(await sendTogether(clear, action)), ...(await queueEach(behind, action))];
+  }
+
+  return {
+    bulk: async (entries, action) => {
+      parseInput(bulkSchema, { action, entryIds: entries.map((entry) => entry.id) }, location);
+      const skips = await (isOnline() ? send : queueEach)(entries, action);
+      return { done: entries.length - skips.length, skipped: skips.length, skips };
+    },
+    endDay: async () => {
+      if (isOnline()) await sender.sendNow();
+      if (!isOnline()) throw new ApiError(NO_ANSWER, { code: 'unreachable' });
+      const { revision, ...result } = await api.call('endDay', { id });
+      await lineOf(id).reach(revision);
+      return result;
+    },
+  };
+}
