@@ -1,8 +1,9 @@
-import type { Problem } from '../refusal';
 import type { Location } from '../types/location';
 
+export type ClosedReason = 'linePaused' | 'lineClosed';
+
 /** Why guests cannot add themselves now, or null if they can. Staff always can. */
-export function whyClosed({ checkInState }: Pick<Location, 'checkInState'>): Problem | null {
+export function whyClosed({ checkInState }: Pick<Location, 'checkInState'>): ClosedReason | null {
   if (checkInState === 'open') return null;
-  return { code: checkInState === 'paused' ? 'linePaused' : 'lineClosed' };
+  return checkInState === 'paused' ? 'linePaused' : 'lineClosed';
 }

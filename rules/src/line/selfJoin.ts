@@ -34,7 +34,7 @@ export function selfJoin(draft: Draft, input: SelfJoin, source: EntrySource): Ou
   }
 
   const closed = whyClosed(draft.location);
-  if (closed) throw new Refusal('conflict', closed.code, closed);
+  if (closed) throw new Refusal('conflict', closed);
   if (draft.location.onePlacePerPhone && places.length > 0)
     throw fieldRefusal('phone', 'onePlacePerPhone');
   if (places.length >= LIMITS.placesPerPhone)

@@ -1,5 +1,6 @@
 import { checkGeofence } from '@turnlark/rules/geofence';
 import { LIMITS } from '@turnlark/rules/limits';
+import { whyClosed } from '@turnlark/rules/line/opening';
 import { Refusal, REFUSAL_STATUS } from '@turnlark/rules/refusal';
 import { selfJoinSchema } from '@turnlark/rules/schemas/entry';
 import { parseInput } from '@turnlark/rules/schemas/parse';
@@ -88,7 +89,9 @@ export function joinRoutes(context: ServerContext, words: Words): Router {
 
   router.get('/:slug', async (request, response) => {
     const location = await findLocation(context.db, request.params.slug);
-    sendForm(response, { words, location, sent: {} });
+    const closed = whyClosed(location);
+    if (closed) sendNotice(response, words, closed, location.name);
+    else sendForm(response, { words, location, sent: {} });
   });
 
   router.post('/:slug', async (request, response) => {

@@ -8,6 +8,8 @@ type NoticeName = keyof Words['notices'];
 
 const EMBLEMS: Record<NoticeName, Emblem> = {
   repeated: { icon: 'message', tone: 'success' },
+  linePaused: { icon: 'clock', tone: 'warning' },
+  lineClosed: { icon: 'clock', tone: 'neutral' },
   unknownLink: { icon: 'unlink', tone: 'neutral' },
   unreadable: { icon: 'warning', tone: 'warning' },
   fault: { icon: 'warning', tone: 'warning' },
