@@ -74,11 +74,8 @@ test('a room catches up after its connection drops, and after the phone sleeps',
   page,
   business,
 }) => {
-  const [first, second, guest] = [
-    await business.addGuest(),
-    await business.addGuest(),
-    await business.addGuest(),
-  ];
+  const ahead = await Promise.all([1, 2, 3, 4].map(() => business.addGuest()));
+  const guest = await business.addGuest();
   let reachable = true;
   let connection!: { page: WebSocketRoute; server: WebSocketRoute };
   await page.routeWebSocket(/socket\.io/, async (route) => {
@@ -88,19 +85,20 @@ test('a room catches up after its connection drops, and after the phone sleeps',
   await page.goto(guest.guestUrl!);
   await expectLive(page);
 
+  await expect(page.getByTestId('position')).toHaveText('5');
   reachable = false;
   await connection.page.close();
   await expect(page.getByRole('status')).toContainText('Reconnecting');
-  await business.act(first.id, 'serve');
+  for (const { id } of ahead.slice(0, 2)) await business.act(id, 'serve');
   reachable = true;
   await page.evaluate(() => dispatchEvent(new Event('online')));
-  await expect(page.getByTestId('position')).toHaveText('2');
+  await expect(page.getByTestId('position')).toHaveText('3');
 
   // Asleep: the connection looks open, but nothing arrives.
   connection.server.onMessage(() => {});
-  await business.act(second.id, 'serve');
+  await business.act(ahead[2].id, 'serve');
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect(page.getByTestId('position')).toHaveText('1');
+  await expect(page.getByTestId('position')).toHaveText('2');
   await expectLive(page);
 });
 
