@@ -1,5 +1,5 @@
 import type { Command } from '@turnlark/rules/line/commands';
-import { plusMinutes, toInstant } from '@turnlark/rules/time';
+import { MINUTE_MS, plusMinutes, toInstant } from '@turnlark/rules/time';
 import type { Instant } from '@turnlark/rules/types/entry';
 import type { Transaction } from 'sequelize';
 import type { ServerContext } from '../../server/src/context';
@@ -17,10 +17,25 @@ interface Moment {
   command: Command;
 }
 
+const SLOT_MS = 15 * MINUTE_MS;
+
+function bookedTime({ bookedInMinutes }: Visit, now: Instant): Instant | undefined {
+  if (bookedInMinutes === undefined) return undefined;
+  return toInstant(Math.ceil(Date.parse(plusMinutes(now, bookedInMinutes)) / SLOT_MS) * SLOT_MS);
+}
+
 function momentsOf(visit: CastVisit, now: Instant): Moment[] {
   const { entryId, name, phone, partySize, notes, source, steps = [] } = visit;
   const joinedAt = plusMinutes(now, -visit.joinedMinutesAgo);
-  const input = { id: entryId, name, phone, partySize, notes, madeAt: joinedAt };
+  const input = {
+    id: entryId,
+    name,
+    phone,
+    partySize,
+    notes,
+    appointmentAt: bookedTime(visit, now),
+    madeAt: joinedAt,
+  };
   const addedBy = source === 'staff' ? DEMO_HOST : 'guest';
 
   return [

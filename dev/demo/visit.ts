@@ -13,7 +13,10 @@ export interface Visit {
   partySize: number;
   notes?: string;
   source: EntrySource;
+  /** For a booking, when it was made. */
   joinedMinutesAgo: number;
+  /** Rounded up to a quarter of an hour. */
+  bookedInMinutes?: number;
   steps?: VisitStep[];
 }
 

@@ -83,7 +83,7 @@ test('days later the line looks as it did, and its counters are right', async ()
 
   await demo.refreshAfter(3 * 24 * 60 + 417);
   expect(await look()).toEqual(first);
-  expect(await demo.tally()).toMatchObject({ live: 7, ranked: 7, pace: { minutesPerGuest: 5 } });
+  expect(await demo.tally()).toMatchObject({ live: 12, ranked: 7, pace: { minutesPerGuest: 5 } });
   expect(await demo.context.db.rows('SELECT DISTINCT visit_count FROM guests')).toEqual([
     { visit_count: 1 },
   ]);
@@ -120,7 +120,7 @@ test('a refresh keeps whatever a person added, edited, served or replied to', as
   await demo.refreshAfter(24 * 60);
   expect(await touched()).toEqual(before);
   expect((await demo.find(served!.name)).id).not.toBe(served!.id);
-  expect(await demo.tally()).toMatchObject({ live: 8, ranked: 8 });
+  expect(await demo.tally()).toMatchObject({ live: 13, ranked: 8 });
 });
 
 test('a guest who is touched in the middle of a refresh is not deleted', async () => {
