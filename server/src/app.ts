@@ -11,6 +11,7 @@ import { openPool } from './db/pool';
 import { drain } from './http/drain';
 import { mountSite, type Additions } from './http/site';
 import { startJobs } from './jobs/worker';
+import { createLiveLines } from './line/liveLines';
 import { startWaking } from './line/waking';
 import { createLineWriter } from './line/writer';
 import { createLog } from './log';
@@ -70,7 +71,11 @@ export async function startServer(
     stops.push(() => drain(httpServer, io));
 
     const base = { settings, parts, log, db, pool, notices: createNoticeBus(io, log) };
-    const context: ServerContext = { ...base, line: createLineWriter(base) };
+    const context: ServerContext = {
+      ...base,
+      line: createLineWriter(base),
+      liveLines: createLiveLines(base),
+    };
     mountSite(app, context, options);
     stops.push(startStaffChannel(context, io), startGuestChannel(context, io));
     stops.push(await startJobs(context));

@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from './db/database';
+import type { LiveLines } from './line/liveLines';
 import type { LineWriter } from './line/types';
 import type { Parts } from './parts';
 import type { NoticeBus } from './realtime/types';
@@ -16,4 +17,5 @@ export interface ServerContext {
   pool: Pool;
   notices: NoticeBus;
   line: LineWriter;
+  liveLines: LiveLines;
 }

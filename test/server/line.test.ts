@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { plusMinutes, toInstant } from '@turnlark/rules/time';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createLineWriter } from '../../server/src/line/writer';
 import {
   connectStaff,
   createApi,
@@ -96,6 +97,27 @@ test("a device-made id adds once, and cannot take over another account's entry",
   });
   expect([taken.status, taken.body.entry]).toEqual([409, undefined]);
   expect((await ours.readLine()).entries).toMatchObject([{ id, name: 'Ana' }]);
+});
+
+test('a long line reads the same on a server that heard of its changes and on one that did not', async () => {
+  const { token, locationId, addGuest, act, readLine } = await newBusiness(server);
+  const added = await Promise.all(Array.from({ length: 510 }, () => addGuest({ noPhone: true })));
+  const shown = ({ entries }) => entries.map(({ id, status, position }) => [id, status, position]);
+  await readLine();
+  await Promise.all([
+    act(added[0].id, 'serve'),
+    act(added[1].id, 'notify'),
+    addGuest({ noPhone: true }),
+  ]);
+  const fresh = await createApi(otherServer.url, token).call('listEntries', { id: locationId });
+  expect(shown(await readLine())).toEqual(shown(fresh));
+
+  const unheard = createLineWriter({
+    ...server.context,
+    notices: { publish() {}, subscribe() {} },
+  });
+  await unheard.write({ locationId, actor: 'system', command: { type: 'endDay' } });
+  expect((await readLine()).entries).toEqual([]);
 });
 
 test('history pages through every ended entry once, newest first', async () => {

@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import { Refusal } from '@turnlark/rules/refusal';
 import compression from 'compression';
 import type { Express, RequestHandler } from 'express';
@@ -23,6 +24,13 @@ export interface Additions {
   after?: (context: ServerContext) => RequestHandler;
 }
 
+/** JSON shrinks well even at the fastest level. One entry's answer stays below the threshold. */
+const QUICK_COMPRESSION = {
+  threshold: '2kb',
+  level: 1,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 function notFound(): never {
   throw new Refusal('missing', 'notFound');
 }
@@ -40,9 +48,7 @@ export function mountSite(
   if (log.isLevelEnabled('debug')) app.use(logRequests(log));
   if (before) app.use(before(context));
   app.use(securityHeaders(settings));
-  // One entry's answer stays below this, so a tap never waits for gzip.
-  app.use(compression({ threshold: '2kb' }));
-
+  app.use('/api', compression(QUICK_COMPRESSION));
   app.use(
     apiRouter(context, {
       ...authHandlers,
@@ -58,6 +64,7 @@ export function mountSite(
     response.set('Cache-Control', 'no-store').json({ status: 'ok' });
   });
   app.use(gatewayCallbacks(context));
+  app.use(compression());
   app.use(guestPages(context));
   if (parts.webAppDir) app.use(webApp(parts.webAppDir));
   if (after) app.use(after(context));

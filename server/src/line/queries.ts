@@ -1,5 +1,4 @@
 import { arrangeLine, endedAt } from '@turnlark/rules/line/order';
-import { STARTING_PACE } from '@turnlark/rules/line/quotes';
 import { searchFor } from '@turnlark/rules/line/search';
 import { fieldRefusal, Refusal } from '@turnlark/rules/refusal';
 import { UUID } from '@turnlark/rules/schemas/parts';
@@ -8,56 +7,31 @@ import type {
   AuditEvent,
   Entry,
   EntryAnswer,
-  EntryBookkeeping,
   EntryDetail,
   EntryView,
 } from '@turnlark/rules/types/entry';
-import type { LineView, Pace } from '@turnlark/rules/types/line';
+import type { LineView } from '@turnlark/rules/types/line';
 import type { Message } from '@turnlark/rules/types/message';
 import type { ServerContext } from '../context';
 import { POSITION_SQL } from './positions';
 import { presentEntry } from './present';
+import { readSnapshot } from './snapshot';
 
 const HISTORY_PAGE = 50;
 /** A page of search results holds the matches among this many entries. */
 const SEARCHED_PAGE = 2_000;
 
-const NOT_LISTED: (keyof EntryBookkeeping)[] = [
-  'serviceMin',
-  'lastMessageId',
-  'linkTextedAt',
-  'closeSentAt',
-  'remindAt',
-  'followUpAt',
-  'followUpOff',
-  'consentAt',
-];
-
 function jsonRows(select: string): string {
   return `(SELECT coalesce(json_agg(found), '[]') FROM (${select}) found)`;
 }
 
-/** One statement, so that the entries are exactly those of the revision. */
-async function readSnapshot(
-  { db, parts }: ServerContext,
-  filter: string,
-  bind: unknown[],
-): Promise<Pick<LineView, 'revision' | 'pace' | 'now'> & { entries: Entry[] }> {
-  const listed = `SELECT ${db.raw.entries.columnsWithout(NOT_LISTED)} FROM entries WHERE location_id = $1 AND ${filter}`;
-  const [row] = await db.rows<{ revision: number; pace: Pace | null; entries: Entry[] }>(
-    `SELECT revision, tally->'pace' AS pace, ${jsonRows(listed)} AS entries FROM locations WHERE id = $1`,
-    bind,
-  );
-  if (!row) throw new Refusal('missing', 'notFound');
-  return { ...row, pace: row.pace ?? STARTING_PACE, now: toInstant(parts.clock()) };
-}
-
 export async function readLine(context: ServerContext, locationId: string): Promise<LineView> {
-  const snapshot = await readSnapshot(context, 'ended_at IS NULL', [locationId]);
+  const snapshot = await context.liveLines.read(locationId);
   const { ranked, serving, upcoming } = arrangeLine(snapshot.entries);
   const unranked = (entry: Entry): EntryView => presentEntry(context.settings, entry, null);
   return {
     ...snapshot,
+    now: toInstant(context.parts.clock()),
     entries: ranked.map((entry, index) => presentEntry(context.settings, entry, index + 1)),
     serving: serving.map(unranked),
     upcoming: upcoming.map(unranked),
@@ -78,14 +52,16 @@ export async function readHistory(
 ): Promise<LineView> {
   const pageSize = search ? SEARCHED_PAGE : HISTORY_PAGE;
   const snapshot = await readSnapshot(
-    context,
+    context.db,
+    locationId,
     `ended_at IS NOT NULL ${cursor ? 'AND (ended_at, id) < ($2, $3)' : ''} ORDER BY ended_at DESC, id DESC LIMIT ${pageSize + 1}`,
-    [locationId, ...(cursor ? parseCursor(cursor) : [])],
+    cursor ? parseCursor(cursor) : [],
   );
   const lastOfPage =
     snapshot.entries.length > pageSize ? snapshot.entries[pageSize - 1] : undefined;
   return {
     ...snapshot,
+    now: toInstant(context.parts.clock()),
     entries: snapshot.entries
       .slice(0, pageSize)
       .filter(searchFor(search))
@@ -102,9 +78,10 @@ export function readAppointments(
   day: string,
 ): Promise<{ revision: number; entries: Entry[] }> {
   return readSnapshot(
-    context,
+    context.db,
+    id,
     'appointment_at >= $2 AND appointment_at < $3 ORDER BY appointment_at, id',
-    [id, startOfDay(day, tz), startOfDay(plusDays(day, 1), tz)],
+    [startOfDay(day, tz), startOfDay(plusDays(day, 1), tz)],
   );
 }
 

@@ -1,0 +1,47 @@
+import { STARTING_PACE } from '@turnlark/rules/line/quotes';
+import { Refusal } from '@turnlark/rules/refusal';
+import type { Entry, EntryBookkeeping } from '@turnlark/rules/types/entry';
+import type { Pace } from '@turnlark/rules/types/line';
+import { Transaction } from 'sequelize';
+import type { Database } from '../db/database';
+
+const NOT_LISTED: (keyof EntryBookkeeping)[] = [
+  'serviceMin',
+  'lastMessageId',
+  'linkTextedAt',
+  'closeSentAt',
+  'remindAt',
+  'followUpAt',
+  'followUpOff',
+  'consentAt',
+];
+
+export interface Snapshot {
+  revision: number;
+  pace: Pace;
+  entries: Entry[];
+}
+
+/** A location's entries that match `filter`, exactly as of one revision. `bind` starts at `$2`. */
+export function readSnapshot(
+  db: Database,
+  locationId: string,
+  filter: string,
+  bind: unknown[] = [],
+): Promise<Snapshot> {
+  const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
+  return db.sequelize.transaction({ isolationLevel }, async (transaction) => {
+    const [line] = await db.rows<{ revision: number; pace: Pace | null }>(
+      `SELECT revision, tally->'pace' AS pace FROM locations WHERE id = $1`,
+      [locationId],
+      transaction,
+    );
+    if (!line) throw new Refusal('missing', 'notFound');
+    const entries = await db.rows<Entry>(
+      `SELECT ${db.raw.entries.columnsWithout(NOT_LISTED)} FROM entries WHERE location_id = $1 AND ${filter}`,
+      [locationId, ...bind],
+      transaction,
+    );
+    return { revision: line.revision, pace: line.pace ?? STARTING_PACE, entries };
+  });
+}
