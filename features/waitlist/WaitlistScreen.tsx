@@ -5,12 +5,21 @@ import { Page } from '@/components/layout/Page';
 import { IconButton } from '@/components/ui/IconButton';
 import { CheckInSheet } from '@/features/checkin/CheckInSheet';
 import { wordQuote } from '@/features/guest/wordQuote';
+import { LineToolsProvider } from '@/features/lineTools/LineToolsProvider';
 import { LocationSwitcher } from '@/features/locations/LocationSwitcher';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useLine } from '@/features/sync/useLine';
 import { LinePanes } from './LinePanes';
 
 export function WaitlistScreen(): ReactElement {
+  return (
+    <LineToolsProvider>
+      <WaitlistPage />
+    </LineToolsProvider>
+  );
+}
+
+function WaitlistPage(): ReactElement {
   const { t } = useTranslation('waitlist');
   const location = useCurrentLocation();
   const summary = useSummary();
