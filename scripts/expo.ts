@@ -1,7 +1,9 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { addServiceWorker } from './serviceWorker';
 
 const PROJECT_ROOT = fileURLToPath(new URL('..', import.meta.url));
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -23,4 +25,5 @@ export async function exportWebApp(outputDir: string): Promise<void> {
   });
   await once(expo, 'exit');
   if (expo.exitCode !== 0) throw new Error('The web app did not build. Expo says why above.');
+  await addServiceWorker(resolve(PROJECT_ROOT, outputDir));
 }

@@ -4,11 +4,13 @@ import type { ListableStorage } from '@/services/storage/types';
 import { deviceSlice, type DeviceState } from './deviceSlice';
 import { createEditRows } from './editRows';
 import { editsSlice, type EditsState } from './editsSlice';
+import { refusedSlice, type RefusedState } from './refusedSlice';
 import { sessionSlice, type SessionState } from './sessionSlice';
 
 export interface RootState {
   device: DeviceState;
   edits: EditsState;
+  refused: RefusedState;
   session: SessionState;
 }
 
@@ -30,10 +32,14 @@ export function createStore(storage: ListableStorage, onEditNotStored: () => voi
       {
         ...common,
         key: 'edits',
-        storage: createEditRows(storage),
+        storage: createEditRows(storage, 'pending'),
         writeFailHandler: onEditNotStored,
       },
       editsSlice.reducer,
+    ),
+    refused: persistReducer(
+      { ...common, key: 'refused', storage: createEditRows(storage, 'unseen') },
+      refusedSlice.reducer,
     ),
     session: sessionSlice.reducer,
   });

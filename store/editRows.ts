@@ -5,7 +5,7 @@ import { inOrderMade, type PendingEdit } from './editsSlice';
  * Storage for redux-persist that gives each edit a row of its own. A tab writes and removes only
  * the rows it knows of, so it cannot overwrite another tab's.
  */
-export function createEditRows(storage: ListableStorage): KeyValueStorage {
+export function createEditRows(storage: ListableStorage, listName: string): KeyValueStorage {
   const known = new Set<string>();
 
   async function read(key: string): Promise<PendingEdit[]> {
@@ -29,10 +29,10 @@ export function createEditRows(storage: ListableStorage): KeyValueStorage {
 
   // redux-persist's format is a JSON object whose values are JSON again.
   return {
-    getItem: async (key) => JSON.stringify({ pending: JSON.stringify(await read(key)) }),
+    getItem: async (key) => JSON.stringify({ [listName]: JSON.stringify(await read(key)) }),
     setItem: (key, value) => {
-      const { pending = '[]' } = JSON.parse(value) as { pending?: string };
-      const queued = (JSON.parse(pending) as PendingEdit[]).filter((edit) => !edit.sendsText);
+      const list = (JSON.parse(value) as Record<string, string>)[listName] ?? '[]';
+      const queued = (JSON.parse(list) as PendingEdit[]).filter((edit) => !edit.sendsText);
       return write(key, queued);
     },
     removeItem: (key) => write(key, []),

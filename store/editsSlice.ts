@@ -13,6 +13,7 @@ export interface PendingEdit {
   id: string;
   memberId: string;
   madeAt: Instant;
+  madeOffline: boolean;
   command: EditCommand;
   /** The guest as shown when the edit was made; for an add, as they will first be shown. */
   entry: Entry;

@@ -14,3 +14,8 @@ export const selectOwnEdits = createSelector(
   [(state: RootState) => state.edits.pending, selectMemberId],
   (pending, memberId) => pending.filter((edit) => edit.memberId === memberId),
 );
+
+export const selectOwnRefusals = createSelector(
+  [(state: RootState) => state.refused.unseen, selectMemberId],
+  (unseen, memberId) => unseen.filter((edit) => edit.memberId === memberId),
+);

@@ -3,12 +3,12 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { Provider } from 'react-redux';
 import { createEngine } from '@/features/sync/engine/createEngine';
 import { EngineContext } from '@/features/sync/EngineContext';
-import { toastNotices } from '@/features/sync/toastNotices';
+import { createToastNotices } from '@/features/sync/toastNotices';
 import { useServices } from '@/services/ServicesContext';
 
 export function DataProvider({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
-  const [engine] = useState(() => createEngine(services, toastNotices));
+  const [engine] = useState(() => createEngine(services, createToastNotices()));
   useEffect(() => engine.start(), [engine]);
 
   return (

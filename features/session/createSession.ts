@@ -3,6 +3,8 @@ import { routes } from '@turnlark/rules/routes/table';
 import type { ApiRequest } from '@/services/api/types';
 import type { Services } from '@/services/types';
 import type { PersistedStore } from '@/store/createStore';
+import { refusalsDismissed } from '@/store/refusedSlice';
+import { selectOwnRefusals } from '@/store/selectors';
 import { memberChanged } from '@/store/sessionSlice';
 import { locationsQuery, profileQuery, refreshAccount } from './accountQueries';
 import { createSavedCache } from './savedCache';
@@ -75,6 +77,7 @@ export function createSession(
   }
 
   async function signOut(): Promise<void> {
+    store.dispatch(refusalsDismissed(selectOwnRefusals(store.getState()).map(({ id }) => id)));
     // The device forgets the token even if the server cannot be told to revoke it.
     await Promise.all([api.call('signOut').catch(() => undefined), end()]);
   }

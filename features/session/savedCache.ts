@@ -3,8 +3,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
+  type PersistedClient,
+  type Persister,
 } from '@tanstack/react-query-persist-client';
 import { DAY_MS } from '@turnlark/rules/time';
+import { shallowEqual } from 'react-redux';
+import { nextTask } from '@/services/nextTask';
 import type { KeyValueStorage } from '@/services/storage/types';
 
 /** Raise this when the shape of cached data changes. */
@@ -21,9 +25,34 @@ export interface SavedCache {
   wipe(): Promise<void>;
 }
 
+/** Any query's every step asks for a save, and a long line is megabytes to write. */
+function savingOnlyChanges(persister: Persister): Persister {
+  let saved: unknown[] = [];
+  return {
+    ...persister,
+    persistClient: (client) => {
+      const data = client.clientState.queries.map(({ state }) => state.data);
+      if (shallowEqual(data, saved)) return;
+      saved = data;
+      return persister.persistClient(client);
+    },
+  };
+}
+
 /** The copy is only a convenience: the app carries on when it cannot be read or written. */
 export function createSavedCache(queryClient: QueryClient, storage: KeyValueStorage): SavedCache {
-  const persister = createAsyncStoragePersister({ storage, key: 'turnlark.cache' });
+  let wipes = 0;
+
+  /** Waits, so that a change is drawn before it is saved. */
+  async function serialize(client: PersistedClient): Promise<string> {
+    const wipesBefore = wipes;
+    await nextTask();
+    return wipes === wipesBefore ? JSON.stringify(client) : '';
+  }
+
+  const persister = savingOnlyChanges(
+    createAsyncStoragePersister({ storage, key: 'turnlark.cache', serialize }),
+  );
   let stopSaving: (() => void) | undefined;
   KEPT_OFFLINE.forEach((kind) => queryClient.setQueryDefaults([kind], { gcTime: Infinity }));
 
@@ -46,6 +75,7 @@ export function createSavedCache(queryClient: QueryClient, storage: KeyValueStor
     wipe: async () => {
       // Cleared while still subscribed, so that a throttled save has nothing left to write.
       queryClient.clear();
+      wipes += 1;
       stopSaving?.();
       await Promise.allSettled([persister.removeClient()]);
     },

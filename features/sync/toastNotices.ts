@@ -1,14 +1,33 @@
+import type { Entry } from '@turnlark/rules/types/entry';
 import { showToast } from '@/components/ui/showToast';
-import { guestName } from '@/features/guest/guestName';
 import { i18n } from '@/i18n';
 import { wordProblem } from '@/i18n/wordProblem';
 import type { Notices } from './engine/types';
+import { listGuests } from './listGuests';
 
-export const toastNotices: Notices = {
-  editRefused: (entry, problem) =>
-    showToast({
-      tone: 'warning',
-      message: i18n.t('sync:refused', { guest: guestName(entry), reason: wordProblem(problem) }),
-    }),
-  editNotStored: () => showToast({ tone: 'danger', message: i18n.t('sync:notStored') }),
-};
+/** A toast replaces the one before, so refusals this close together share one. */
+const TOGETHER_MS = 4_000;
+
+export function createToastNotices(): Notices {
+  const guestsByReason = new Map<string, Entry[]>();
+  let lastRefusedAt = 0;
+
+  return {
+    editRefused: (entry, problem) => {
+      if (Date.now() - lastRefusedAt > TOGETHER_MS) guestsByReason.clear();
+      lastRefusedAt = Date.now();
+      const worded = wordProblem(problem);
+      guestsByReason.set(worded, [...(guestsByReason.get(worded) ?? []), entry]);
+      const lines = [...guestsByReason].map(([reason, entries]) =>
+        i18n.t('sync:refused', { guest: listGuests(entries), reason }),
+      );
+      showToast({ tone: 'warning', message: lines.join('\n') });
+    },
+    editNotStored: () => showToast({ tone: 'danger', message: i18n.t('sync:notStored') }),
+  };
+}
+
+export function offerNewBuild(restart: () => void): void {
+  const action = { label: i18n.t('sync:reload'), onPress: restart };
+  showToast({ tone: 'info', message: i18n.t('sync:newBuild'), action });
+}

@@ -2,12 +2,15 @@ import { io } from 'socket.io-client';
 import type { Realtime, StaffEvent } from './types';
 
 const RETRY_REFUSED_MS = 5_000;
+/** Two missed heartbeats. */
+const SILENCE_MS = 12_000;
 
-export function createSocketRealtime(serverUrl: string): Realtime {
+export function createSocketRealtime(serverUrl: string, silenceMs = SILENCE_MS): Realtime {
   return {
     join: (auth, listener) => {
       const socket = io(serverUrl, { auth, transports: ['websocket'], forceNew: true });
       let retry: ReturnType<typeof setTimeout> | undefined;
+      let silence: ReturnType<typeof setTimeout> | undefined;
 
       function reconnect(): void {
         clearTimeout(retry);
@@ -21,6 +24,15 @@ export function createSocketRealtime(serverUrl: string): Realtime {
         listener.onDrop();
       }
 
+      /** After sleep, or on Wi-Fi that leads nowhere, a dead socket looks open for most of a minute. */
+      function onSignOfLife(): void {
+        clearTimeout(silence);
+        silence = setTimeout(() => {
+          if (socket.connected) socket.disconnect().connect();
+        }, silenceMs);
+      }
+
+      socket.on('connect', onSignOfLife).onAny(onSignOfLife);
       socket.on('connect', listener.onConnect);
       socket.on('connect_error', onDrop);
       socket.on('disconnect', onDrop);
@@ -32,6 +44,7 @@ export function createSocketRealtime(serverUrl: string): Realtime {
         reconnect,
         leave: () => {
           clearTimeout(retry);
+          clearTimeout(silence);
           socket.off().offAny().disconnect();
         },
       };

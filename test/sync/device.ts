@@ -12,7 +12,7 @@ import {
 } from '@/features/sync/engine/shownLine';
 import { createApi } from '@/services/api/createApi';
 import { createTabs } from '@/services/tabs/createTabs.web';
-import { selectOwnEdits } from '@/store/selectors';
+import { selectOwnEdits, selectOwnRefusals } from '@/store/selectors';
 import { uniquePhone, waitUntil } from '../support';
 import { memoryStorage, Network } from './standIns';
 
@@ -60,7 +60,7 @@ export async function openApp(
       editNotStored: () => notices.push('not stored'),
     },
   );
-  const stops = [engine.start()];
+  const stops = [engine.start(), () => network.cut()];
   const close = () => stops.splice(0).forEach((stop) => stop());
   onTestFinished(close);
 
@@ -90,6 +90,7 @@ export async function openApp(
 
   return {
     ...{ engine, network, disk, notices, actions, session, pending, cached, line, guest, close },
+    refused: () => selectOwnRefusals(engine.store.getState()),
     waiting: () => namesOf(line().ranked),
     add: (name: string, more = {}) =>
       actions.add({ name, phone: uniquePhone(), partySize: 2, ...more }),

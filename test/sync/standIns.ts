@@ -20,6 +20,9 @@ export function memoryStorage(rows: Map<string, string>): ListableStorage {
 export class Network {
   isUp = true;
   requests: ApiRequest[] = [];
+  /** What the server answered, whether or not the app got to hear it. */
+  answers: { request: ApiRequest; response: ApiResponse }[] = [];
+  private isCut = false;
   carryCall = (_request: ApiRequest, send: () => Promise<ApiResponse>) => send();
   carryEvent = (_event: StaffEvent, deliver: () => void): unknown => deliver();
   private signals = new EventEmitter();
@@ -29,7 +32,12 @@ export class Network {
   transport: Transport = async (request) => {
     if (!this.isUp) return { status: NO_ANSWER };
     this.requests.push(request);
-    return this.carryCall(request, () => createHttpTransport(this.serverUrl)(request));
+    const heard = await this.carryCall(request, async () => {
+      const response = await createHttpTransport(this.serverUrl)(request);
+      this.answers.push({ request, response });
+      return response;
+    });
+    return this.isCut ? new Promise<never>(() => {}) : heard;
   };
 
   realtime: Realtime = {
@@ -56,6 +64,11 @@ export class Network {
   setUp(isUp: boolean) {
     this.isUp = isUp;
     this.signals.emit('change');
+  }
+
+  /** As when the app is killed: calls under way still arrive, but nothing hears their answers. */
+  cut() {
+    this.isCut = true;
   }
 
   wake() {

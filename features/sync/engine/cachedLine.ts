@@ -25,10 +25,22 @@ function rowsById(rows: CachedEntry[]): Map<string, CachedEntry> {
 }
 
 /** A position is left out because it goes stale whenever someone else leaves the line. */
+const NOT_CACHED = { position: undefined, guestUrl: undefined };
+
+/** Copies nothing, since a refetch asks this of thousands of entries that have not changed. */
+function isSame(known: Entry, told: Entry): boolean {
+  let key: keyof Entry;
+  for (key in told) {
+    if (known[key] === told[key] || key in NOT_CACHED) continue;
+    if (replaceEqualDeep(known[key], told[key]) !== known[key]) return false;
+  }
+  return true;
+}
+
 function newer(known: CachedEntry | undefined, told: Entry, revision: number): CachedEntry {
   if (known && known.revision > revision) return known;
-  const { position: _position, guestUrl: _guestUrl, ...entry } = told as EntryView;
-  return { entry: replaceEqualDeep(known?.entry, entry), revision };
+  const entry = known && isSame(known.entry, told) ? known.entry : { ...told, ...NOT_CACHED };
+  return { entry, revision };
 }
 
 export function withEntries(line: CachedLine, entries: Entry[], revision: number): CachedLine {
@@ -57,10 +69,14 @@ export function fromSnapshot(view: LineView, previous: CachedLine | undefined): 
   const listed = [...view.entries, ...view.serving, ...view.upcoming].map((entry) =>
     newer(known.get(entry.id), entry, revision),
   );
+  const isUnchanged = listed.every(({ entry }) => known.get(entry.id)?.entry === entry);
   listed.forEach(({ entry }) => known.delete(entry.id));
   const kept = [...known.values()].filter((row) => row.revision > revision || !isLive(row.entry));
   const skippedTo = previous && previous.revision >= revision ? previous.skippedTo : revision;
-  return { revision, skippedTo, pace, rows: [...listed, ...kept] };
+  // The same rows spare every screen a render.
+  const rows =
+    previous && isUnchanged && kept.length === known.size ? previous.rows : [...listed, ...kept];
+  return { revision, skippedTo, pace: replaceEqualDeep(previous?.pace, pace), rows };
 }
 
 /** Forgets the ended entries that a history fetched at `revision` now speaks for. */

@@ -10,6 +10,7 @@ import { createEditQueue } from './editQueue';
 import { followLine } from './followLine';
 import { createLineActions, type LineActions } from './lineActions';
 import { createLineCache } from './lineCache';
+import { createRefusals, type Refusals } from './refusals';
 import { createSender } from './sender';
 import { createServerClock } from './serverClock';
 import type { EngineParts, Notices } from './types';
@@ -18,6 +19,7 @@ import { watchConnection } from './watchConnection';
 /** The app's data, with no screen attached. */
 export interface Engine extends EngineParts {
   session: Session;
+  refusals: Refusals;
   start(): () => void;
   follow(locationId: string): () => void;
   actionsAt(location: Location): LineActions;
@@ -41,10 +43,12 @@ export function createEngine(services: Services, notices: Notices): Engine {
   const queue = createEditQueue(parts);
   const sender = createSender(parts, queue);
   const maker = createEditMaker(parts, queue, sender);
+  const refusals = createRefusals(parts, maker.send);
 
   return {
     ...parts,
     session,
+    refusals,
     start: () => {
       void persisted.restored.then(clock.tick);
       const stops = [
@@ -52,6 +56,7 @@ export function createEngine(services: Services, notices: Notices): Engine {
         services.connectivity.onWake(clock.tick),
         watchConnection(parts),
         sender.start(),
+        refusals.start(),
         session.start(),
       ];
       return () => stops.forEach((stop) => stop());

@@ -16,6 +16,8 @@ export interface EditMaker {
   whyNot(sendsText: boolean): Problem | null;
   /** Resolves once the edits would survive a restart. */
   submit(intents: Intent[]): Promise<void>;
+  /** The same, for edits that are already made. */
+  send(edits: PendingEdit[]): Promise<void>;
 }
 
 export function textsGuest(action: EntryAction): boolean {
@@ -47,7 +49,14 @@ export function createEditMaker(
   queue: EditQueue,
   sender: Sender,
 ): EditMaker {
+  function send(edits: PendingEdit[]): Promise<void> {
+    const stored = queue.add(edits);
+    void sender.sendNow();
+    return stored;
+  }
+
   return {
+    send,
     whyNot: (sendsText) => {
       if (!selectMemberId(store.getState())) return { code: 'signedOut' };
       return sendsText && !selectIsOnline(store.getState()) ? { code: 'unreachable' } : null;
@@ -58,17 +67,16 @@ export function createEditMaker(
       // Later than every queued edit, even if the clock was just set back.
       const last = queue.list().at(-1)?.madeAt;
       const firstMs = Math.max(Date.parse(clock.now()), last ? Date.parse(last) + 1 : 0);
-      const stored = queue.add(
+      await send(
         intents.map((intent, index) => ({
           ...intent,
           id: services.newId(),
           memberId,
           madeAt: toInstant(firstMs + index),
+          madeOffline: !selectIsOnline(store.getState()),
           sendsText: isText(intent.command),
         })),
       );
-      void sender.sendNow();
-      await stored;
     },
   };
 }

@@ -1,8 +1,10 @@
 import type { Problem } from '@turnlark/rules/refusal';
 import type { EntryAnswer } from '@turnlark/rules/types/entry';
 import { editsMade, editSettled, type PendingEdit } from '@/store/editsSlice';
+import { refusalKept } from '@/store/refusedSlice';
 import { selectOwnEdits } from '@/store/selectors';
 import { refreshDetails } from './queries';
+import { needsReview } from './refusals';
 import type { EngineParts } from './types';
 
 export interface Settlement {
@@ -22,7 +24,7 @@ export interface EditQueue {
 }
 
 export function createEditQueue(parts: EngineParts): EditQueue {
-  const { services, store, flush, queryClient, notices, lineOf } = parts;
+  const { services, store, flush, queryClient, clock, notices, lineOf } = parts;
   const list = (): PendingEdit[] => selectOwnEdits(store.getState());
 
   function takeAnswer({ revision, ...entry }: EntryAnswer): void {
@@ -34,6 +36,8 @@ export function createEditQueue(parts: EngineParts): EditQueue {
     const edit = list().find(({ id }) => id === editId);
     // The answer goes in first, so that the list never falls back to how it was before the edit.
     if (edit && answer) takeAnswer(answer);
+    if (edit && problem && needsReview(edit, clock.now()))
+      store.dispatch(refusalKept({ ...edit, problem }));
     store.dispatch(editSettled(editId));
     if (edit && problem) notices.editRefused(answer ?? edit.entry, problem);
   }

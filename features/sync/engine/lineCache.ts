@@ -2,6 +2,7 @@ import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 import type { Entry } from '@turnlark/rules/types/entry';
 import type { LineEvent } from '@turnlark/rules/types/line';
 import type { Api } from '@/services/api/types';
+import { nextTask } from '@/services/nextTask';
 import {
   fromSnapshot,
   withEntries,
@@ -51,6 +52,7 @@ export function createLineCache(
     const revisionBefore = read()?.revision ?? 0;
     const view = await api.call('listEntries', { id: locationId, input: { view: 'line' } });
     clock.correct(view.now);
+    await nextTask();
     // Revisions go back only when the server's database was restored from a backup.
     const previous = view.revision < revisionBefore ? undefined : read();
     return withEvents(fromSnapshot(view, previous), events);

@@ -106,6 +106,7 @@ export function createSender({ services, store, lineOf }: EngineParts, queue: Ed
     return () => {
       isStarted = false;
       clearTimeout(timer);
+      services.tabs.endTurn();
       stopWatching();
       stopQueue();
     };

@@ -61,12 +61,11 @@ export function lastDueTime(line: EditedLine, now: Instant): Instant | undefined
 
 export const showLine = lruMemoize(
   (line: EditedLine, dueTime: Instant | undefined, location: Location): ShownLine => {
+    if (!dueTime) return { ...line, ...arrangeLine(line.byId.values()) };
     const byId = new Map(line.byId);
-    if (dueTime) {
-      const admitted = previewCommand(line.byId, { type: 'tick' }, location, dueTime);
-      for (const entry of admitted) byId.set(entry.id, entry);
-    }
-    return { ...line, byId, ...arrangeLine([...byId.values()]) };
+    const admitted = previewCommand(line.byId, { type: 'tick' }, location, dueTime);
+    for (const entry of admitted) byId.set(entry.id, entry);
+    return { ...line, byId, ...arrangeLine(byId.values()) };
   },
 );
 
