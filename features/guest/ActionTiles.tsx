@@ -1,9 +1,8 @@
 import type { Entry } from '@turnlark/rules/types/entry';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import PencilLine from 'react-native-remix-icon/src/icons/PencilLine';
+import MoreLine from 'react-native-remix-icon/src/icons/MoreLine';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,16 +12,23 @@ import type { Tone } from '@/theme/colors';
 import { themedStyles } from '@/theme/themedStyles';
 import { useTheme } from '@/theme/useTheme';
 import { HOST_ACTIONS, offeredActions, type HostAction } from './hostActions';
+import { MoreSheet } from './MoreSheet';
 import { useSettling } from './useSettling';
 import { useTakeAction } from './useTakeAction';
 
-export function ActionTiles({ entry }: { entry: Entry }): ReactElement {
+interface Props {
+  entry: Entry;
+  guestUrl: string | null;
+}
+
+export function ActionTiles({ entry, guestUrl }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('guest');
   const now = useServerNow();
   const isOnline = useIsOnline();
   const takeAction = useTakeAction();
   const [justTaken, settle] = useSettling<HostAction>();
+  const [showsMore, setShowsMore] = useState(false);
 
   function take(action: HostAction): void {
     if (justTaken) return;
@@ -43,11 +49,19 @@ export function ActionTiles({ entry }: { entry: Entry }): ReactElement {
         />
       ))}
       <Tile
-        icon={PencilLine}
+        icon={MoreLine}
         tone="neutral"
-        label={t('action.edit')}
-        onPress={() => router.navigate({ pathname: '/guests/[id]/edit', params: { id: entry.id } })}
+        label={t('action.more')}
+        onPress={() => setShowsMore(true)}
       />
+      {showsMore && (
+        <MoreSheet
+          entry={entry}
+          guestUrl={guestUrl}
+          onAction={(action) => takeAction(entry, action)}
+          onClose={() => setShowsMore(false)}
+        />
+      )}
     </View>
   );
 }

@@ -25,21 +25,21 @@ export function EditGuestScreen(): ReactElement {
 
 function EditGuest({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation('guest');
-  const { country } = useCurrentLocation();
+  const location = useCurrentLocation();
   const actions = useLineActions();
   const [opened] = useState(entry);
 
   async function save(input: NewEntry): Promise<void> {
-    const changes = changesTo(opened, input);
+    const changes = changesTo(opened, input, location.tz);
     if (Object.keys(changes).length > 0) await actions.edit(entry, changes);
     goBack();
   }
 
   return (
     <GuestForm
-      title={t('form.editTitle')}
-      subtitle={guestName(opened)}
-      draft={draftOf(opened, country)}
+      band={{ title: t('form.editTitle'), subtitle: guestName(opened) }}
+      entry={opened}
+      draft={draftOf(opened, location)}
       onSave={save}
     />
   );

@@ -19,6 +19,7 @@ import { EntryBadges } from './EntryBadges';
 import { Fact } from './Fact';
 import { guestName } from './guestName';
 import { PendingMark } from './PendingMark';
+import { QuoteFacts } from './QuoteFacts';
 import { RankCircle } from './RankCircle';
 import { useTimeWaited } from './useTimeWaited';
 
@@ -26,10 +27,11 @@ interface Props {
   entry: Entry;
   position: number | null;
   isPending: boolean;
+  guestUrl: string | null;
 }
 
 /** Who the guest is, where they stand, and what can be done next. */
-export function GuestCard({ entry, position, isPending }: Props): ReactElement {
+export function GuestCard({ entry, position, isPending, guestUrl }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('guest');
   const { country } = useCurrentLocation();
@@ -53,6 +55,7 @@ export function GuestCard({ entry, position, isPending }: Props): ReactElement {
       <View style={styles.facts}>
         <Fact icon={GroupLine} text={t('party', { size: entry.partySize })} />
         {waited !== null && <Fact icon={TimeLine} text={t('waited', { time: waited })} />}
+        <QuoteFacts entry={entry} position={position} />
         <Fact
           icon={entry.channel === 'whatsapp' ? WhatsappLine : PhoneLine}
           text={phone ? formatPhone(phone, country) : t('noPhone')}
@@ -66,7 +69,7 @@ export function GuestCard({ entry, position, isPending }: Props): ReactElement {
           <Fact icon={StickyNoteLine} text={notes} />
         </View>
       )}
-      {!entry.anonymized && <ActionTiles entry={entry} />}
+      {!entry.anonymized && <ActionTiles entry={entry} guestUrl={guestUrl} />}
     </Card>
   );
 }

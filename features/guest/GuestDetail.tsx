@@ -6,11 +6,11 @@ import { NotLoaded } from './NotLoaded';
 
 /** Everything about one guest, for a scrolling page or the pane beside the list. */
 export function GuestDetail({ guest }: { guest: ShownEntry }): ReactElement {
-  const { entry, position, isPending } = guest;
+  const { entry, position, isPending, guestUrl } = guest;
   if (!entry) return <NotLoaded state={guest} />;
   return (
     <Fragment key={entry.id}>
-      <GuestCard entry={entry} position={position} isPending={isPending} />
+      <GuestCard entry={entry} position={position} isPending={isPending} guestUrl={guestUrl} />
       <GuestRecord guest={guest} />
     </Fragment>
   );

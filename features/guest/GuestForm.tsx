@@ -1,5 +1,8 @@
 import { LIMITS } from '@turnlark/rules/limits';
+import { isAwaitingTurn } from '@turnlark/rules/line/order';
+import { normalizePhone } from '@turnlark/rules/phones';
 import { newEntrySchema, type NewEntry } from '@turnlark/rules/schemas/entry';
+import type { Entry } from '@turnlark/rules/types/entry';
 import { CHANNELS } from '@turnlark/rules/types/message';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -10,32 +13,51 @@ import { SubmitContext } from '@/components/form/SubmitContext';
 import { submitWith } from '@/components/form/submitWith';
 import { UnsavedGuard } from '@/components/form/UnsavedGuard';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
+import type { BandProps } from '@/components/layout/Band';
 import { FormPage } from '@/components/layout/FormPage';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { CountryPrefix } from './CountryPrefix';
 import type { GuestDraft } from './guestDraft';
+import { NameField } from './NameField';
+import { PhoneNotices } from './PhoneNotices';
+import { usePrefill } from './usePrefill';
+import { VisitFields } from './VisitFields';
 
 interface Props {
-  title: string;
-  subtitle: string;
+  band: BandProps;
+  /** Takes the band's place while Appointment is chosen. */
+  bookingBand?: BandProps;
   draft: GuestDraft;
-  /** Starts with the keypad open. */
-  isNew?: boolean;
+  /** The guest being edited. Without one, the form adds a guest. */
+  entry?: Entry;
   onSave: (input: NewEntry) => Promise<void>;
 }
 
-export function GuestForm({ draft, isNew, onSave, ...band }: Props): ReactElement {
+export function GuestForm({ band, bookingBand, draft, entry, onSave }: Props): ReactElement {
   const { t } = useTranslation(['guest', 'common']);
   const { country, whatsappEnabled } = useCurrentLocation();
   const form = useSchemaForm(newEntrySchema, draft, { country });
   const { control } = form;
   const { isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  const [phone, noPhone] = useWatch({ control, name: ['phone', 'noPhone'] });
+  const [phone, noPhone, appointmentAt] = useWatch({
+    control,
+    name: ['phone', 'noPhone', 'appointmentAt'],
+  });
+  const mobile = noPhone ? null : normalizePhone(phone, country);
+  const lastVisit = usePrefill(form, entry ? null : mobile);
   const submit = submitWith(form, onSave);
   // A saved form stays on screen while it slides away, where it must not be saved again.
   const isSaving = isSubmitting || isSubmitSuccessful;
+
+  /** A name that was only filled in gets a look first: two people may share a phone. */
+  function leavePhone(): void {
+    const name = form.getValues('name');
+    if (name && name !== lastVisit?.name && !isSaving) submit();
+    else form.setFocus('name');
+  }
+
   const footer = (
     <>
       <FormError control={control} />
@@ -43,17 +65,19 @@ export function GuestForm({ draft, isNew, onSave, ...band }: Props): ReactElemen
     </>
   );
   return (
-    <FormPage back footer={footer} {...band}>
+    <FormPage back footer={footer} {...band} {...(appointmentAt !== null && bookingBand)}>
       <SubmitContext value={isSaving ? undefined : submit}>
         <Card>
-          {draft.noPhone && (
-            <FormSwitch
-              control={control}
-              name="noPhone"
-              label={t('noPhone')}
-              help={t('form.noPhoneHelp')}
-            />
+          {(!entry || isAwaitingTurn(entry)) && (
+            <VisitFields control={control} offersWalkIn={entry?.kind !== 'appointment'} />
           )}
+          {/* Above the phone, so that Tab goes from the phone straight to the name. */}
+          <FormSwitch
+            control={control}
+            name="noPhone"
+            label={t('noPhone')}
+            help={noPhone ? t('form.noPhoneHelp') : undefined}
+          />
           {/* Autofill is off throughout: it would offer the host's own details. */}
           {!noPhone && (
             <FormText
@@ -64,23 +88,15 @@ export function GuestForm({ draft, isNew, onSave, ...band }: Props): ReactElemen
               leading={!phone.includes('+') && <CountryPrefix country={country} />}
               inputMode="tel"
               autoComplete="off"
-              autoFocus={isNew}
+              autoFocus={!entry}
               enterKeyHint="next"
-              onSubmitEditing={() =>
-                form.getValues('name') && !isSaving ? submit() : form.setFocus('name')
-              }
+              onSubmitEditing={leavePhone}
             />
           )}
-          <FormText
-            control={control}
-            name="name"
-            label={t('form.name')}
-            placeholder={t('form.namePlaceholder')}
-            autoCapitalize="words"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="done"
-          />
+          <NameField control={control} suggested={lastVisit?.name} />
+          {mobile !== null && mobile !== entry?.phone && !isSaving && (
+            <PhoneNotices phone={mobile} lastVisit={lastVisit} />
+          )}
           <FormStepper
             control={control}
             name="partySize"

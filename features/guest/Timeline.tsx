@@ -7,6 +7,7 @@ import type { Tone } from '@/theme/colors';
 import { themedStyles } from '@/theme/themedStyles';
 import { useTheme } from '@/theme/useTheme';
 import { useLocalTime } from './useLocalTime';
+import { wordEvent } from './wordEvent';
 
 const TONES: Partial<Record<AuditAction, Tone>> = {
   confirm: 'success',
@@ -24,14 +25,14 @@ export function Timeline({ history }: { history: AuditEvent[] }): ReactElement {
   const localTime = useLocalTime();
   return (
     <View role="list" aria-label={t('record.history')}>
-      {history.map(({ id, action, actor, at }, index) => (
+      {history.map(({ id, action, detail, actor, at }, index) => (
         <View key={id} role="listitem" style={styles.event}>
           <View style={styles.track}>
             <View style={[styles.dot, { backgroundColor: tones[TONES[action] ?? 'brand'].ink }]} />
             {index < history.length - 1 && <View style={styles.link} />}
           </View>
           <View style={styles.words}>
-            <AppText variant="label">{t(`history.${action}`)}</AppText>
+            <AppText variant="label">{wordEvent({ action, detail }, localTime)}</AppText>
             <AppText variant="caption" color="textMuted">
               {t(`by.${actor === 'guest' || actor === 'system' ? actor : 'member'}`, {
                 time: localTime(at),

@@ -1,8 +1,12 @@
 import { formatPhone } from '@turnlark/rules/phones';
 import type { EntryEdit, NewEntry } from '@turnlark/rules/schemas/entry';
+import { wallTime } from '@turnlark/rules/time';
 import type { Entry } from '@turnlark/rules/types/entry';
-import type { Country } from '@turnlark/rules/types/location';
+import type { Location } from '@turnlark/rules/types/location';
 import type { Channel } from '@turnlark/rules/types/message';
+import type { SchemaForm } from '@/components/form/useSchemaForm';
+
+export const DETAILS = ['phone', 'name', 'partySize', 'channel', 'notes'] as const;
 
 /** A guest's details as they are typed. */
 export interface GuestDraft {
@@ -12,7 +16,11 @@ export interface GuestDraft {
   partySize: string;
   channel: Channel;
   notes: string;
+  /** On the location's clock, as 2027-03-01T19:30. Null for a walk-in. */
+  appointmentAt: string | null;
 }
+
+export type GuestFormState = SchemaForm<GuestDraft, NewEntry>;
 
 export const NEW_GUEST: GuestDraft = {
   phone: '',
@@ -21,10 +29,11 @@ export const NEW_GUEST: GuestDraft = {
   partySize: '1',
   channel: 'sms',
   notes: '',
+  appointmentAt: null,
 };
 
-export function draftOf(entry: Entry, country: Country): GuestDraft {
-  const { phone, name, partySize, channel, notes } = entry;
+export function draftOf(entry: Entry, { country, tz }: Location): GuestDraft {
+  const { phone, name, partySize, channel, notes, appointmentAt } = entry;
   return {
     phone: phone ? formatPhone(phone, country) : '',
     noPhone: phone === null,
@@ -32,14 +41,19 @@ export function draftOf(entry: Entry, country: Country): GuestDraft {
     partySize: String(partySize),
     channel,
     notes,
+    appointmentAt: appointmentAt && wallTime(appointmentAt, tz),
   };
 }
 
 /** Only what this host changed, so that a colleague's edit to another detail survives. */
-export function changesTo(opened: Entry, saved: NewEntry): EntryEdit {
+export function changesTo(opened: Entry, saved: NewEntry, tz: string): EntryEdit {
   const wanted = { ...saved, phone: saved.noPhone ? null : saved.phone };
-  const changed = (['phone', 'name', 'partySize', 'channel', 'notes'] as const).filter(
-    (detail) => wanted[detail] !== opened[detail],
+  const shown = {
+    ...opened,
+    appointmentAt: opened.appointmentAt ? wallTime(opened.appointmentAt, tz) : undefined,
+  };
+  const changed = ([...DETAILS, 'appointmentAt'] as const).filter(
+    (detail) => wanted[detail] !== shown[detail],
   );
   return Object.fromEntries(
     changed.map((detail) =>

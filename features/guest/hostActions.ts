@@ -5,7 +5,11 @@ import ArrowGoBackLine from 'react-native-remix-icon/src/icons/ArrowGoBackLine';
 import CheckLine from 'react-native-remix-icon/src/icons/CheckLine';
 import CloseLine from 'react-native-remix-icon/src/icons/CloseLine';
 import Notification3Line from 'react-native-remix-icon/src/icons/Notification3Line';
+import ServiceBellLine from 'react-native-remix-icon/src/icons/ServiceBellLine';
+import ThumbUpLine from 'react-native-remix-icon/src/icons/ThumbUpLine';
+import TimerLine from 'react-native-remix-icon/src/icons/TimerLine';
 import UserFollowLine from 'react-native-remix-icon/src/icons/UserFollowLine';
+import UserUnfollowLine from 'react-native-remix-icon/src/icons/UserUnfollowLine';
 import type { Glyph } from '@/components/ui/Icon';
 import type { Tone } from '@/theme/colors';
 
@@ -21,6 +25,10 @@ export const HOST_ACTIONS = {
   notify: { icon: Notification3Line, tone: 'brand', sendsText: true },
   notifyAgain: { icon: Notification3Line, tone: 'brand', sendsText: true },
   arrive: { icon: UserFollowLine, tone: 'brand', sendsText: false },
+  confirm: { icon: ThumbUpLine, tone: 'success', sendsText: false },
+  start: { icon: ServiceBellLine, tone: 'brand', sendsText: false },
+  moreTime: { icon: TimerLine, tone: 'warning', sendsText: false },
+  noShow: { icon: UserUnfollowLine, tone: 'warning', sendsText: false },
   serve: { icon: CheckLine, tone: 'success', sendsText: false },
   cancel: { icon: CloseLine, tone: 'danger', sendsText: false },
   restore: { icon: ArrowGoBackLine, tone: 'brand', sendsText: false },
@@ -28,12 +36,27 @@ export const HOST_ACTIONS = {
 
 export type HostAction = keyof typeof HOST_ACTIONS;
 
-export function offeredActions(entry: Entry, now: Instant): HostAction[] {
+function allowedActions(entry: Entry, now: Instant): HostAction[] {
   // A booking is first marked as arrived, and notified once it is in line.
-  const premature = isUpcoming(entry) ? 'notify' : 'arrive';
   return (Object.keys(HOST_ACTIONS) as HostAction[]).filter(
-    (action) => action !== premature && !whyNot(entry, action, now),
+    (action) => !(action === 'notify' && isUpcoming(entry)) && !whyNot(entry, action, now),
   );
+}
+
+const OCCASIONAL: HostAction[] = ['confirm', 'start', 'moreTime', 'noShow'];
+
+function isOccasional(entry: Entry, action: HostAction): boolean {
+  return action === 'arrive' ? !isUpcoming(entry) : OCCASIONAL.includes(action);
+}
+
+/** The everyday actions that a guest's status allows. */
+export function offeredActions(entry: Entry, now: Instant): HostAction[] {
+  return allowedActions(entry, now).filter((action) => !isOccasional(entry, action));
+}
+
+/** The rest, which wait behind More. None of them needs a connection. */
+export function furtherActions(entry: Entry, now: Instant): HostAction[] {
+  return allowedActions(entry, now).filter((action) => isOccasional(entry, action));
 }
 
 /** The one step that moves a guest on, for their row's button. */

@@ -1,4 +1,4 @@
-import type { Entry } from '@turnlark/rules/types/entry';
+import type { Entry, EntryStatus } from '@turnlark/rules/types/entry';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/showToast';
 import { useLineActions } from '@/features/sync/useLineActions';
@@ -6,6 +6,16 @@ import { guestName } from './guestName';
 import type { HostAction } from './hostActions';
 
 export type TakeAction = (entry: Entry, action: HostAction) => void;
+
+const ENDINGS = {
+  serve: 'served',
+  cancel: 'cancelled',
+  noShow: 'no_show',
+} as const satisfies Partial<Record<HostAction, EntryStatus>>;
+
+function endsVisit(action: HostAction): action is keyof typeof ENDINGS {
+  return action in ENDINGS;
+}
 
 /** Acts on a guest. When that moves them to the other tab, a toast says so. */
 export function useTakeAction(): TakeAction {
@@ -16,8 +26,8 @@ export function useTakeAction(): TakeAction {
     const name = guestName(entry);
     if (action === 'restore') {
       showToast({ tone: 'success', message: t('toast.restored', { name }) });
-    } else if (action === 'serve' || action === 'cancel') {
-      const status = action === 'serve' ? 'served' : 'cancelled';
+    } else if (endsVisit(action)) {
+      const status = ENDINGS[action];
       const undo = (): void => void actions.act({ ...entry, status }, 'restore');
       showToast({
         tone: action === 'serve' ? 'success' : 'neutral',

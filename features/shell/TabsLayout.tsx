@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import CalendarLine from 'react-native-remix-icon/src/icons/CalendarLine';
 import ListOrdered from 'react-native-remix-icon/src/icons/ListOrdered';
 import Settings3Line from 'react-native-remix-icon/src/icons/Settings3Line';
 import { enableScreens } from 'react-native-screens';
@@ -12,6 +13,7 @@ enableScreens();
 
 const TABS = [
   { name: 'index', title: 'tabs.waitlist', Glyph: ListOrdered },
+  { name: 'appointments', title: 'tabs.appointments', Glyph: CalendarLine },
   { name: 'manage', title: 'tabs.manage', Glyph: Settings3Line },
 ] as const;
 

@@ -28,6 +28,7 @@ for (const [colorScheme, width] of [
       await showTab(page, 'History');
       await expectAccessible(page);
 
+      await button(page, 'More').click();
       await button(page, 'Edit').click();
       await field(page, 'Mobile number').fill('12');
       await button(page, 'Save').click();

@@ -1,4 +1,4 @@
-import { button, field, row } from './host';
+import { button, field, history, row, showTab } from './host';
 import { expect, test } from './support';
 
 test('phone, name and Enter add a guest, once', async ({ staffPage: page, business }) => {
@@ -43,6 +43,7 @@ test('a bad phone or party size is explained at its field, and what was typed st
 test('an edit keeps what a colleague changed meanwhile', async ({ staffPage: page, business }) => {
   const { id } = await business.addGuest({ name: 'Ana', notes: 'Patio' });
   await button(page, 'Open Ana').click();
+  await button(page, 'More').click();
   await button(page, 'Edit').click();
   await field(page, 'Name').fill('Ana Souza');
   await field(page, 'Notes').fill('');
@@ -70,4 +71,38 @@ test('WhatsApp is offered only where it is switched on', async ({ staffPage: pag
   await expect
     .poll(async () => (await business.readLine()).entries)
     .toMatchObject([{ channel: 'whatsapp' }]);
+});
+
+test('More moves a guest, copies their link, and marks a no-show that can be undone', async ({
+  staffPage: page,
+  business,
+}) => {
+  async function more(action: string) {
+    await button(page, 'More').click();
+    await button(page, action).click();
+  }
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await business.addGuest({ name: 'Ana' });
+  const { id, guestUrl } = await business.addGuest({ name: 'Ben' });
+  await button(page, 'Open Ben').click();
+  await expect(page.getByText(/^Quoted \d+ min$/)).toBeVisible();
+  await expect(page.getByText(/^Still to wait: about \d+–\d+ min$/)).toBeVisible();
+
+  await more('Move to front');
+  await more('Copy guest link');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(guestUrl);
+  await more('No-show');
+  await button(page, 'Undo').click();
+  await more('Start');
+
+  await showTab(page, 'History');
+  await expect(history(page)).toContainText([
+    'Joined the line',
+    'Moved from number 2 to 1',
+    'Marked as a no-show',
+    'Restored',
+    'Service started',
+  ]);
+  await expect(history(page).nth(1)).toContainText(`by ${business.email}`);
+  expect(await business.readEntry(id)).toMatchObject({ status: 'serving' });
 });

@@ -1,0 +1,52 @@
+import { formatInZone } from '@turnlark/rules/time';
+import type { Entry } from '@turnlark/rules/types/entry';
+import type { Prefill } from '@turnlark/rules/types/shift';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import UserHeartLine from 'react-native-remix-icon/src/icons/UserHeartLine';
+import { Notice } from '@/components/ui/Notice';
+import { useCurrentLocation } from '@/features/session/useCurrentLocation';
+import { useLine } from '@/features/sync/useLine';
+import { guestName } from './guestName';
+import { useLocalTime } from './useLocalTime';
+
+interface Props {
+  phone: string;
+  lastVisit: Prefill | null;
+}
+
+/** What is known about a phone: its earlier visits, and a place that it holds now. */
+export function PhoneNotices({ phone, lastVisit }: Props): ReactElement {
+  const { t, i18n } = useTranslation('guest', { keyPrefix: 'known' });
+  const { tz } = useCurrentLocation();
+  const localTime = useLocalTime();
+  const { ranked, serving, upcoming } = useLine();
+  const holders = [...ranked, ...serving, ...upcoming].filter((entry) => entry.phone === phone);
+  const [holder] = holders;
+  // The server's count includes visits that are not over.
+  const count = (lastVisit?.visitCount ?? 0) - holders.length;
+
+  function wordPlace(entry: Entry): string {
+    const name = guestName(entry);
+    const position = ranked.indexOf(entry) + 1;
+    if (position > 0) return t('inLine', { name, position });
+    if (entry.status === 'serving' || !entry.appointmentAt) return t('serving', { name });
+    return t('booked', { name, time: localTime(entry.appointmentAt) });
+  }
+
+  return (
+    <>
+      {lastVisit && count > 0 && (
+        <Notice
+          tone="success"
+          icon={UserHeartLine}
+          message={t(holder ? 'visits' : 'visitsUntil', {
+            count,
+            date: formatInZone(lastVisit.lastVisitAt, tz, 'date', i18n.language),
+          })}
+        />
+      )}
+      {holder && <Notice tone="warning" message={wordPlace(holder)} />}
+    </>
+  );
+}
