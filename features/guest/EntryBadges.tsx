@@ -4,6 +4,7 @@ import type { Entry, EntryStatus, Instant } from '@turnlark/rules/types/entry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import CalendarLine from 'react-native-remix-icon/src/icons/CalendarLine';
+import DiceLine from 'react-native-remix-icon/src/icons/DiceLine';
 import { Badge } from '@/components/ui/Badge';
 import { useServerNow } from '@/features/sync/useServerNow';
 import type { Tone } from '@/theme/colors';
@@ -28,24 +29,33 @@ function shownStatus(entry: Entry, now: Instant): ShownStatus {
   return isLate(entry, now) ? 'late' : entry.status;
 }
 
-/** Walk-in or appointment, the status, then the end or any extra time. The parent lays them out. */
+/** The kind of visit, its status and anything unusual about it. The parent lays them out. */
 export function EntryBadges({ entry }: { entry: Entry }): ReactElement {
-  const { t } = useTranslation('guest');
+  const { t } = useTranslation(['guest', 'waitlist']);
   const localTime = useLocalTime();
   const status = shownStatus(entry, useServerNow());
   const ended = endedAt(entry);
+  const hasExtraTime = entry.extraTimeMin > 0 && isAwaitingTurn(entry);
+  // A narrow row shows only the first badges, so what is unusual goes before what is routine.
+  const hasNews = hasExtraTime || status === 'late' || (entry.picked && !ended);
+  const isStatusLast = hasNews && status === 'waiting';
+  const statusBadge = <Badge tone={TONES[status]} label={t(`status.${status}`)} />;
+  const kindBadge = entry.appointmentAt ? (
+    <Badge tone="brand" icon={CalendarLine} label={localTime(entry.appointmentAt)} />
+  ) : (
+    <Badge label={t('walkIn')} />
+  );
   return (
     <>
-      {entry.appointmentAt ? (
-        <Badge tone="brand" icon={CalendarLine} label={localTime(entry.appointmentAt)} />
-      ) : (
-        <Badge label={t('walkIn')} />
-      )}
-      <Badge tone={TONES[status]} label={t(`status.${status}`)} />
+      {!hasNews && kindBadge}
+      {!isStatusLast && statusBadge}
       {ended && <Badge label={localTime(ended)} />}
-      {entry.extraTimeMin > 0 && isAwaitingTurn(entry) && (
+      {hasExtraTime && (
         <Badge tone="warning" label={t('extraTime', { minutes: entry.extraTimeMin })} />
       )}
+      {entry.picked && <Badge tone="info" icon={DiceLine} label={t('waitlist:row.picked')} />}
+      {hasNews && kindBadge}
+      {isStatusLast && statusBadge}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { DataProvider } from '@/features/session/DataProvider';
 import { i18n } from '@/i18n';
@@ -21,14 +22,16 @@ export function RootLayout(): ReactElement {
   }, [theme]);
 
   return (
-    <I18nextProvider i18n={i18n}>
-      <ThemeProvider value={navigationTheme(theme)}>
-        <StatusBar style="auto" />
-        <DataProvider>
-          <SessionGate />
-        </DataProvider>
-        <ToastHost />
-      </ThemeProvider>
-    </I18nextProvider>
+    <GestureHandlerRootView>
+      <I18nextProvider i18n={i18n}>
+        <ThemeProvider value={navigationTheme(theme)}>
+          <StatusBar style="auto" />
+          <DataProvider>
+            <SessionGate />
+          </DataProvider>
+          <ToastHost />
+        </ThemeProvider>
+      </I18nextProvider>
+    </GestureHandlerRootView>
   );
 }

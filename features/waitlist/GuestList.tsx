@@ -1,43 +1,37 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Entry } from '@turnlark/rules/types/entry';
-import { useRef, type ReactElement } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import type { HostAction } from '@/features/guest/hostActions';
-import { useSettling } from '@/features/guest/useSettling';
-import { useTakeAction } from '@/features/guest/useTakeAction';
 import { useLine } from '@/features/sync/useLine';
 import { themedStyles } from '@/theme/themedStyles';
 import { GuestRow } from './GuestRow';
+import { LiftedRow } from './LiftedRow';
 import type { ListItem } from './listItems';
+import { MoveSheet } from './MoveSheet';
 import { useHasLayout } from './useHasLayout';
+import { useRows } from './useRows';
+import { createViewport, type Viewport } from './viewport';
 
-type Props = Pick<
+interface Props extends Pick<
   FlashListProps<ListItem>,
-  'data' | 'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'
->;
+  'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'
+> {
+  data: readonly ListItem[];
+}
 
 export function GuestList(list: Props): ReactElement | null {
+  const [viewport] = useState(createViewport);
+  return useHasLayout() ? <ShownList viewport={viewport} {...list} /> : null;
+}
+
+function ShownList({ viewport, ...list }: Props & { viewport: Viewport }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('waitlist');
-  const { pendingIds } = useLine();
-  const takeAction = useTakeAction();
-  const hasLayout = useHasLayout();
-  const listRef = useRef<FlashListRef<ListItem>>(null);
-  const scrolledTo = useRef(0);
-  const [lastTap, settle] = useSettling<{ id: string; action: HostAction }>();
-
-  /** Notify changes only its own button. Any other action moves rows under the finger. */
-  function isSettling({ id }: Entry): boolean {
-    return lastTap !== undefined && (lastTap.id === id || lastTap.action !== 'notify');
-  }
-
-  function act(entry: Entry, action: HostAction): void {
-    if (isSettling(entry)) return;
-    settle({ id: entry.id, action });
-    takeAction(entry, action);
-  }
+  const { ranked, pendingIds } = useLine();
+  const rows = useRows(list.data, ranked.length, viewport);
+  const { checking, swipe, drag, guestToMove } = rows;
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     return item.type === 'heading' ? (
@@ -48,35 +42,56 @@ export function GuestList(list: Props): ReactElement | null {
       <GuestRow
         entry={item.entry}
         position={item.position}
+        moves={rows.movesAt(item.position)}
         isPending={pendingIds.has(item.key)}
-        isSettling={isSettling(item.entry)}
-        onAction={act}
+        isSettling={rows.isSettling(item.entry)}
+        isChecked={checking.isSelecting ? checking.checkedIds.has(item.key) : undefined}
+        isLifted={drag.lifted?.entry.id === item.key}
+        shift={drag.lifted && drag.shiftAt(item.position)}
+        swiped={swipe.swiped?.entry.id === item.key ? swipe.swiped : undefined}
+        swipeOffset={swipe.offset}
+        commands={rows.commands}
       />
     );
   }
 
-  if (!hasLayout) return null;
   return (
-    <FlashList
-      ref={listRef}
-      onScroll={({ nativeEvent }) => {
-        scrolledTo.current = nativeEvent.contentOffset.y;
-      }}
-      onLoad={() =>
-        listRef.current?.scrollToOffset({ offset: scrolledTo.current, animated: false })
-      }
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      // Otherwise a guest who enters at the top is put out of sight above the first row.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      {...list}
-    />
+    <>
+      <GestureDetector
+        gesture={Gesture.Race(drag.gesture, swipe.gesture)}
+        touchAction="manipulation"
+        userSelect="auto"
+      >
+        <View collapsable={false} style={styles.frame}>
+          <FlashList
+            ref={(mounted) => viewport.attach(mounted)}
+            onScroll={({ nativeEvent }) => {
+              viewport.scrolled(nativeEvent.contentOffset.y);
+              drag.measure();
+            }}
+            onCommitLayoutEffect={drag.measure}
+            onLoad={viewport.resume}
+            renderItem={renderItem}
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.type}
+            keyboardShouldPersistTaps="handled"
+            // Otherwise a guest who enters at the top is put out of sight above the first row.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+            {...list}
+          />
+          {drag.lifted && <LiftedRow lifted={drag.lifted} fingerY={drag.fingerY} />}
+        </View>
+      </GestureDetector>
+      {guestToMove && (
+        <MoveSheet guest={guestToMove} lineLength={ranked.length} onClose={rows.closeMoves} />
+      )}
+    </>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
+  frame: { flex: 1 },
   content: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   heading: { paddingTop: space.md, paddingBottom: space.sm },
 }));

@@ -1,105 +1,155 @@
 import type { Entry } from '@turnlark/rules/types/entry';
-import { router } from 'expo-router';
-import { use, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import GroupLine from 'react-native-remix-icon/src/icons/GroupLine';
-import StickyNoteLine from 'react-native-remix-icon/src/icons/StickyNoteLine';
-import TimeLine from 'react-native-remix-icon/src/icons/TimeLine';
-import { AppText } from '@/components/ui/AppText';
-import { EntryBadges } from '@/features/guest/EntryBadges';
+import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { guestName } from '@/features/guest/guestName';
-import { PendingMark } from '@/features/guest/PendingMark';
-import { RankCircle } from '@/features/guest/RankCircle';
-import type { TakeAction } from '@/features/guest/useTakeAction';
-import { useTimeWaited } from '@/features/guest/useTimeWaited';
 import { themedStyles } from '@/theme/themedStyles';
-import { LastMessage } from './LastMessage';
+import { space } from '@/theme/tokens';
+import { partId } from './listKeys';
+import type { Move } from './movesFrom';
 import { NextActionButton } from './NextActionButton';
-import { RowFigure } from './RowFigure';
+import { RowCheckbox } from './RowCheckbox';
+import type { RowCommands } from './rowCommands';
+import { RowDetails } from './RowDetails';
+import { RowRank } from './RowRank';
 import { SelectionContext } from './SelectionContext';
-import { useRowMetrics } from './useRowMetrics';
+import { SwipeActions } from './SwipeActions';
+import { HANDLE_WIDTH, useRowMetrics } from './useRowMetrics';
+import { useSpokenActions } from './useSpokenActions';
+import type { Swiped } from './useSwipe';
+
+const GAP = space.sm;
+const MAKE_ROOM = { transitionProperty: 'top', transitionDuration: '150ms' } as const;
 
 interface Props {
   entry: Entry;
   position: number | null;
+  moves: Move[];
   isPending: boolean;
   /** Its button has only just come under the finger, and takes no tap yet. */
   isSettling: boolean;
-  onAction: TakeAction;
+  /** Undefined unless guests are being selected. */
+  isChecked: boolean | undefined;
+  isLifted: boolean;
+  /** How many places it gives way to a drag. Undefined unless there is one. */
+  shift: number | undefined;
+  swiped: Swiped | undefined;
+  swipeOffset: SharedValue<number>;
+  commands: RowCommands;
 }
 
 export function GuestRow({
   entry,
   position,
+  moves,
   isPending,
   isSettling,
-  onAction,
+  isChecked,
+  isLifted,
+  shift,
+  swiped,
+  swipeOffset,
+  commands,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation(['waitlist', 'guest']);
-  const { height, badgeHeight } = useRowMetrics();
+  const { t } = useTranslation('waitlist');
+  const { height } = useRowMetrics();
   const selection = use(SelectionContext);
-  const waited = useTimeWaited(entry);
-  const { id, partySize } = entry;
+  const spokenActions = useSpokenActions(entry, moves, commands);
+  const [hasFocus, setHasFocus] = useState(false);
+  const { id } = entry;
   const name = guestName(entry);
-
-  function open(): void {
-    if (selection) selection.select(id);
-    else router.navigate({ pathname: '/guests/[id]', params: { id } });
-  }
+  const isSelecting = isChecked !== undefined;
+  const isSwiped = swiped !== undefined;
+  const canMove = moves.length > 0;
+  const places = shift ?? 0;
+  // A browser tabs in the order of its elements, which recycling shuffles. Arrows change rows.
+  const tabIndex = hasFocus || Platform.OS !== 'web' ? 0 : -1;
+  const selectLabel = isChecked ? 'row.deselect' : 'row.select';
+  const press = (event: GestureResponderEvent): void => commands.press(entry, event);
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: isSwiped ? swipeOffset.get() : 0 }],
+  }));
 
   return (
-    <View role="group" aria-label={name} style={[styles.row, { height }]}>
-      {/* Behind the content rather than around it, since a button cannot hold other buttons. */}
-      <Pressable
-        role="button"
-        aria-label={t('row.open', { name })}
-        onPress={open}
-        style={({ pressed }) => [
-          styles.card,
-          pressed && styles.pressed,
-          selection?.selectedId === id && styles.selected,
+    <View
+      id={partId('row', id)}
+      role="group"
+      aria-label={name}
+      onFocus={() => setHasFocus(true)}
+      onBlur={() => setHasFocus(false)}
+      style={[styles.row, { height }, isLifted && styles.lifted]}
+    >
+      <Animated.View
+        style={[
+          styles.face,
+          { top: places * (height + GAP) },
+          shift !== undefined && MAKE_ROOM,
+          slide,
         ]}
-      />
-      <RankCircle entry={entry} position={position} size={34} />
-      <View style={styles.details}>
-        <View style={styles.title}>
-          <AppText variant="heading" numberOfLines={1} style={styles.name}>
-            {name}
-          </AppText>
-          {entry.notes !== '' && <RowFigure icon={StickyNoteLine} label={t('row.hasNotes')} />}
-          {isPending && <PendingMark />}
-        </View>
-        <View style={[styles.figures, { height: badgeHeight }]}>
-          <RowFigure
-            icon={GroupLine}
-            label={t('guest:party', { size: partySize })}
-            text={String(partySize)}
+      >
+        {/* Behind the content rather than around it, since a button cannot hold other buttons. */}
+        <Pressable
+          id={partId('card', id)}
+          role="button"
+          aria-label={t(isSelecting ? selectLabel : 'row.open', { name })}
+          tabIndex={tabIndex}
+          onPress={press}
+          onLongPress={() => commands.longPress(entry)}
+          style={({ pressed }) => [
+            styles.card,
+            pressed && styles.pressed,
+            (isChecked ?? selection?.selectedId === id) && styles.chosen,
+          ]}
+          {...spokenActions}
+        />
+        {canMove && (
+          <Pressable
+            id={partId('handle', id)}
+            role="button"
+            aria-label={t('move.title', { name })}
+            tabIndex={tabIndex}
+            onPress={() => commands.chooseMove(entry)}
+            style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
           />
-          {waited !== null && (
-            <RowFigure icon={TimeLine} label={t('guest:waited', { time: waited })} text={waited} />
-          )}
-          <LastMessage entry={entry} />
-        </View>
-        <View style={[styles.badges, { height: badgeHeight }]}>
-          <EntryBadges entry={entry} />
-        </View>
-      </View>
-      <View style={isSettling && styles.settling}>
-        <NextActionButton entry={entry} onAction={onAction} />
-      </View>
+        )}
+        {isSelecting ? (
+          <RowCheckbox
+            id={partId('checkbox', id)}
+            aria-label={t('row.select', { name })}
+            isChecked={isChecked}
+            onPress={press}
+          />
+        ) : (
+          <RowRank entry={entry} position={position && position + places} hasGrip={canMove} />
+        )}
+        <RowDetails entry={entry} isPending={isPending} tabIndex={tabIndex} />
+        {!isSelecting && (
+          <View style={[isSettling && styles.settling, isSwiped && styles.inert]}>
+            <NextActionButton
+              entry={entry}
+              tabIndex={tabIndex}
+              onAction={commands.takeNextAction}
+            />
+          </View>
+        )}
+      </Animated.View>
+      {swiped && (
+        <SwipeActions
+          swiped={swiped}
+          offset={swipeOffset}
+          onAction={(action) => commands.takeQuickAction(entry, action)}
+        />
+      )}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors, fonts, radius, shadow, space }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.md,
-    marginBottom: space.sm,
-  },
+const useStyles = themedStyles(({ colors, radius, shadow }) => ({
+  row: { marginBottom: GAP, touchAction: 'pan-y pinch-zoom', userSelect: 'none' },
+  lifted: { opacity: 0 },
+  face: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: space.sm, zIndex: 1 },
   card: {
     ...StyleSheet.absoluteFillObject,
     borderRadius: radius.row,
@@ -107,25 +157,16 @@ const useStyles = themedStyles(({ colors, fonts, radius, shadow, space }) => ({
     boxShadow: shadow.card,
   },
   pressed: { backgroundColor: colors.subtle },
-  selected: { borderWidth: 2, borderColor: colors.brand },
-  details: { flex: 1, gap: 2, marginLeft: 10, pointerEvents: 'box-none' },
-  title: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingRight: space.xs,
-    pointerEvents: 'none',
-  },
-  name: { flexShrink: 1, fontFamily: fonts.bold },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: space.sm, pointerEvents: 'box-none' },
-  // A badge that does not fit wraps out of sight whole, and the guest's page shows it.
-  badges: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.xs,
-    marginTop: 2,
-    overflow: 'hidden',
-    pointerEvents: 'none',
+  chosen: { borderWidth: 2, borderColor: colors.brand },
+  handle: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: HANDLE_WIDTH,
+    borderRadius: radius.row,
+    touchAction: 'none',
   },
   settling: { pointerEvents: 'box-only' },
+  inert: { pointerEvents: 'none' },
 }));

@@ -30,8 +30,13 @@ const ICONS: Record<MessageStatus, Glyph> = {
   received: ReplyLine,
 };
 
+interface Props {
+  entry: Entry;
+  tabIndex: 0 | -1;
+}
+
 /** The one thing about a guest's texts that a host most needs to know. */
-export function LastMessage({ entry }: { entry: Entry }): ReactElement | null {
+export function LastMessage({ entry, tabIndex }: Props): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation(['waitlist', 'guest']);
   const { isTight } = useRowMetrics();
@@ -52,6 +57,7 @@ export function LastMessage({ entry }: { entry: Entry }): ReactElement | null {
     return (
       <Touchable
         aria-label={t('row.retry', { name: guestName(entry) })}
+        tabIndex={tabIndex}
         disabled={!isOnline}
         onPress={() => void actions.retryLastMessage(entry)}
         style={styles.retry}

@@ -10,10 +10,11 @@ import { useServerNow } from '@/features/sync/useServerNow';
 
 interface Props {
   entry: Entry;
+  tabIndex: 0 | -1;
   onAction: TakeAction;
 }
 
-export function NextActionButton({ entry, onAction }: Props): ReactElement | null {
+export function NextActionButton({ entry, tabIndex, onAction }: Props): ReactElement | null {
   const { t } = useTranslation('guest');
   const isOnline = useIsOnline();
   const action = nextAction(entry, useServerNow());
@@ -25,6 +26,7 @@ export function NextActionButton({ entry, onAction }: Props): ReactElement | nul
       icon={icon}
       tone={tone}
       label={t(`actionOn.${action}`, { name: guestName(entry) })}
+      tabIndex={tabIndex}
       disabled={sendsText && !isOnline}
       onPress={() => onAction(entry, action)}
     />

@@ -1,6 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 import { space, typography } from '@/theme/tokens';
 
+export const GRIP_WIDTH = 18;
+export const CIRCLE_SIZE = 34;
+/** The grip and the rank beside it are one target. */
+export const HANDLE_WIDTH = GRIP_WIDTH + CIRCLE_SIZE + space.sm;
+
 const TEXT_HEIGHT = 56;
 const SPACING = 36;
 const ROOMY_WIDTH = 375;

@@ -1,6 +1,14 @@
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
 import { timeoutManager } from '@tanstack/react-query';
-import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { createServices } from '@/services/createServices';
@@ -67,4 +75,10 @@ test('an owner signs up, opens a line, and notifies and serves a guest who repli
   await press('Back');
   await press('Served/Cancelled');
   await screen.findByRole('button', { name: 'Restore Ana' });
+
+  // A screen reader offers what a swipe does as actions on the row.
+  fireEvent(screen.getByRole('button', { name: 'Open Ana' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'restore' },
+  });
+  await screen.findByRole('tab', { name: 'Waiting 1' });
 });

@@ -1,6 +1,6 @@
 // Stand-ins for the native modules that jest-expo leaves empty. The app's own code runs unchanged.
 import { jest } from '@jest/globals';
-import { UIManager } from 'react-native';
+import { NativeModules, UIManager } from 'react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
@@ -34,3 +34,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // react-native-screens checks that its native view is linked.
 jest.spyOn(UIManager, 'getViewManagerConfig').mockReturnValue({ Commands: {} });
+
+// Android's date and time dialogs are looked up as soon as their package is imported.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});

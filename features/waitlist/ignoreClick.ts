@@ -1,0 +1,2 @@
+/** On a phone a gesture cancels the press under it; the browser's version is beside this file. */
+export function ignoreClick(): void {}
