@@ -90,7 +90,7 @@ export function BookingBlock(props: Props): ReactElement {
         )}
       </View>
       <AppText variant="meta" tone={tone} numberOfLines={1}>
-        {[time, status].join(' · ')}
+        {[status, time].join(' · ')}
       </AppText>
     </Touchable>
   );
