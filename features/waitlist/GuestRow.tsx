@@ -15,6 +15,7 @@ import { RowDetails } from './RowDetails';
 import { RowRank } from './RowRank';
 import { SelectionContext } from './SelectionContext';
 import { SwipeActions } from './SwipeActions';
+import { SwipedName } from './SwipedName';
 import { HANDLE_WIDTH, useRowMetrics } from './useRowMetrics';
 import { useSpokenActions } from './useSpokenActions';
 import type { Swiped } from './useSwipe';
@@ -134,6 +135,7 @@ export function GuestRow({
             />
           </View>
         )}
+        {swiped && <SwipedName swiped={swiped} offset={swipeOffset} />}
       </Animated.View>
       {swiped && (
         <SwipeActions
