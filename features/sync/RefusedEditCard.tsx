@@ -5,10 +5,8 @@ import type { Location } from '@turnlark/rules/types/location';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import CheckLine from 'react-native-remix-icon/src/icons/CheckLine';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { guestName } from '@/features/guest/guestName';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useLocations } from '@/features/session/useLocations';
@@ -19,10 +17,10 @@ import { themedStyles } from '@/theme/themedStyles';
 import { typedIn } from './engine/refusals';
 import { useEngine } from './EngineContext';
 
-function wordTyped(typed: EntryEdit, { country, tz }: Location): string {
+function wordTyped(typed: EntryEdit, knownName: string, { country, tz }: Location): string {
   const bookedAt = typed.appointmentAt && resolveTime(typed.appointmentAt, tz);
   const details = [
-    typed.name,
+    typed.name !== knownName && typed.name,
     typed.noPhone ? i18n.t('guest:noPhone') : typed.phone && formatPhone(typed.phone, country),
     typed.partySize && i18n.t('guest:party', { size: typed.partySize }),
     bookedAt && formatInZone(bookedAt, tz, 'dayAndTime', i18n.language),
@@ -54,11 +52,11 @@ export function RefusedEditCard({ edit }: { edit: RefusedEdit }): ReactElement {
             {attempt.filter(Boolean).join(' · ')}
           </AppText>
         </View>
-        <IconButton
-          icon={CheckLine}
-          label={t('review.dismissOne', { guest })}
+        <Button
+          label={t('common:dismiss')}
+          aria-label={t('review.dismissOne', { guest })}
           variant="plain"
-          tone="neutral"
+          style={styles.dismiss}
           onPress={() => refusals.dismiss([edit])}
         />
       </View>
@@ -68,7 +66,7 @@ export function RefusedEditCard({ edit }: { edit: RefusedEdit }): ReactElement {
       {typed && (
         <>
           <AppText variant="small" selectable>
-            {wordTyped(typed, location)}
+            {wordTyped(typed, guest, location)}
           </AppText>
           <Button
             variant="tinted"
@@ -91,4 +89,5 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
+  dismiss: { paddingHorizontal: space.xs },
 }));
