@@ -8,8 +8,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { DAY_MS } from '@turnlark/rules/time';
 import { shallowEqual } from 'react-redux';
-import { nextTask } from '@/services/nextTask';
 import type { KeyValueStorage } from '@/services/storage/types';
+import { stringifyInSlices } from './stringifyInSlices';
 
 /** Raise this when the shape of cached data changes. */
 const CACHE_VERSION = 1;
@@ -43,11 +43,11 @@ function savingOnlyChanges(persister: Persister): Persister {
 export function createSavedCache(queryClient: QueryClient, storage: KeyValueStorage): SavedCache {
   let wipes = 0;
 
-  /** Waits, so that a change is drawn before it is saved. */
+  /** A save that signing out overtakes must not bring the guests back. */
   async function serialize(client: PersistedClient): Promise<string> {
     const wipesBefore = wipes;
-    await nextTask();
-    return wipes === wipesBefore ? JSON.stringify(client) : '';
+    const text = await stringifyInSlices(client);
+    return wipes === wipesBefore ? text : '';
   }
 
   const persister = savingOnlyChanges(
