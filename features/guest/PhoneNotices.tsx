@@ -21,10 +21,7 @@ export function PhoneNotices({ phone, lastVisit }: Props): ReactElement {
   const { tz } = useCurrentLocation();
   const localTime = useLocalTime();
   const { ranked, serving, upcoming } = useLine();
-  const holders = [...ranked, ...serving, ...upcoming].filter((entry) => entry.phone === phone);
-  const [holder] = holders;
-  // The server's count includes visits that are not over.
-  const count = (lastVisit?.visitCount ?? 0) - holders.length;
+  const holder = [...ranked, ...serving, ...upcoming].find((entry) => entry.phone === phone);
 
   function wordPlace(entry: Entry): string {
     const name = guestName(entry);
@@ -36,15 +33,18 @@ export function PhoneNotices({ phone, lastVisit }: Props): ReactElement {
 
   return (
     <>
-      {lastVisit && count > 0 && (
+      {lastVisit?.lastVisitAt && (
         <Notice
           tone="success"
           icon={UserHeartLine}
-          message={t(holder ? 'visits' : 'visitsUntil', {
-            count,
+          message={t('visits', {
+            count: lastVisit.visitCount,
             date: formatInZone(lastVisit.lastVisitAt, tz, 'date', i18n.language),
           })}
         />
+      )}
+      {lastVisit?.visitCount === 0 && !holder && (
+        <Notice tone="success" icon={UserHeartLine} message={t('noVisits')} />
       )}
       {holder && <Notice tone="warning" message={wordPlace(holder)} />}
     </>

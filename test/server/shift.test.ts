@@ -69,7 +69,7 @@ test("a bulk action skips what it cannot do, says why, and never touches another
 
   const entryIds = Array.from({ length: 5_001 }, () => randomUUID());
   await expect(line.call('actInBulk', { action: 'serve', entryIds })).rejects.toThrow(
-    'at most 5000',
+    'at most 5,000',
   );
 });
 
@@ -116,11 +116,25 @@ test('prefill comes only from locations the member can reach', async () => {
   const ask = { id, input: { phone: '(202) 555-0123' } };
   expect(await line.api.call('getPrefill', ask)).toMatchObject({
     name: 'Ana Souza',
-    visitCount: 2,
+    visitCount: 0,
+    lastVisitAt: null,
   });
   expect(
     await (await addMember(server, line, 'manager', [id])).api.call('getPrefill', ask),
   ).toBeNull();
+});
+
+test('only a guest who was served has made a visit', async () => {
+  const line = await lineOf(0);
+  const phone = uniquePhone();
+  const end = async (action) => line.act((await line.addGuest({ phone })).id, action);
+  const { servedAt } = await end('serve');
+  for (const action of ['cancel', 'noShow', 'start']) await end(action);
+  await line.act((await end('serve')).id, 'restore');
+  expect(await line.call('getPrefill', { phone })).toMatchObject({
+    visitCount: 1,
+    lastVisitAt: servedAt,
+  });
 });
 
 test('a paused line turns guests away, and staff can still add', async () => {

@@ -25,8 +25,9 @@ export interface PastDraw {
   winners: Pick<Entry, 'id' | 'name' | 'ticket' | 'partySize' | 'status'>[];
 }
 
-/** A returning guest's last visit. */
+/** The details last given with a phone. */
 export interface Prefill extends Pick<Entry, 'name' | 'fields' | 'partySize' | 'channel'> {
+  /** A visit counts once the guest was served. */
   visitCount: number;
-  lastVisitAt: Instant;
+  lastVisitAt: Instant | null;
 }

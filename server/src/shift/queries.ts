@@ -29,12 +29,13 @@ export async function readPrefill(
   phone: string,
 ): Promise<Prefill | null> {
   const reachable = await listLocations(context, member);
-  const visitedAt = 'least(joined_at, created_at)';
+  const addedAt = 'least(joined_at, created_at)';
   const [prefill] = await context.db.rows<Prefill>(
-    `SELECT name, party_size AS "partySize", channel, ${isoText(visitedAt)} AS "lastVisitAt",
-       count(*) OVER ()::int AS "visitCount",
-       coalesce((SELECT fields FROM entries WHERE phone = $1 AND location_id = $2 ORDER BY ${visitedAt} DESC LIMIT 1), '{}') AS fields
-     FROM entries WHERE phone = $1 AND location_id = ANY($3::uuid[]) ORDER BY ${visitedAt} DESC LIMIT 1`,
+    `SELECT name, party_size AS "partySize", channel,
+       ${isoText('(max(served_at) OVER ())')} AS "lastVisitAt",
+       count(served_at) OVER ()::int AS "visitCount",
+       coalesce((SELECT fields FROM entries WHERE phone = $1 AND location_id = $2 ORDER BY ${addedAt} DESC LIMIT 1), '{}') AS fields
+     FROM entries WHERE phone = $1 AND location_id = ANY($3::uuid[]) ORDER BY ${addedAt} DESC LIMIT 1`,
     [phone, locationId, reachable.map((location) => location.id)],
   );
   return prefill ?? null;
