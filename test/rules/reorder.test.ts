@@ -52,3 +52,25 @@ test('a drag behind a guest who has gone is refused', () => {
   expect(refusalOf(() => move(line, ana, ben))).toBe('anchorGone');
   expect(line.names()).toEqual(['Ana', 'Cy']);
 });
+
+test('later walk-ins do not pass a guest who was dragged just ahead of an early booking', () => {
+  const line = memoryLine();
+  line.act(line.add('Early', { appointmentAt: '2027-03-01T14:00' }), 'arrive');
+  const [ana, ben] = ['Ana', 'Ben'].map((name) => line.add(name));
+  move(line, ana, ben);
+  line.wait(1);
+  line.add('Cy');
+  expect(line.names()).toEqual(['Ben', 'Ana', 'Cy', 'Early']);
+});
+
+test('a guest who was dragged to the front, past an early booking, stays first', () => {
+  const line = memoryLine();
+  const early = line.add('Early', { appointmentAt: '2027-03-01T14:00' });
+  line.act(early, 'arrive');
+  const ana = line.add('Ana');
+  move(line, ana, early);
+  move(line, ana, null);
+  line.wait(1);
+  line.add('Ben');
+  expect(line.names()).toEqual(['Ana', 'Ben', 'Early']);
+});

@@ -32,9 +32,13 @@ function keyBetween(
   const priority = anchor?.priority !== false && (moved.priority || next?.priority === true);
   const below = anchor?.priority === priority ? anchor : undefined;
   const above = next?.priority === priority ? next : undefined;
-  if (!below) return { priority, sortKey: above ? above.sortKey - 1 : moved.sortKey };
+  // A booking's key lies in the future. A key near it would let later walk-ins pass.
+  const nowKey = Date.parse(draft.at) / 1000;
+  if (!below)
+    return { priority, sortKey: above ? Math.min(above.sortKey, nowKey) - 1 : moved.sortKey };
   if (!above) return { priority, sortKey: below.sortKey + SORT_STEP };
-  const middle = (below.sortKey + above.sortKey) / 2;
+  const latest = Math.max(nowKey - SORT_STEP, below.sortKey + SORT_STEP);
+  const middle = Math.min((below.sortKey + above.sortKey) / 2, latest);
   const fits = middle > below.sortKey && middle < above.sortKey;
   return { priority, sortKey: fits ? middle : renumberBehind(draft, below, moved.id) };
 }
