@@ -1,3 +1,4 @@
+import { textsGuest } from '@turnlark/rules/line/moves';
 import type { Entry } from '@turnlark/rules/types/entry';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +45,7 @@ export function ActionTiles({ entry, guestUrl }: Props): ReactElement {
           icon={HOST_ACTIONS[action].icon}
           tone={HOST_ACTIONS[action].tone}
           label={t(`action.${action}`)}
-          disabled={HOST_ACTIONS[action].sendsText && !isOnline}
+          disabled={textsGuest(action) && !isOnline}
           onPress={() => take(action)}
         />
       ))}

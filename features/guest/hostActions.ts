@@ -16,30 +16,27 @@ import type { Tone } from '@/theme/colors';
 interface ActionLook {
   icon: Glyph;
   tone: Tone;
-  /** Needs a connection. */
-  sendsText: boolean;
 }
 
 /** In the order they are offered. */
 export const HOST_ACTIONS = {
-  notify: { icon: Notification3Line, tone: 'brand', sendsText: true },
-  notifyAgain: { icon: Notification3Line, tone: 'brand', sendsText: true },
-  arrive: { icon: UserFollowLine, tone: 'brand', sendsText: false },
-  confirm: { icon: ThumbUpLine, tone: 'success', sendsText: false },
-  start: { icon: ServiceBellLine, tone: 'brand', sendsText: false },
-  moreTime: { icon: TimerLine, tone: 'warning', sendsText: false },
-  noShow: { icon: UserUnfollowLine, tone: 'warning', sendsText: false },
-  serve: { icon: CheckLine, tone: 'success', sendsText: false },
-  cancel: { icon: CloseLine, tone: 'danger', sendsText: false },
-  restore: { icon: ArrowGoBackLine, tone: 'brand', sendsText: false },
+  notify: { icon: Notification3Line, tone: 'brand' },
+  notifyAgain: { icon: Notification3Line, tone: 'brand' },
+  arrive: { icon: UserFollowLine, tone: 'brand' },
+  confirm: { icon: ThumbUpLine, tone: 'success' },
+  start: { icon: ServiceBellLine, tone: 'brand' },
+  moreTime: { icon: TimerLine, tone: 'warning' },
+  noShow: { icon: UserUnfollowLine, tone: 'warning' },
+  serve: { icon: CheckLine, tone: 'success' },
+  cancel: { icon: CloseLine, tone: 'danger' },
+  restore: { icon: ArrowGoBackLine, tone: 'brand' },
 } satisfies Partial<Record<EntryAction, ActionLook>>;
 
 export type HostAction = keyof typeof HOST_ACTIONS;
 
 function allowedActions(entry: Entry, now: Instant): HostAction[] {
-  // A booking is first marked as arrived, and notified once it is in line.
   return (Object.keys(HOST_ACTIONS) as HostAction[]).filter(
-    (action) => !(action === 'notify' && isUpcoming(entry)) && !whyNot(entry, action, now),
+    (action) => !whyNot(entry, action, now),
   );
 }
 

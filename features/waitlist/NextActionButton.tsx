@@ -1,3 +1,4 @@
+import { textsGuest } from '@turnlark/rules/line/moves';
 import type { Entry } from '@turnlark/rules/types/entry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ export function NextActionButton({ entry, tabIndex, onAction }: Props): ReactEle
   const isOnline = useIsOnline();
   const action = nextAction(entry, useServerNow());
   if (!action) return null;
-  const { icon, tone, sendsText } = HOST_ACTIONS[action];
+  const { icon, tone } = HOST_ACTIONS[action];
   return (
     <IconButton
       variant="tinted"
@@ -27,7 +28,7 @@ export function NextActionButton({ entry, tabIndex, onAction }: Props): ReactEle
       tone={tone}
       label={t(`actionOn.${action}`, { name: guestName(entry) })}
       tabIndex={tabIndex}
-      disabled={sendsText && !isOnline}
+      disabled={textsGuest(action) && !isOnline}
       onPress={() => onAction(entry, action)}
     />
   );

@@ -1,3 +1,4 @@
+import { textsGuest } from '@turnlark/rules/line/moves';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +24,7 @@ interface Props {
 export function SwipeActions({ swiped: { actions, step }, offset, onAction }: Props): ReactElement {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const canTake = (action: HostAction): boolean => isOnline || !HOST_ACTIONS[action].sendsText;
+  const canTake = (action: HostAction): boolean => isOnline || !textsGuest(action);
   const canStep = step !== undefined && canTake(step);
   // The step lights up once letting go would take it.
   const stepLook = useAnimatedStyle(() => ({

@@ -1,3 +1,4 @@
+import { textsGuest } from '@turnlark/rules/line/moves';
 import type { Entry } from '@turnlark/rules/types/entry';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
@@ -18,7 +19,7 @@ export function useSpokenActions(
   const isOnline = useIsOnline();
   const actions = [
     ...quickActions(entry, useServerNow())
-      .filter((name) => isOnline || !HOST_ACTIONS[name].sendsText)
+      .filter((name) => isOnline || !textsGuest(name))
       .map((name) => ({
         name,
         label: t(`guest:action.${name}`),

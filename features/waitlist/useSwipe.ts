@@ -1,3 +1,4 @@
+import { textsGuest } from '@turnlark/rules/line/moves';
 import type { Entry } from '@turnlark/rules/types/entry';
 import { impactAsync } from 'expo-haptics';
 import { useState } from 'react';
@@ -110,7 +111,7 @@ export function useSwipe({ items, viewport, isEnabled, onAction }: Options): Swi
     slideShut();
     const entry = unchanged(held);
     if (!isLetGo || reached < STEP_DISTANCE || !entry || !held.step) return;
-    if (HOST_ACTIONS[held.step].sendsText && !isOnline) return;
+    if (textsGuest(held.step) && !isOnline) return;
     void impactAsync();
     onAction(entry, held.step);
   }

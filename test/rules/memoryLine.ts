@@ -1,6 +1,7 @@
 import { Batch } from '@turnlark/rules/line/Batch';
 import { arrangeLine } from '@turnlark/rules/line/order';
 import { emptyTally } from '@turnlark/rules/line/tally';
+import { LOCATION_DEFAULTS } from '@turnlark/rules/locations';
 import { plusMinutes } from '@turnlark/rules/time';
 
 /** A line kept in maps, with a clock that the test moves. */
@@ -11,9 +12,7 @@ export function memoryLine(settings = {}, start = '2027-03-01T19:00:00.000Z') {
     name: 'Harbor Kitchen',
     tz: 'America/Denver',
     country: 'US',
-    defaultServiceMin: 5,
-    longTerm: false,
-    whatsappEnabled: false,
+    ...LOCATION_DEFAULTS,
     ...settings,
   };
   let serial = 0;

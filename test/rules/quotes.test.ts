@@ -42,3 +42,14 @@ test('ranges are rounded outwards, and absent on long-term lists', () => {
   expect(waitRange(7, STARTING_PACE, location)).toEqual({ fromMin: 25, toMin: 55 });
   expect(waitRange(7, STARTING_PACE, { ...location, longTerm: true })).toBeNull();
 });
+
+test('a bulk serve replayed guest by guest still shares its gap', () => {
+  const line = memoryLine();
+  const ids = Array.from({ length: 6 }, () => line.add(''));
+  line.wait(12);
+  for (const id of ids) {
+    line.act(id, 'serve');
+    line.wait(1 / 60_000);
+  }
+  expect(line.tally.pace.minutesPerGuest).toBeCloseTo(2);
+});

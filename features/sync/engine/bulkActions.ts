@@ -1,4 +1,4 @@
-import { whyNot } from '@turnlark/rules/line/moves';
+import { textsGuest, whyNot } from '@turnlark/rules/line/moves';
 import type { Problem } from '@turnlark/rules/refusal';
 import { parseInput } from '@turnlark/rules/schemas/parse';
 import { bulkSchema } from '@turnlark/rules/schemas/shift';
@@ -8,7 +8,7 @@ import type { Location } from '@turnlark/rules/types/location';
 import type { BulkAnswer } from '@turnlark/rules/types/shift';
 import { ApiError, isUnreachable, NO_ANSWER, toApiError } from '@/services/api/ApiError';
 import { selectIsOnline } from '@/store/selectors';
-import { actionOn, textsGuest, type EditMaker } from './editMaker';
+import { actionOn, type EditMaker } from './editMaker';
 import type { Sender } from './sender';
 import type { EngineParts } from './types';
 

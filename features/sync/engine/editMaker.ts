@@ -1,3 +1,4 @@
+import { textsGuest } from '@turnlark/rules/line/moves';
 import type { Problem } from '@turnlark/rules/refusal';
 import type { ActionRequest } from '@turnlark/rules/schemas/entry';
 import { toInstant } from '@turnlark/rules/time';
@@ -18,10 +19,6 @@ export interface EditMaker {
   submit(intents: Intent[]): Promise<void>;
   /** The same, for edits that are already made. */
   send(edits: PendingEdit[]): Promise<void>;
-}
-
-export function textsGuest(action: EntryAction): boolean {
-  return action === 'notify' || action === 'notifyAgain';
 }
 
 export function isText(command: EditCommand): boolean {

@@ -4,14 +4,13 @@ import { queueText } from '../texts/outbox';
 import type { Entry, EntryAction } from '../types/entry';
 import { admitIfDue, enterLine } from './bookings';
 import type { Draft } from './Draft';
-import { whyNot } from './moves';
+import { textsGuest, whyNot } from './moves';
 import { endedAt } from './order';
 import { issueTicket } from './tickets';
 
 const MORE_TIME_MIN = 10;
 
 function notify(draft: Draft, { id }: Entry): void {
-  enterLine(draft, id, draft.at);
   draft.update(id, { status: 'notified', notifiedAt: draft.at });
   queueText(draft, id, 'ready');
 }
@@ -32,7 +31,7 @@ function restore(draft: Draft, entry: Entry): void {
     serviceMin: null,
     followUpAt: null,
     // A booking that entered the line only by being served goes back to being expected.
-    ...(entry.dueAt && !entry.arrivedAt && !entry.notifiedAt && { joinedAt: null, ticket: null }),
+    ...(entry.dueAt && !entry.arrivedAt && { joinedAt: null, ticket: null }),
   });
 }
 
@@ -72,8 +71,8 @@ export function takeAction(draft: Draft, id: string, action: EntryAction): void 
 export function act(draft: Draft, id: string, request: ActionRequest): void {
   const entry = draft.entry(id);
   const { action, expectedStatus, expectedNotifiedAt } = request;
-  const textsGuest = action === 'notify' || action === 'notifyAgain';
-  if (!textsGuest) draft.backdate(request.madeAt, entry.joinedAt, entry.startedAt, endedAt(entry));
+  if (!textsGuest(action))
+    draft.backdate(request.madeAt, entry.joinedAt, entry.startedAt, endedAt(entry));
 
   const problem = whyNot(entry, action, draft.occasion.now);
   if (problem) throw new Refusal('conflict', problem.code, { values: problem.values, entryId: id });

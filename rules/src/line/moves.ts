@@ -2,7 +2,7 @@ import type { Problem, ProblemCode } from '../refusal';
 import { minutesBetween } from '../time';
 import type { Entry, EntryAction, EntryStatus, Instant } from '../types/entry';
 import { ENTRY_STATUSES } from '../types/entry';
-import { endedAt } from './order';
+import { endedAt, isUpcoming } from './order';
 
 const RESTORE_HOURS = 24;
 
@@ -32,12 +32,18 @@ const BLOCKED_BY: Record<EntryStatus, ProblemCode> = {
   no_show: 'alreadyNoShow',
 };
 
+/** Such an action happens now or not at all: it never waits in a device's queue. */
+export function textsGuest(action: EntryAction): boolean {
+  return action === 'notify' || action === 'notifyAgain';
+}
+
 /** Why an action cannot be taken on an entry now, or null if it can. */
 export function whyNot(entry: Entry, action: EntryAction, now: Instant): Problem | null {
   if (entry.anonymized) return { code: 'anonymized' };
   if (!ALLOWED_FROM[action].includes(entry.status)) {
     return { code: action === 'restore' ? 'stillInLine' : BLOCKED_BY[entry.status] };
   }
+  if (action === 'notify' && isUpcoming(entry)) return { code: 'notInLineYet' };
   if (action === 'arrive' && (entry.kind === 'walkin' || entry.arrivedAt))
     return { code: 'notExpected' };
   if ((action === 'serve' || action === 'start') && entry.waiverPending)
