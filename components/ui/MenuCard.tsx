@@ -15,6 +15,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   tone?: Tone;
   /** A chevron unless replaced; null for none. */
   trailingIcon?: Glyph | null;
+  /** For a sheet, where a shadow alone would not set it off. */
+  outlined?: boolean;
 }
 
 export function MenuCard({
@@ -23,12 +25,13 @@ export function MenuCard({
   detail,
   tone,
   trailingIcon = ArrowRightSLine,
+  outlined,
   style,
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable style={[styles.card, style]} {...rest}>
+    <Touchable style={[styles.card, outlined && styles.outlined, style]} {...rest}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.words}>
         <AppText variant="heading">{label}</AppText>
@@ -53,5 +56,6 @@ const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadow.card,
   },
+  outlined: { borderWidth: 1, borderColor: colors.divider },
   words: { flex: 1 },
 }));

@@ -12,11 +12,13 @@ interface Props {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet on phones, a dialog on wide screens. */
-export function Sheet({ visible, title, onClose, children }: Props): ReactElement {
+export function Sheet({ visible, title, onClose, footer, children }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -42,6 +44,7 @@ export function Sheet({ visible, title, onClose, children }: Props): ReactElemen
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Overlay>
   );
 }
@@ -55,5 +58,6 @@ const useStyles = themedStyles(({ space }) => ({
     paddingBottom: space.sm,
   },
   title: { flex: 1 },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
 }));

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BannerContext } from '@/components/layout/BannerContext';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -26,15 +26,14 @@ export function StaffLayout(): ReactElement {
   return (
     <BannerContext value={hasLocation && <OfflineBanner />}>
       {hasLocation && <LineSync />}
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={hasLocation}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="guests/new" />
-          <Stack.Screen name="guests/[id]/index" />
-          <Stack.Screen name="guests/[id]/edit" />
-          <Stack.Screen name="locations/new" />
-          <Stack.Screen name="locations/edit" />
-        </Stack.Protected>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          hasLocation || route.name === 'setup' ? children : <Redirect href="/setup" />
+        }
+      >
+        {/* First, so that it is where setup leads. Other screens need no listing. */}
+        <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={!hasLocation}>
           <Stack.Screen name="setup" />
         </Stack.Protected>

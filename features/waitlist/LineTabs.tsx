@@ -6,18 +6,24 @@ import {
   useTheme as useNavigationTheme,
 } from '@react-navigation/native';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import UserAddLine from 'react-native-remix-icon/src/icons/UserAddLine';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { SelectionBar } from '@/features/lineTools/SelectionBar';
+import { SkippedSheet } from '@/features/lineTools/SkippedSheet';
+import { ToolRow } from '@/features/lineTools/ToolRow';
+import { useBulkAction } from '@/features/lineTools/useBulkAction';
+import type { ListName } from '@/features/lineTools/useFilteredLists';
+import { useLineFilter } from '@/features/lineTools/useLineFilter';
+import { useMultiSelect } from '@/features/lineTools/useMultiSelect';
 import { useLine } from '@/features/sync/useLine';
 import { themedStyles } from '@/theme/themedStyles';
 import { DoneTab } from './DoneTab';
 import { WaitingTab } from './WaitingTab';
 
-type TabParams = Record<'waiting' | 'done', undefined>;
+type TabParams = Record<ListName, undefined>;
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -27,10 +33,15 @@ export function LineTabs(): ReactElement {
   const { t } = useTranslation('waitlist');
   const theme = useNavigationTheme();
   const tabs = useNavigationContainerRef<TabParams>();
+  const { isSelecting } = useMultiSelect();
+  const filter = useLineFilter();
+  const bulk = useBulkAction();
+  const [list, setList] = useState<ListName>('waiting');
 
   function addGuest(): void {
     // Saving comes back to the list that the new guest is in.
     tabs.navigate('waiting');
+    filter.close();
     router.navigate('/guests/new');
   }
 
@@ -40,6 +51,7 @@ export function LineTabs(): ReactElement {
         <Tabs.Navigator
           backBehavior="none"
           tabBar={(props) => <TabChips {...props} />}
+          screenListeners={({ route }) => ({ focus: () => setList(route.name) })}
           screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
         >
           <Tabs.Screen name="waiting" component={WaitingTab} />
@@ -47,31 +59,35 @@ export function LineTabs(): ReactElement {
         </Tabs.Navigator>
       </NavigationContainer>
       {/* Below the list rather than floating, where it would cover a row or the QR code. */}
-      <Button label={t('add')} icon={UserAddLine} onPress={addGuest} style={styles.add} />
+      {isSelecting ? (
+        <SelectionBar list={list} bulk={bulk} />
+      ) : (
+        <Button label={t('add')} icon={UserAddLine} onPress={addGuest} style={styles.add} />
+      )}
+      <SkippedSheet bulk={bulk} />
     </NavigationIndependentTree>
   );
 }
 
 function TabChips({ state, navigation }: BottomTabBarProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation('waitlist', { keyPrefix: 'tabs' });
   const count = useLine().ranked.length;
+  const list = state.index === 0 ? 'waiting' : 'done';
   return (
-    <View style={styles.chips}>
+    <ToolRow list={list}>
       <ChipRow
         label={t('label')}
         options={[
           { value: 'waiting', label: count > 0 ? t('waitingCount', { count }) : t('waiting') },
           { value: 'done', label: t('done') },
         ]}
-        value={state.index === 0 ? 'waiting' : 'done'}
+        value={list}
         onChange={(name) => navigation.navigate(name)}
       />
-    </View>
+    </ToolRow>
   );
 }
 
 const useStyles = themedStyles(({ radius, space }) => ({
   add: { marginHorizontal: space.lg, marginVertical: space.sm, borderRadius: radius.pill },
-  chips: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
 }));

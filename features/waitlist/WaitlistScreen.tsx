@@ -1,11 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import CloseLine from 'react-native-remix-icon/src/icons/CloseLine';
 import QrCodeLine from 'react-native-remix-icon/src/icons/QrCodeLine';
+import SearchLine from 'react-native-remix-icon/src/icons/SearchLine';
 import { Page } from '@/components/layout/Page';
 import { IconButton } from '@/components/ui/IconButton';
 import { CheckInSheet } from '@/features/checkin/CheckInSheet';
 import { wordQuote } from '@/features/guest/wordQuote';
 import { LineToolsProvider } from '@/features/lineTools/LineToolsProvider';
+import { SearchBox } from '@/features/lineTools/SearchBox';
+import { useBackOut } from '@/features/lineTools/useBackOut';
+import { useLineFilter } from '@/features/lineTools/useLineFilter';
+import { useMultiSelect } from '@/features/lineTools/useMultiSelect';
 import { LocationSwitcher } from '@/features/locations/LocationSwitcher';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useLine } from '@/features/sync/useLine';
@@ -20,16 +26,34 @@ export function WaitlistScreen(): ReactElement {
 }
 
 function WaitlistPage(): ReactElement {
-  const { t } = useTranslation('waitlist');
+  const { t } = useTranslation(['waitlist', 'lineTools']);
   const location = useCurrentLocation();
   const summary = useSummary();
   const [showsCode, setShowsCode] = useState(false);
+  const { isSelecting, stop } = useMultiSelect();
+  const { isOpen: isSearching, narrow, close } = useLineFilter();
+  const closeSearch = isSearching ? close : undefined;
+  useBackOut(isSelecting ? stop : closeSearch);
+
   return (
     <Page
-      title={<LocationSwitcher />}
-      subtitle={summary}
+      title={isSearching ? <SearchBox /> : <LocationSwitcher />}
+      subtitle={isSearching ? undefined : summary}
       actions={
-        <IconButton icon={QrCodeLine} label={t('showCode')} onPress={() => setShowsCode(true)} />
+        <>
+          <IconButton
+            icon={isSearching ? CloseLine : SearchLine}
+            label={t(isSearching ? 'lineTools:search.close' : 'lineTools:search.label')}
+            onPress={closeSearch ?? (() => narrow({}))}
+          />
+          {!isSearching && (
+            <IconButton
+              icon={QrCodeLine}
+              label={t('showCode')}
+              onPress={() => setShowsCode(true)}
+            />
+          )}
+        </>
       }
     >
       <LinePanes key={location.id} />
@@ -38,13 +62,17 @@ function WaitlistPage(): ReactElement {
   );
 }
 
-/** How many are waiting, and how long the next guest to walk in would. */
+/** Whether guests can join, how many are waiting, and how long the next one would. */
 function useSummary(): string | undefined {
-  const { t } = useTranslation('waitlist', { keyPrefix: 'summary' });
+  const { t } = useTranslation(['waitlist', 'lineTools']);
   const location = useCurrentLocation();
   const { ranked, pace } = useLine();
   const count = ranked.length;
-  if (!pace) return undefined;
-  if (count === 0) return t('empty');
-  return [t('count', { count }), wordQuote(count + 1, pace, location)].filter(Boolean).join(' · ');
+  const state = t(`lineTools:checkIn.state.${location.checkInState}`);
+  if (!pace) return state;
+  const wait =
+    count === 0
+      ? [t('summary.empty')]
+      : [t('summary.count', { count }), wordQuote(count + 1, pace, location)];
+  return [state, ...wait].filter(Boolean).join(' · ');
 }

@@ -17,14 +17,13 @@ function section(key: Section, entries: Entry[]): ListItem[] {
 }
 
 /** The ranked line, then everyone else who is still expected or being served. */
-export function waitingItems({
-  ranked,
-  serving,
-  upcoming,
-}: Pick<Line, 'ranked' | Section>): ListItem[] {
+export function waitingItems(
+  { ranked, serving, upcoming }: Pick<Line, 'ranked' | Section>,
+  isShown: (entry: Entry) => boolean,
+): ListItem[] {
   return [
-    ...ranked.map((entry, index) => guestItem(entry, index + 1)),
-    ...section('serving', serving),
-    ...section('upcoming', upcoming),
+    ...ranked.flatMap((entry, index) => (isShown(entry) ? guestItem(entry, index + 1) : [])),
+    ...section('serving', serving.filter(isShown)),
+    ...section('upcoming', upcoming.filter(isShown)),
   ];
 }

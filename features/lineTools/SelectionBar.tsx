@@ -1,0 +1,111 @@
+import { textsGuest } from '@turnlark/rules/line/moves';
+import { isAwaitingTurn, isLive } from '@turnlark/rules/line/order';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import ShuffleLine from 'react-native-remix-icon/src/icons/ShuffleLine';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type Glyph } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { HOST_ACTIONS } from '@/features/guest/hostActions';
+import { useIsOnline } from '@/features/sync/useIsOnline';
+import type { Tone } from '@/theme/colors';
+import { themedStyles } from '@/theme/themedStyles';
+import { useTheme } from '@/theme/useTheme';
+import { BULK_ACTIONS, type BulkAction, type BulkRunner } from './useBulkAction';
+import { useSelectable, type ListName } from './useFilteredLists';
+import { useMultiSelect } from './useMultiSelect';
+
+export function SelectionBar({ list, bulk }: { list: ListName; bulk: BulkRunner }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation(['lineTools', 'guest', 'draws']);
+  const { stop } = useMultiSelect();
+  const { checked } = useSelectable(list);
+  const isOnline = useIsOnline();
+
+  /** Generous on purpose: a skip says why, and a disabled button cannot. */
+  function isOffered(action: BulkAction): boolean {
+    if (bulk.running) return bulk.running === action;
+    if (textsGuest(action) && !isOnline) return false;
+    return action === 'restore' ? !checked.every(isAwaitingTurn) : checked.some(isLive);
+  }
+
+  function pick(): void {
+    stop();
+    router.navigate('/draws');
+  }
+
+  return (
+    <View role="toolbar" aria-label={t('select.bar')} style={styles.bar}>
+      {BULK_ACTIONS.map((action) => (
+        <BarButton
+          key={action}
+          icon={HOST_ACTIONS[action].icon}
+          tone={HOST_ACTIONS[action].tone}
+          label={t(`guest:action.${action}`)}
+          disabled={!isOffered(action)}
+          busy={bulk.running === action}
+          onPress={() => bulk.run(checked, action, stop)}
+        />
+      ))}
+      <BarButton
+        icon={ShuffleLine}
+        tone="neutral"
+        label={t('draws:title')}
+        disabled={!isOnline}
+        onPress={pick}
+      />
+    </View>
+  );
+}
+
+interface ButtonProps {
+  icon: Glyph;
+  tone: Tone;
+  label: string;
+  disabled: boolean;
+  busy?: boolean;
+  onPress: () => void;
+}
+
+function BarButton({ icon, tone, label, disabled, busy, onPress }: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { ink, tint } = useTheme().tones[tone];
+  return (
+    <Touchable
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={busy ? undefined : onPress}
+      style={[styles.button, { backgroundColor: tint }]}
+    >
+      {busy ? <ActivityIndicator aria-hidden color={ink} /> : <Icon icon={icon} tone={tone} />}
+      <AppText variant="badge" tone={tone} centered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radius, shadow, size, space }) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    margin: space.sm,
+    marginTop: space.xs,
+    padding: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadow.floating,
+  },
+  button: {
+    flexGrow: 1,
+    minWidth: size.target,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+    borderRadius: radius.row,
+  },
+}));

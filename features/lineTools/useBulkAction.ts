@@ -1,0 +1,104 @@
+import { useMutation } from '@tanstack/react-query';
+import { isUpcoming } from '@turnlark/rules/line/order';
+import type { Entry, EntryStatus } from '@turnlark/rules/types/entry';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/ui/showToast';
+import type { LineActions } from '@/features/sync/engine/lineActions';
+import { useLineActions } from '@/features/sync/useLineActions';
+import { wordProblem } from '@/i18n/wordProblem';
+import { problemOf } from '@/services/api/ApiError';
+
+export const BULK_ACTIONS = ['notify', 'cancel', 'serve', 'restore'] as const;
+
+export type BulkAction = (typeof BULK_ACTIONS)[number];
+
+const ENDS_AS: Partial<Record<BulkAction, EntryStatus>> = { serve: 'served', cancel: 'cancelled' };
+
+export interface BulkReport {
+  summary: string;
+  skips: { entry: Entry; reason: string }[];
+  undo: (() => void) | undefined;
+}
+
+interface Job {
+  /** An Undo can outlive a change of location, and must still go to the first one. */
+  actions: LineActions;
+  entries: Entry[];
+  action: BulkAction;
+  isUndo?: boolean;
+}
+
+export interface BulkRunner {
+  run(entries: Entry[], action: BulkAction, onDone?: () => void): void;
+  running: BulkAction | undefined;
+  /** For `SkippedSheet`. When nobody is skipped, a toast says it all. */
+  report: BulkReport | undefined;
+  closeReport(): void;
+}
+
+export function useBulkAction(): BulkRunner {
+  const { t } = useTranslation(['lineTools', 'guest']);
+  const lineActions = useLineActions();
+  const [report, setReport] = useState<BulkReport>();
+
+  async function perform({ actions, entries, action, isUndo }: Job): Promise<void> {
+    // As on their own row: nobody is told that it is their turn days before their booking.
+    const isEarly = (entry: Entry): boolean => action === 'notify' && isUpcoming(entry);
+    const answer = await actions.bulk(
+      entries.filter((entry) => !isEarly(entry)),
+      action,
+    );
+    const reasons = new Map(answer.skips.map((skip) => [skip.entryId, wordProblem(skip)]));
+    const skips = entries.flatMap((entry) => {
+      const reason = isEarly(entry) ? t('bulk.notDue') : reasons.get(entry.id);
+      return reason ? { entry, reason } : [];
+    });
+    const status = ENDS_AS[action];
+    const ended = entries.flatMap((entry) =>
+      status && !reasons.has(entry.id) ? { ...entry, status } : [],
+    );
+    const undo = (): void =>
+      void perform({ actions, entries: ended, action: 'restore', isUndo: true }).catch(
+        announceFailure,
+      );
+    announce({
+      summary:
+        isUndo && skips.length === 0
+          ? t('bulk.undone', { count: answer.done })
+          : t('bulk.summary', { done: answer.done, skipped: skips.length }),
+      skips,
+      undo: ended.length > 0 ? undo : undefined,
+    });
+  }
+
+  function announce(outcome: BulkReport): void {
+    const { summary, skips, undo } = outcome;
+    if (skips.length > 0) {
+      void notificationAsync(NotificationFeedbackType.Warning);
+      setReport(outcome);
+    } else {
+      void notificationAsync(NotificationFeedbackType.Success);
+      showToast({
+        tone: 'success',
+        message: summary,
+        action: undo && { label: t('guest:undo'), onPress: undo },
+      });
+    }
+  }
+
+  const job = useMutation({ mutationFn: perform, onError: announceFailure });
+  return {
+    run: (entries, action, onDone) =>
+      job.mutate({ actions: lineActions, entries, action }, { onSuccess: onDone }),
+    running: job.isPending ? job.variables.action : undefined,
+    report,
+    closeReport: () => setReport(undefined),
+  };
+}
+
+function announceFailure(error: unknown): void {
+  void notificationAsync(NotificationFeedbackType.Error);
+  showToast({ tone: 'danger', message: wordProblem(problemOf(error)) });
+}
