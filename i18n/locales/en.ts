@@ -3,12 +3,16 @@ import appointments from './en/appointments.json';
 import auth from './en/auth.json';
 import checkin from './en/checkin.json';
 import common from './en/common.json';
+import display from './en/display.json';
 import draws from './en/draws.json';
+import fields from './en/fields.json';
 import guest from './en/guest.json';
+import kiosk from './en/kiosk.json';
 import lineTools from './en/lineTools.json';
 import locations from './en/locations.json';
 import manage from './en/manage.json';
 import pickers from './en/pickers.json';
+import settings from './en/settings.json';
 import shell from './en/shell.json';
 import sync from './en/sync.json';
 import waitlist from './en/waitlist.json';
@@ -19,12 +23,16 @@ export const english = {
   auth,
   checkin,
   common,
+  display,
   draws,
+  fields,
   guest,
+  kiosk,
   lineTools,
   locations,
   manage,
   pickers,
+  settings,
   shell,
   sync,
   waitlist,

@@ -3,6 +3,9 @@ import { authRoutes } from './auth';
 import type { Answer } from './define';
 import { lineRoutes } from './line';
 import { locationRoutes } from './locations';
+import { setupRoutes } from './setup';
+import { displayRoutes } from './display';
+import { kioskRoutes } from './kiosk';
 import { shiftRoutes } from './shift';
 import { textRoutes } from './texts';
 
@@ -12,6 +15,9 @@ export const routes = {
   ...locationRoutes,
   ...lineRoutes,
   ...shiftRoutes,
+  ...kioskRoutes,
+  ...displayRoutes,
+  ...setupRoutes,
   ...textRoutes,
 };
 

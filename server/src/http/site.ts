@@ -3,13 +3,9 @@ import { Refusal } from '@turnlark/rules/refusal';
 import compression from 'compression';
 import type { Express, RequestHandler } from 'express';
 import { guestPages } from '../../guest/routes';
-import { authHandlers } from '../auth/routes';
 import type { ServerContext } from '../context';
-import { lineHandlers } from '../line/routes';
-import { locationHandlers } from '../locations/routes';
-import { shiftHandlers } from '../shift/routes';
 import { gatewayCallbacks } from '../texts/callbacks';
-import { textHandlers } from '../texts/routes';
+import { allHandlers } from './allHandlers';
 import { apiRouter } from './api';
 import { answerErrors } from './errors';
 import { logRequests } from './requestLog';
@@ -49,15 +45,7 @@ export function mountSite(
   if (before) app.use(before(context));
   app.use(securityHeaders(settings));
   app.use('/api', compression(QUICK_COMPRESSION));
-  app.use(
-    apiRouter(context, {
-      ...authHandlers,
-      ...locationHandlers,
-      ...lineHandlers,
-      ...shiftHandlers,
-      ...textHandlers,
-    }),
-  );
+  app.use(apiRouter(context, allHandlers));
   app.use('/api', notFound);
   app.get('/health', async (_request, response) => {
     await db.rows('SELECT 1');

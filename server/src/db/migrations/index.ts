@@ -3,6 +3,8 @@ import { locations } from './002-locations';
 import { line } from './003-line';
 import { texts } from './004-texts';
 import { shift } from './005-shift';
+import { checkIn } from './006-check-in';
+import { kiosk } from './007-kiosk';
 
 /** In the order they run. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -11,4 +13,6 @@ export const MIGRATIONS: Record<string, string> = {
   '003-line': line,
   '004-texts': texts,
   '005-shift': shift,
+  '006-check-in': checkIn,
+  '007-kiosk': kiosk,
 };

@@ -1,0 +1,3 @@
+import type { RouteGroup } from './define';
+
+export const setupRoutes = {} as const satisfies RouteGroup;

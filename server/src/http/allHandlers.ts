@@ -1,0 +1,21 @@
+import type { Routes } from '@turnlark/rules/routes/table';
+import { authHandlers } from '../auth/routes';
+import { lineHandlers } from '../line/routes';
+import { locationHandlers } from '../locations/routes';
+import { setupHandlers } from '../setup/routes';
+import { displayHandlers } from '../display/routes';
+import { kioskHandlers } from '../kiosk/routes';
+import { shiftHandlers } from '../shift/routes';
+import { textHandlers } from '../texts/routes';
+import type { Handlers } from './handlers';
+
+export const allHandlers: Handlers<Routes> = {
+  ...authHandlers,
+  ...locationHandlers,
+  ...lineHandlers,
+  ...shiftHandlers,
+  ...kioskHandlers,
+  ...displayHandlers,
+  ...setupHandlers,
+  ...textHandlers,
+};
