@@ -1,17 +1,17 @@
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
-/** Bundles what the guest pages load. For builds, dev and tests: the running server never imports it. */
+/**
+ * Bundles what the guest pages load: each script and stylesheet in any `bundles` folder, under its
+ * own name. For builds, dev and tests: the running server never imports it.
+ */
 export async function buildGuestAssets(outDir: string): Promise<void> {
-  const source = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
   await build({
-    entryPoints: {
-      join: source('browser/join.ts'),
-      room: source('browser/room.tsx'),
-      guest: source('styles/guest.css'),
-      favicon: source('../../assets/favicon.png'),
-    },
-    outdir: outDir,
+    absWorkingDir: fileURLToPath(new URL('.', import.meta.url)),
+    entryPoints: ['./**/bundles/*', '../../assets/favicon.png'],
+    entryNames: '[name]',
+    outdir: resolve(outDir),
     bundle: true,
     minify: true,
     format: 'esm',

@@ -10,12 +10,12 @@ import { sendNotice } from './page/sendNotice';
 import { ASSETS_PATH } from './page/sendPage';
 import { roomRoutes } from './room/routes';
 
-const refuseUnknownLink: RequestHandler = () => {
+export const refuseUnknownLink: RequestHandler = () => {
   throw new Refusal('missing', 'notFound');
 };
 
 /** Guests get a page where the API would answer JSON. */
-function showError({ log }: ServerContext): ErrorRequestHandler {
+export function showError({ log }: ServerContext): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const status = error instanceof URIError ? REFUSAL_STATUS.missing : statusOf(asRefusal(error));
     response.status(status);

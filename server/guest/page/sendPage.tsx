@@ -8,14 +8,16 @@ interface Page {
   language: string;
   title: string;
   content: VNode;
-  script?: 'join' | 'room';
+  /** These two name files in a `bundles` folder, without their endings. */
+  stylesheet?: string;
+  script?: string;
   /** What the script starts from. */
   data?: object;
 }
 
 export function sendPage(
   response: Response,
-  { language, title, content, script, data }: Page,
+  { language, title, content, stylesheet = 'guest', script, data }: Page,
 ): void {
   const html = renderToString(
     <html lang={language}>
@@ -26,7 +28,7 @@ export function sendPage(
         <meta name="robots" content="noindex" />
         <title>{title}</title>
         <link rel="icon" href={`${ASSETS_PATH}/favicon.png`} />
-        <link rel="stylesheet" href={`${ASSETS_PATH}/guest.css`} />
+        <link rel="stylesheet" href={`${ASSETS_PATH}/${stylesheet}.css`} />
         {script && <script type="module" src={`${ASSETS_PATH}/${script}.js`} />}
       </head>
       <body>

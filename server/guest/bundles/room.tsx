@@ -2,7 +2,7 @@ import { toInstant } from '@turnlark/rules/time';
 import { hydrate, render } from 'preact';
 import { followRoom } from '../live/protocol';
 import { RoomPage, roomTitle, type Freshness, type RoomPageProps } from '../room/RoomPage';
-import { connect } from './connect';
+import { connect } from '../browser/connect';
 
 const root = document.getElementById('page') as HTMLElement;
 const start = JSON.parse(root.dataset.start ?? '') as { token: string; props: RoomPageProps };

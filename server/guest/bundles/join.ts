@@ -1,5 +1,5 @@
 import { LIMITS } from '@turnlark/rules/limits';
-import { locate } from './locate';
+import { locate } from '../browser/locate';
 
 const form = document.querySelector('form') as HTMLFormElement;
 const partySize = form.querySelector('#partySize') as HTMLInputElement;

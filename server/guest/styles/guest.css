@@ -1,4 +1,0 @@
-@import './palette.css';
-@import './page.css';
-@import './join.css';
-@import './room.css';
