@@ -1,8 +1,11 @@
+import { liveFields } from './fields';
 import { LIMITS } from './limits';
 import { Refusal, type Problem } from './refusal';
-import type { LocationSettings } from './types/location';
+import type { Location, LocationEdit, LocationSettings } from './types/location';
 
-export const LOCATION_DEFAULTS: Omit<LocationSettings, 'name' | 'tz' | 'country'> = {
+type Fence = Pick<LocationSettings, 'lat' | 'lng' | 'geofenceM'>;
+
+export const LOCATION_DEFAULTS: Omit<Location, 'id' | 'accountId' | 'name' | 'tz' | 'country'> = {
   lat: null,
   lng: null,
   geofenceM: 0,
@@ -12,14 +15,43 @@ export const LOCATION_DEFAULTS: Omit<LocationSettings, 'name' | 'tz' | 'country'
   joinsPerAddress: LIMITS.joinsPerAddress,
   onePlacePerPhone: false,
   checkInState: 'open',
+  fields: [],
+  waiverText: '',
+  waitingRoomMd: '',
+  hours: null,
+  cap: null,
+  displayTicketsOnly: false,
+  templates: {},
+  hasKioskPin: false,
 };
 
 /** Refuses settings that are each valid but do not fit together. */
-export function checkLocation(settings: LocationSettings): void {
+export function checkLocation(settings: Fence): void {
   const fields: Record<string, Problem> = {};
   for (const axis of ['lat', 'lng'] as const) {
     if (settings.geofenceM > 0 && settings[axis] === null)
       fields[axis] = { code: 'coordinateNeeded' };
   }
   if (Object.keys(fields).length > 0) throw new Refusal('invalid', 'invalid', { fields });
+}
+
+/** How one location runs its check-in, without what belongs to the place itself. */
+export function copiedSettings(source: Location, target: Fence): LocationEdit {
+  return {
+    // A radius means nothing until the target has coordinates of its own.
+    geofenceM: target.lat === null || target.lng === null ? 0 : source.geofenceM,
+    defaultServiceMin: source.defaultServiceMin,
+    longTerm: source.longTerm,
+    whatsappEnabled: source.whatsappEnabled,
+    joinsPerAddress: source.joinsPerAddress,
+    onePlacePerPhone: source.onePlacePerPhone,
+    // Without ids, so that a field the target already asks keeps its own, and its answers.
+    fields: liveFields(source).map((field) => ({ ...field, id: undefined })),
+    waiverText: source.waiverText,
+    waitingRoomMd: source.waitingRoomMd,
+    hours: source.hours,
+    cap: source.cap,
+    displayTicketsOnly: source.displayTicketsOnly,
+    templates: source.templates,
+  };
 }

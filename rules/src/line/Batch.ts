@@ -69,6 +69,7 @@ export class Batch {
     for (const message of changes.messages.values()) this.putMessage(message);
     this.changes.tally = changes.tally;
     this.changes.audits = this.changes.audits.concat(changes.audits);
+    this.changes.signatures.push(...changes.signatures);
     this.changes.unworded = this.changes.unworded.concat(changes.unworded);
     return outcome;
   }

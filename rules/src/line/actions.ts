@@ -30,6 +30,7 @@ function restore(draft: Draft, entry: Entry): void {
     cancelledAt: null,
     serviceMin: null,
     followUpAt: null,
+    waiverPending: entry.waiverPending && draft.location.waiverText !== '',
     // A booking that entered the line only by being served goes back to being expected.
     ...(entry.dueAt && !entry.arrivedAt && { joinedAt: null, ticket: null }),
   });

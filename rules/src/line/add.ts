@@ -1,3 +1,4 @@
+import { checkAnswers } from '../fields';
 import { Refusal } from '../refusal';
 import type { NewEntry } from '../schemas/entry';
 import { queueWelcome } from '../texts/outbox';
@@ -5,6 +6,7 @@ import type { Entry, EntrySource } from '../types/entry';
 import { admitIfDue, bookingSlot } from './bookings';
 import type { Draft } from './Draft';
 import { SORT_STEP } from './order';
+import { sign } from './signing';
 import { issueTicket } from './tickets';
 
 const UNTOUCHED = {
@@ -22,7 +24,6 @@ const UNTOUCHED = {
   extraTimeMin: 0,
   quotedMin: null,
   picked: false,
-  waiverPending: false,
   waiverSignedAt: null,
   lastMessageStatus: null,
   unreadReplies: 0,
@@ -48,6 +49,8 @@ export function add(draft: Draft, input: NewEntry, source: EntrySource): string 
   if (existing?.locationId === draft.location.id) return id;
   if (existing) throw new Refusal('conflict', 'idTaken');
   draft.requireRoom();
+  const queued = input.madeAt !== undefined;
+  const fields = checkAnswers(draft.location.fields, input.fields, { queued });
 
   draft.backdate(input.madeAt);
   draft.put({
@@ -60,10 +63,12 @@ export function add(draft: Draft, input: NewEntry, source: EntrySource): string 
     phone: (!input.noPhone && input.phone) || null,
     partySize: input.partySize,
     channel: input.channel ?? 'sms',
-    fields: {},
+    fields,
+    waiverPending: draft.location.waiverText !== '',
     notes: input.notes ?? '',
     guestToken: draft.occasion.newSecret(),
   });
+  sign(draft, id, input.signature);
   draft.audit(id, input.appointmentAt ? 'book' : 'add');
   admitIfDue(draft, id);
   queueWelcome(draft, id);

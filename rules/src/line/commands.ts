@@ -21,6 +21,8 @@ export type Command =
   | { type: 'bulk'; input: BulkRequest }
   | { type: 'draw'; input: DrawRequest }
   | { type: 'endDay' }
+  /** The location's waiver was removed. */
+  | { type: 'liftWaiver' }
   /** A guest's text, already matched to its entry. `ambiguous`: it could be meant for another. */
   | { type: 'reply'; entryId: string; body: string; ambiguous: boolean }
   | { type: 'textLink'; entryId: string }

@@ -13,6 +13,7 @@ import { compareRank } from './order';
 import { reorder } from './reorder';
 import { selfJoin } from './selfJoin';
 import { accountForService } from './serviceGap';
+import { liftWaiver } from './signing';
 import type { Changes, LineState, Occasion } from './state';
 
 function tick(draft: Draft): void {
@@ -40,6 +41,8 @@ function run(draft: Draft, command: Command): Outcome | void {
       return draw(draft, command.input);
     case 'endDay':
       return endDay(draft);
+    case 'liftWaiver':
+      return liftWaiver(draft);
     case 'reply':
       return receiveReply(draft, command);
     case 'textLink':

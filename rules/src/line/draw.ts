@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
 import type { DrawRequest } from '../schemas/shift';
+import type { Entry } from '../types/entry';
 import type { Outcome } from './commands';
 import type { Draft } from './Draft';
 import { arrangeLine, compareText } from './order';
@@ -13,15 +14,21 @@ export function shuffle(ids: string[], seed: string): string[] {
     .map(({ id }) => id);
 }
 
+export type DrawTerms = Partial<Pick<DrawRequest, 'maxPartySize' | 'excludeWinners'>>;
+
+/** Whether a guest in the line can be picked. */
+export function isEligible(entry: Entry, { maxPartySize, excludeWinners }: DrawTerms): boolean {
+  return (
+    entry.status === 'waiting' &&
+    entry.partySize <= (maxPartySize ?? Infinity) &&
+    !(excludeWinners && entry.picked)
+  );
+}
+
 export function draw(draft: Draft, request: DrawRequest): Outcome {
   const { count, maxPartySize = null, excludeWinners = false } = request;
   const pool = arrangeLine(draft.allLive())
-    .ranked.filter(
-      (entry) =>
-        entry.status === 'waiting' &&
-        entry.partySize <= (maxPartySize ?? Infinity) &&
-        !(excludeWinners && entry.picked),
-    )
+    .ranked.filter((entry) => isEligible(entry, request))
     .map((entry) => entry.id);
   if (pool.length === 0) return { entryIds: [], poolSize: 0 };
 

@@ -35,6 +35,7 @@ export function needsOf(command: Command): Needs {
       return { entryIds: command.input.entryIds };
     case 'draw':
     case 'endDay':
+    case 'liftWaiver':
       return { whole: true };
     case 'report':
       return { messageIds: command.reports.map((report) => report.messageId) };

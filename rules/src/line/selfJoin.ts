@@ -1,3 +1,4 @@
+import { checkAnswers } from '../fields';
 import { LIMITS } from '../limits';
 import { foldName } from '../names';
 import { fieldRefusal, Refusal } from '../refusal';
@@ -9,9 +10,11 @@ import { takeAction } from './actions';
 import { add } from './add';
 import type { Outcome } from './commands';
 import type { Draft } from './Draft';
+import { edit } from './edit';
 import { whyNot } from './moves';
 import { whyClosed } from './opening';
 import { isUpcoming } from './order';
+import { requireSignature } from './signing';
 
 /** A booking for another day is no reason to turn someone away today. */
 function holdsPlaceToday(draft: Draft, entry: Entry): boolean {
@@ -21,20 +24,27 @@ function holdsPlaceToday(draft: Draft, entry: Entry): boolean {
   );
 }
 
+/** Anyone can type a guest's name and phone, so this fills gaps and overwrites nothing. */
+function rejoin(draft: Draft, own: Entry, { fields, signature }: SelfJoin): Outcome {
+  requireSignature(draft, signature);
+  const answers = checkAnswers(draft.location.fields, fields);
+  edit(draft, own.id, { fields: { ...answers, ...own.fields }, signature });
+  if (!whyNot(own, 'arrive', draft.at)) takeAction(draft, own.id, 'arrive');
+  textLink(draft, own.id);
+  return { entryIds: [own.id], repeated: true };
+}
+
 export function selfJoin(draft: Draft, input: SelfJoin, source: EntrySource): Outcome {
   const places = draft
     .loadedLive()
     .filter((entry) => entry.phone === input.phone && holdsPlaceToday(draft, entry));
 
   const own = places.find((entry) => foldName(entry.name) === foldName(input.name));
-  if (own) {
-    if (!whyNot(own, 'arrive', draft.at)) takeAction(draft, own.id, 'arrive');
-    textLink(draft, own.id);
-    return { entryIds: [own.id], repeated: true };
-  }
+  if (own) return rejoin(draft, own, input);
 
-  const closed = whyClosed(draft.location);
+  const closed = whyClosed(draft.location, draft.tally.ranked, draft.at);
   if (closed) throw new Refusal('conflict', closed);
+  requireSignature(draft, input.signature);
   if (draft.location.onePlacePerPhone && places.length > 0)
     throw fieldRefusal('phone', 'onePlacePerPhone');
   if (places.length >= LIMITS.placesPerPhone)

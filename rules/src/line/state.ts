@@ -1,6 +1,7 @@
 import type { AuditEvent, Entry, Instant } from '../types/entry';
 import type { Location } from '../types/location';
 import type { Message } from '../types/message';
+import type { Signature } from '../waiver';
 import type { Tally } from './tally';
 
 /** A line, or as much of it as `needsOf` a command asks for. */
@@ -23,12 +24,20 @@ export interface Occasion {
   newSecret: () => string;
 }
 
+export interface SignatureRecord {
+  entryId: string;
+  waiverText: string;
+  signature: Signature;
+}
+
 export interface Changes {
   tally: Tally;
   /** New and changed ones, whole. */
   entries: Map<string, Entry>;
   messages: Map<string, Message>;
   audits: AuditEvent[];
+  /** Stored with the rest, and in no event. */
+  signatures: SignatureRecord[];
   /** Texts whose body is still a template, until `settle` knows the positions. */
   unworded: string[];
 }
@@ -37,5 +46,12 @@ export interface Changes {
 export class WholeLineNeeded extends Error {}
 
 export function noChanges(tally: Tally): Changes {
-  return { tally, entries: new Map(), messages: new Map(), audits: [], unworded: [] };
+  return {
+    tally,
+    entries: new Map(),
+    messages: new Map(),
+    audits: [],
+    signatures: [],
+    unworded: [],
+  };
 }

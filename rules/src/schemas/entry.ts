@@ -4,11 +4,13 @@ import { examplePhone, normalizePhone } from '../phones';
 import { ENTRY_ACTIONS, ENTRY_STATUSES } from '../types/entry';
 import type { Country } from '../types/location';
 import { CHANNELS } from '../types/message';
+import { answers } from './answers';
 import type { SchemaContext } from './parse';
 import {
   choice,
   flag,
   isoTime,
+  isRecord,
   multiLine,
   problem,
   rawText,
@@ -16,6 +18,7 @@ import {
   uuid,
   wholeNumber,
 } from './parts';
+import { guestSignature, optionalSignature } from './signature';
 
 const NOT_A_MOBILE = '';
 
@@ -46,6 +49,7 @@ const channel = choice(CHANNELS);
 
 const staffDetails = {
   noPhone: flag(),
+  signature: optionalSignature,
   notes: multiLine(LIMITS.notesLength),
   appointmentAt: isoTime(),
   /** When the edit was made, if it waited in a device's queue. */
@@ -57,13 +61,15 @@ export const selfJoinSchema = yup.object({
   name: name.default(''),
   partySize: partySize.default(1),
   channel,
+  fields: answers({ edit: false }),
+  signature: guestSignature,
 });
 
 const optionalDetails = { id: uuid(), channel, ...staffDetails };
 
 /** Many JSON libraries write a detail that was left out as null. */
 function withoutNullOptions(sent: unknown): unknown {
-  if (typeof sent !== 'object' || sent === null || Array.isArray(sent)) return sent;
+  if (!isRecord(sent)) return sent;
   return Object.fromEntries(
     Object.entries(sent).filter(([key, value]) => value !== null || !(key in optionalDetails)),
   );
@@ -76,6 +82,7 @@ export const entryEditSchema = yup.object({
   name,
   partySize,
   channel,
+  fields: answers({ edit: true }),
   ...staffDetails,
 });
 

@@ -1,7 +1,20 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
 import { COUNTRIES } from '../phones';
-import { decimal, flag, problem, rawText, singleLine, uuid, wholeNumber } from './parts';
+import { PRESET_KINDS } from '../presets';
+import { fieldDefsSchema } from './fieldDefs';
+import { hoursSchema } from './hours';
+import {
+  choice,
+  decimal,
+  flag,
+  multiLine,
+  problem,
+  rawText,
+  singleLine,
+  uuid,
+  wholeNumber,
+} from './parts';
 
 function isTimeZone(timeZone: string | undefined): boolean {
   try {
@@ -33,11 +46,23 @@ export const locationEditSchema = yup.object({
   whatsappEnabled: flag(),
   joinsPerAddress: wholeNumber(1, 1_000_000),
   onePlacePerPhone: flag(),
+  fields: fieldDefsSchema,
+  waiverText: multiLine(LIMITS.waiverLength),
+  waitingRoomMd: multiLine(LIMITS.waitingRoomLength),
+  hours: hoursSchema,
+  cap: wholeNumber(1, LIMITS.liveEntries).nullable(),
+  displayTicketsOnly: flag(),
 });
 
 export const newLocationSchema = locationEditSchema.shape({
   id: uuid(),
+  /** Fills in the settings that are left out. */
+  preset: choice(PRESET_KINDS),
   name: name.required(problem('required')),
   tz: tz.required(problem('required')),
   country: country.required(problem('required')),
+});
+
+export const copySettingsSchema = yup.object({
+  fromLocationId: uuid().required(problem('required')),
 });

@@ -1,10 +1,15 @@
 import { ValidationError, type AnySchema, type InferType } from 'yup';
 import { Refusal, type Problem } from '../refusal';
-import type { Country } from '../types/location';
+import type { FieldAnswers } from '../types/entry';
+import type { Country, FieldDef } from '../types/location';
 
 /** What a schema may need to know about the location it is checked for. */
 export interface SchemaContext {
   country?: Country;
+  fields?: readonly FieldDef[];
+  waiverText?: string;
+  /** Of the entry being edited. They stand even if the fields have changed since. */
+  storedAnswers?: FieldAnswers;
 }
 
 function problemsByField(error: ValidationError): Record<string, Problem> {

@@ -76,6 +76,24 @@ export function choice<Value extends string>(
   return rawText().oneOf(values, problem('notChoice', { choices: values.join(', ') }));
 }
 
+export function isRecord(sent: unknown): sent is Record<string, unknown> {
+  return typeof sent === 'object' && sent !== null && !Array.isArray(sent);
+}
+
+/** A list far past its limit is refused without checking every item. */
+export function listOf<Item>(
+  item: yup.ISchema<Item>,
+  max: number,
+  tidy = (sent: unknown): unknown => sent,
+): yup.ArraySchema<Item[] | undefined, yup.AnyObject> {
+  return yup
+    .array(item)
+    .typeError(problem('notList'))
+    .transform(tidy)
+    .transform((list: unknown) => (Array.isArray(list) ? list.slice(0, max + 1) : list))
+    .max(max, problem('listTooLong', { max }));
+}
+
 export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 export function uuid(): yup.StringSchema {

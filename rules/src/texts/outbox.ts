@@ -66,7 +66,7 @@ export function queueTemplate(
 }
 
 export function queueText(draft: Draft, entryId: string, kind: TemplateKind): void {
-  queueTemplate(draft, entryId, kind, DEFAULT_TEMPLATES[kind]);
+  queueTemplate(draft, entryId, kind, draft.location.templates[kind] ?? DEFAULT_TEMPLATES[kind]);
 }
 
 /** Tells a guest, or their new number, where they stand. */

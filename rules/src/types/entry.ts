@@ -31,8 +31,11 @@ export type EntryAction = (typeof ENTRY_ACTIONS)[number];
 
 export type EntrySource = 'staff' | 'qr' | 'link' | 'kiosk' | 'import' | 'api';
 
+/** A date is YYYY-MM-DD, and a choice is its option's text. */
+export type FieldAnswer = string | number | boolean;
+
 /** Answers to custom fields, by field id. */
-export type FieldAnswers = Record<string, string | number | boolean>;
+export type FieldAnswers = Record<string, FieldAnswer>;
 
 /** What only the keeper of a line needs. Lists sent to devices leave it out. */
 export interface EntryBookkeeping {

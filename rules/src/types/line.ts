@@ -51,4 +51,6 @@ export interface StaffEventPayloads extends LineEventPayloads {
   /** Sent on connecting and every few seconds, so that a lost last event is noticed. */
   heartbeat: { revision: number; now: Instant };
   'location.updated': { locationId: string };
+  /** Guests are being turned away by `joinsPerAddress`. */
+  'join.limited': { locationId: string };
 }

@@ -1,9 +1,38 @@
 import type { CountryCode } from 'libphonenumber-js';
+import type { TemplateKind } from './message';
 
 export type Country = CountryCode;
 
 export const CHECK_IN_STATES = ['open', 'paused', 'closed'] as const;
 export type CheckInState = (typeof CHECK_IN_STATES)[number];
+
+export const FIELD_TYPES = ['text', 'number', 'date', 'select', 'checkbox'] as const;
+export type FieldType = (typeof FIELD_TYPES)[number];
+
+/** A custom field as it is sent to be saved. */
+export interface FieldDraft {
+  id?: string;
+  label: string;
+  type: FieldType;
+  /** Empty unless the type is `select`. */
+  options: string[];
+  required: boolean;
+}
+
+export interface FieldDef extends FieldDraft {
+  id: string;
+  /** No longer asked, but kept so that its answers have a label. */
+  archived: boolean;
+}
+
+export interface OpeningPeriod {
+  /** The day it opens on. 0 is Sunday. */
+  day: number;
+  /** HH:mm, in the location's time zone. */
+  opens: string;
+  /** On the next day, unless it is later than `opens`. */
+  closes: string;
+}
 
 export interface LocationSettings {
   name: string;
@@ -22,12 +51,30 @@ export interface LocationSettings {
   onePlacePerPhone: boolean;
   /** The host's switch for self check-in. */
   checkInState: CheckInState;
+  /** The live ones in order, then the archived. */
+  fields: FieldDef[];
+  /** Blank for no waiver. */
+  waiverText: string;
+  waitingRoomMd: string;
+  /** When guests may check themselves in. Null for any time. */
+  hours: OpeningPeriod[] | null;
+  /** Self check-in stops while this many parties are in line. */
+  cap: number | null;
+  displayTicketsOnly: boolean;
 }
 
 export interface Location extends LocationSettings {
   id: string;
   accountId: string;
+  /** The texts that are worded differently from the defaults. */
+  templates: Partial<Record<TemplateKind, string>>;
+  hasKioskPin: boolean;
 }
+
+/** `fields` and `templates` each replace the whole set. */
+export type LocationEdit = Partial<
+  Omit<LocationSettings, 'fields'> & Pick<Location, 'templates'> & { fields: FieldDraft[] }
+>;
 
 /** A location as the API answers it. */
 export interface LocationView extends Location {

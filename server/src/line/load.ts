@@ -7,6 +7,7 @@ import type { Database } from '../db/database';
 import type { LocationRow } from '../db/models/locations';
 import { isoText } from '../db/rawTable';
 import { Statement } from '../db/Statement';
+import { locationColumns } from '../locations/columns';
 import { POSITION_SQL } from './positions';
 import type { LockedTurn } from './types';
 
@@ -21,7 +22,7 @@ export async function lockLocations(
   wait: boolean,
 ): Promise<Map<string, LocationRow>> {
   const locations = await db.rows<LocationRow>(
-    `SELECT ${db.raw.locations.columns} FROM locations WHERE id = ANY($1::uuid[]) FOR NO KEY UPDATE ${wait ? '' : 'SKIP LOCKED'}`,
+    `SELECT ${locationColumns(db)} FROM locations WHERE id = ANY($1::uuid[]) FOR NO KEY UPDATE ${wait ? '' : 'SKIP LOCKED'}`,
     [locationIds],
     transaction,
   );

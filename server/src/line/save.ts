@@ -53,6 +53,11 @@ export async function saveTurns(
     batches.flatMap((batch) => batch.changes.audits),
     (rows) => `new_audits AS (${auditEvents.insert(rows)})`,
   );
+  step(
+    batches.flatMap((batch) => batch.changes.signatures),
+    (rows) => `new_signatures AS (INSERT INTO signatures (entry_id, waiver_text, signature)
+      SELECT * FROM json_to_recordset(${rows}) AS sent("entryId" uuid, "waiverText" text, signature jsonb))`,
+  );
   step(newReceipts, (rows) => `new_receipts AS (${receipts.insert(rows)})`);
   if (steps.length === 0) return;
 

@@ -1,7 +1,9 @@
+import { reviseFields } from '@turnlark/rules/fields';
 import { checkLocation, LOCATION_DEFAULTS } from '@turnlark/rules/locations';
+import { PRESETS } from '@turnlark/rules/presets';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { RouteInput } from '@turnlark/rules/routes/table';
-import type { LocationSettings } from '@turnlark/rules/types/location';
+import type { FieldDraft, Location, LocationEdit } from '@turnlark/rules/types/location';
 import type { Transaction } from 'sequelize';
 import { v7 } from 'uuid';
 import type { Database } from '../db/database';
@@ -10,19 +12,58 @@ import { randomToken } from '../randomToken';
 const SLUG_LENGTH = 10;
 const DISPLAY_TOKEN_LENGTH = 22;
 
-export async function editLocation(
+export function lockLocation(
   db: Database,
   transaction: Transaction,
   id: string,
-  edit: Partial<LocationSettings>,
-): Promise<{ id: string }> {
-  const location = await db.Location.findByPk(id, {
+): Promise<InstanceType<Database['Location']>> {
+  return db.Location.findByPk(id, {
     transaction,
     lock: transaction.LOCK.NO_KEY_UPDATE,
     rejectOnEmpty: true,
   });
-  checkLocation(location.set(edit));
+}
+
+async function saveFields(
+  db: Database,
+  transaction: Transaction,
+  locationId: string,
+  wanted: FieldDraft[],
+): Promise<void> {
+  const where = { locationId };
+  const stored = await db.FieldDef.findAll({ where, order: ['order'], raw: true, transaction });
+  const fields = reviseFields(stored, wanted, () => v7());
+  await db.FieldDef.destroy({ where, transaction });
+  await db.FieldDef.bulkCreate(
+    fields.map((field, order) => ({ ...field, locationId, order })),
+    { transaction },
+  );
+}
+
+async function saveTemplates(
+  db: Database,
+  transaction: Transaction,
+  locationId: string,
+  templates: Location['templates'],
+): Promise<void> {
+  await db.Template.destroy({ where: { locationId }, transaction });
+  await db.Template.bulkCreate(
+    Object.entries(templates).map(([kind, body]) => ({ locationId, kind, body })),
+    { transaction },
+  );
+}
+
+export async function editLocation(
+  db: Database,
+  transaction: Transaction,
+  id: string,
+  { fields, templates, ...columns }: LocationEdit,
+): Promise<{ id: string }> {
+  const location = await lockLocation(db, transaction, id);
+  checkLocation(location.set(columns));
   await location.save({ transaction });
+  if (fields) await saveFields(db, transaction, id, fields);
+  if (templates) await saveTemplates(db, transaction, id, templates);
   return { id };
 }
 
@@ -31,7 +72,7 @@ export async function addLocation(
   db: Database,
   transaction: Transaction,
   accountId: string,
-  { id = v7(), ...chosen }: RouteInput<'createLocation'>,
+  { id = v7(), preset, ...chosen }: RouteInput<'createLocation'>,
 ): Promise<{ id: string }> {
   const links = {
     publicSlug: randomToken(SLUG_LENGTH),
@@ -43,5 +84,5 @@ export async function addLocation(
   });
   const owned = await db.Location.count({ where: { id, accountId }, transaction });
   if (!owned) throw new Refusal('conflict', 'locationIdTaken');
-  return editLocation(db, transaction, id, chosen);
+  return editLocation(db, transaction, id, { ...(preset && PRESETS[preset]), ...chosen });
 }

@@ -3,38 +3,63 @@ import { Refusal } from '@turnlark/rules/refusal';
 import type { Member } from '@turnlark/rules/types/account';
 import type { LocationView } from '@turnlark/rules/types/location';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import type { LocationRow } from '../db/models/locations';
+import { sharedLookup } from '../db/sharedLookup';
 import { guestPageUrl } from '../links';
+import type { Settings } from '../settings';
+import { locationColumns } from './columns';
 
-async function readViews(
-  { db, settings }: ServerContext,
-  where: { id: string } | { accountId: string },
-): Promise<LocationView[]> {
-  const rows = await db.Location.findAll({
-    where,
-    attributes: { exclude: ['revision', 'tally'] },
-    order: ['created_at', 'id'],
-  });
-  return rows.map((row) => {
-    const { publicSlug, displayToken, ...location } = row.get();
-    return {
-      ...location,
-      joinUrl: guestPageUrl(settings, 'join', publicSlug),
-      displayUrl: guestPageUrl(settings, 'display', displayToken),
-    };
-  });
+type Lookup = (db: Database, key: { value: string }) => Promise<LocationRow | null>;
+
+function lookupBy(column: string, type: string): Lookup {
+  return sharedLookup(
+    `value ${type}`,
+    (db) => `SELECT ${locationColumns(db)} FROM locations WHERE ${column} = asked.value`,
+  );
+}
+
+const LOOKUPS = {
+  id: lookupBy('id', 'uuid'),
+  publicSlug: lookupBy('public_slug', 'text'),
+  displayToken: lookupBy('display_token', 'text'),
+};
+
+/** Check the value's form first: lookups share a statement, which a malformed one would fail. */
+export function findLocationBy(
+  db: Database,
+  key: keyof typeof LOOKUPS,
+  value: string,
+): Promise<LocationRow | null> {
+  return LOOKUPS[key](db, { value });
+}
+
+function presentLocation(settings: Settings, row: LocationRow): LocationView {
+  const { publicSlug, displayToken, revision: _revision, tally: _tally, ...location } = row;
+  return {
+    ...location,
+    joinUrl: guestPageUrl(settings, 'join', publicSlug),
+    displayUrl: guestPageUrl(settings, 'display', displayToken),
+  };
 }
 
 /** Oldest first. */
 export async function listLocations(
-  context: ServerContext,
+  { db, settings }: ServerContext,
   member: Member,
 ): Promise<LocationView[]> {
-  const locations = await readViews(context, { accountId: member.accountId });
-  return locations.filter((location) => canReach(member, location));
+  const rows = await db.rows<LocationRow>(
+    `SELECT ${locationColumns(db)} FROM locations WHERE account_id = $1 ORDER BY created_at, id`,
+    [member.accountId],
+  );
+  return rows.filter((row) => canReach(member, row)).map((row) => presentLocation(settings, row));
 }
 
-export async function readLocation(context: ServerContext, id: string): Promise<LocationView> {
-  const [location] = await readViews(context, { id });
-  if (!location) throw new Refusal('missing', 'notFound');
-  return location;
+export async function readLocation(
+  { db, settings }: ServerContext,
+  id: string,
+): Promise<LocationView> {
+  const row = await findLocationBy(db, 'id', id);
+  if (!row) throw new Refusal('missing', 'notFound');
+  return presentLocation(settings, row);
 }

@@ -1,8 +1,9 @@
 import type { Member } from '@turnlark/rules/types/account';
-import type { LocationSettings, LocationView } from '@turnlark/rules/types/location';
+import type { LocationEdit, LocationView } from '@turnlark/rules/types/location';
 import type { Transaction } from 'sequelize';
 import type { ServerContext } from '../context';
 import { writeOnce } from '../http/writeOnce';
+import { liftRemovedWaiver } from '../waivers/commands';
 import { editLocation } from './commands';
 import { readLocation } from './queries';
 
@@ -25,12 +26,14 @@ export async function writeLocation(
     write,
   );
   context.notices.publish('locationChanged', { locationId: outcome.id });
-  return readLocation(context, outcome.id);
+  const location = await readLocation(context, outcome.id);
+  await liftRemovedWaiver(context, location);
+  return location;
 }
 
 export function changeLocation(
   context: ServerContext,
-  request: LocationWrite & { id: string; input: Partial<LocationSettings> },
+  request: LocationWrite & { id: string; input: LocationEdit },
 ): Promise<LocationView> {
   return writeLocation(context, request, (transaction) =>
     editLocation(context.db, transaction, request.id, request.input),

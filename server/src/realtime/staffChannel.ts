@@ -52,6 +52,9 @@ export function startStaffChannel(context: ServerContext, io: Server): () => Pro
   notices.subscribe('locationChanged', ({ locationId }) =>
     tellRoom(locationId, 'location.updated', { locationId }),
   );
+  notices.subscribe('joinLimitHit', ({ locationId }) =>
+    tellRoom(locationId, 'join.limited', { locationId }),
+  );
   notices.subscribe('accessChanged', ({ memberId }) =>
     dropRevoked(
       context,

@@ -3,6 +3,8 @@ import type { Commit } from '../line/types';
 export interface Notices {
   commit: Commit;
   locationChanged: { locationId: string };
+  /** An address has used up the location's `joinsPerAddress`. */
+  joinLimitHit: { locationId: string };
   /** A sign-in or a member's reach changed: their open sockets must be checked again. */
   accessChanged: { memberId: string };
 }

@@ -1,4 +1,24 @@
+import { copiedSettings } from '@turnlark/rules/locations';
+import { canReach } from '@turnlark/rules/permissions';
+import { Refusal } from '@turnlark/rules/refusal';
 import type { setupRoutes } from '@turnlark/rules/routes/setup';
 import type { Handlers } from '../http/handlers';
+import { editLocation, lockLocation } from '../locations/commands';
+import { findLocationBy } from '../locations/queries';
+import { writeLocation } from '../locations/writeLocation';
+import { readWaiver } from '../waivers/queries';
 
-export const setupHandlers: Handlers<typeof setupRoutes> = {};
+export const setupHandlers: Handlers<typeof setupRoutes> = {
+  copySettings: async (context, request) => {
+    const { db } = context;
+    const { member, id, input } = request;
+    const source = await findLocationBy(db, 'id', input.fromLocationId);
+    if (source?.accountId !== member.accountId) throw new Refusal('missing', 'notFound');
+    if (!canReach(member, source)) throw new Refusal('forbidden', 'locationForbidden');
+    return writeLocation(context, request, async (transaction) => {
+      const target = await lockLocation(db, transaction, id);
+      return editLocation(db, transaction, id, copiedSettings(source, target));
+    });
+  },
+  getWaiver: ({ db }, { id }) => readWaiver(db, id),
+};

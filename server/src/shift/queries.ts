@@ -1,3 +1,4 @@
+import { reusableAnswers } from '@turnlark/rules/fields';
 import type { Member } from '@turnlark/rules/types/account';
 import type { PastDraw, Prefill } from '@turnlark/rules/types/shift';
 import type { ServerContext } from '../context';
@@ -38,5 +39,6 @@ export async function readPrefill(
      FROM entries WHERE phone = $1 AND location_id = ANY($3::uuid[]) ORDER BY ${addedAt} DESC LIMIT 1`,
     [phone, locationId, reachable.map((location) => location.id)],
   );
-  return prefill ?? null;
+  const here = reachable.find((location) => location.id === locationId);
+  return prefill && here ? { ...prefill, fields: reusableAnswers(here, prefill.fields) } : null;
 }

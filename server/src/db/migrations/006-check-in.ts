@@ -1,1 +1,10 @@
-export const checkIn = `SELECT 1`;
+export const checkIn = `
+ALTER TABLE locations
+  ADD hours jsonb,
+  ADD cap integer,
+  ADD display_tickets_only boolean NOT NULL DEFAULT false;
+
+-- Callers may choose a field's id, so it counts only within its location.
+ALTER TABLE field_defs DROP CONSTRAINT field_defs_pkey, ADD PRIMARY KEY (location_id, id);
+DROP INDEX field_defs_location;
+`;

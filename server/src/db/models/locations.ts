@@ -1,9 +1,9 @@
 import type { Tally } from '@turnlark/rules/line/tally';
-import type { Location } from '@turnlark/rules/types/location';
+import type { FieldDef, Location } from '@turnlark/rules/types/location';
 import { DataTypes, type Sequelize } from 'sequelize';
 import { idColumn, type Table } from './columns';
 
-const { BOOLEAN, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+const { ARRAY, BOOLEAN, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 export interface LocationRow extends Location {
   publicSlug: string;
@@ -13,8 +13,13 @@ export interface LocationRow extends Location {
   tally: Tally | null;
 }
 
+/** The model leaves out the kiosk PIN's hash, so that no read of a location can carry it. */
+export type StoredLocation = Omit<LocationRow, 'fields' | 'templates' | 'hasKioskPin'>;
+
 export interface LocationModels {
-  Location: Table<LocationRow, 'id' | 'revision' | 'tally'>;
+  Location: Table<StoredLocation, 'id' | 'revision' | 'tally'>;
+  FieldDef: Table<FieldDef & { locationId: string; order: number }>;
+  Template: Table<{ locationId: string; kind: string; body: string }>;
 }
 
 export function defineLocationModels(sequelize: Sequelize): LocationModels {
@@ -34,10 +39,30 @@ export function defineLocationModels(sequelize: Sequelize): LocationModels {
       joinsPerAddress: INTEGER,
       onePlacePerPhone: BOOLEAN,
       checkInState: TEXT,
+      waiverText: TEXT,
+      waitingRoomMd: TEXT,
+      hours: JSONB,
+      cap: INTEGER,
+      displayTicketsOnly: BOOLEAN,
       publicSlug: TEXT,
       displayToken: TEXT,
       revision: INTEGER,
       tally: JSONB,
+    }),
+    FieldDef: sequelize.define('fieldDef', {
+      locationId: { type: UUID, primaryKey: true },
+      id: idColumn(),
+      label: TEXT,
+      type: TEXT,
+      options: ARRAY(TEXT),
+      required: BOOLEAN,
+      order: INTEGER,
+      archived: BOOLEAN,
+    }),
+    Template: sequelize.define('template', {
+      locationId: { type: UUID, primaryKey: true },
+      kind: { type: TEXT, primaryKey: true },
+      body: TEXT,
     }),
   };
 }
