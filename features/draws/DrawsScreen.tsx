@@ -60,7 +60,7 @@ export function DrawsScreen(): ReactElement {
   );
   return (
     <FormPage back title={t('title')} subtitle={location.name} footer={footer}>
-      <SubmitContext value={submit}>
+      <SubmitContext value={isOnline ? submit : undefined}>
         <Card>
           <FormStepper
             control={control}
@@ -78,10 +78,7 @@ export function DrawsScreen(): ReactElement {
             inputMode="numeric"
           />
           <FormSwitch control={control} name="excludeWinners" label={t('form.excludeWinners')} />
-          <EligibleCount
-            maxPartySize={Number(maxPartySize) || Infinity}
-            excludeWinners={excludeWinners}
-          />
+          <EligibleCount typed={{ maxPartySize, excludeWinners }} />
         </Card>
       </SubmitContext>
       <PastDraws onOpen={showDraw} />

@@ -1,4 +1,3 @@
-import type { Entry } from '@turnlark/rules/types/entry';
 import type { PastDraw } from '@turnlark/rules/types/shift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +38,7 @@ export function PastDraws({ onOpen }: { onOpen: (draw: PastDraw) => void }): Rea
         <MenuCard
           key={draw.id}
           icon={HistoryLine}
-          label={listGuests(draw.winners as Entry[])}
+          label={listGuests(draw.winners)}
           detail={describe(draw)}
           onPress={() => onOpen(draw)}
         />

@@ -1,4 +1,3 @@
-import type { Entry } from '@turnlark/rules/types/entry';
 import type { PastDraw } from '@turnlark/rules/types/shift';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +18,7 @@ export function WinnerRow({ winner }: { winner: PastDraw['winners'][number] }): 
     <View role="listitem" style={styles.row}>
       <IconTile icon={UserStarLine} />
       <View style={styles.words}>
-        <AppText variant="heading">{guestName(winner as Entry)}</AppText>
+        <AppText variant="heading">{guestName(winner)}</AppText>
         <AppText variant="caption" color="textMuted">
           {facts.filter(Boolean).join(' · ')}
         </AppText>

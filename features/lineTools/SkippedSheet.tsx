@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { listGuests } from '@/features/sync/listGuests';
+import { wordReason } from '@/features/sync/wordReason';
 import { themedStyles } from '@/theme/themedStyles';
 import type { BulkRunner } from './useBulkAction';
 
@@ -16,9 +17,10 @@ export function SkippedSheet({ bulk }: { bulk: BulkRunner }): ReactElement | nul
   const { t } = useTranslation(['lineTools', 'guest']);
   if (!bulk.report) return null;
   const { summary, skips, undo } = bulk.report;
-  const groups = [...new Set(skips.map(({ reason }) => reason))].map((reason) => ({
+  const reasons = new Map(skips.map(({ reason }) => [reason.code, reason]));
+  const groups = [...reasons.values()].map((reason) => ({
     reason,
-    entries: skips.filter((skip) => skip.reason === reason).map(({ entry }) => entry),
+    entries: skips.filter((skip) => skip.reason.code === reason.code).map(({ entry }) => entry),
   }));
 
   function closeAndUndo(): void {
@@ -35,12 +37,12 @@ export function SkippedSheet({ bulk }: { bulk: BulkRunner }): ReactElement | nul
   return (
     <Sheet visible title={summary} footer={buttons} onClose={bulk.closeReport}>
       {groups.map(({ reason, entries }) => (
-        <View key={reason} style={styles.group}>
+        <View key={reason.code} style={styles.group}>
           <IconTile icon={ErrorWarningLine} tone="warning" />
           <View style={styles.words}>
             <AppText variant="heading">{listGuests(entries)}</AppText>
             <AppText variant="small" color="textMuted">
-              {reason}
+              {wordReason(reason, entries)}
             </AppText>
           </View>
         </View>

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { isUpcoming } from '@turnlark/rules/line/order';
+import type { Problem } from '@turnlark/rules/refusal';
 import type { Entry, EntryStatus } from '@turnlark/rules/types/entry';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
@@ -16,9 +17,11 @@ export type BulkAction = (typeof BULK_ACTIONS)[number];
 
 const ENDS_AS: Partial<Record<BulkAction, EntryStatus>> = { serve: 'served', cancel: 'cancelled' };
 
+const NOT_DUE: Problem = { code: 'notInLineYet' };
+
 export interface BulkReport {
   summary: string;
-  skips: { entry: Entry; reason: string }[];
+  skips: { entry: Entry; reason: Problem }[];
   undo: (() => void) | undefined;
 }
 
@@ -50,9 +53,9 @@ export function useBulkAction(): BulkRunner {
       entries.filter((entry) => !isEarly(entry)),
       action,
     );
-    const reasons = new Map(answer.skips.map((skip) => [skip.entryId, wordProblem(skip)]));
+    const reasons = new Map(answer.skips.map((skip) => [skip.entryId, skip]));
     const skips = entries.flatMap((entry) => {
-      const reason = isEarly(entry) ? t('bulk.notDue') : reasons.get(entry.id);
+      const reason = isEarly(entry) ? NOT_DUE : reasons.get(entry.id);
       return reason ? { entry, reason } : [];
     });
     const status = ENDS_AS[action];

@@ -5,7 +5,7 @@ import { i18n } from '@/i18n';
 const MOST_NAMES = 6;
 
 /** Names each guest once, and counts those that do not fit. */
-export function listGuests(entries: Entry[]): string {
+export function listGuests(entries: Pick<Entry, 'id' | 'name' | 'ticket'>[]): string {
   const guests = [...new Map(entries.map((entry) => [entry.id, entry])).values()];
   const names = guests.slice(0, MOST_NAMES).map(guestName).join(', ');
   const count = guests.length - MOST_NAMES;

@@ -86,7 +86,7 @@ test('More moves a guest, copies their link, and marks a no-show that can be und
   const { id, guestUrl } = await business.addGuest({ name: 'Ben' });
   await button(page, 'Open Ben').click();
   await expect(page.getByText(/^Quoted \d+ min$/)).toBeVisible();
-  await expect(page.getByText(/^Still to wait: about \d+–\d+ min$/)).toBeVisible();
+  await expect(page.getByText(/^Still to wait: about \d+\u2060–\u2060\d+\smin$/)).toBeVisible();
 
   await more('Move to front');
   await more('Copy guest link');
