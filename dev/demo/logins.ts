@@ -1,5 +1,5 @@
 import type { Role } from '@turnlark/rules/types/account';
-import { DINING_ROOM, OYSTER_BAR } from './locations';
+import { BOATHOUSE, DINING_ROOM, OYSTER_BAR } from './locations';
 
 export const DEMO_PASSWORD = 'harbor-demo';
 export const DEMO_HOST = 'host@harbor.example';
@@ -9,7 +9,7 @@ export const DEMO_LOGINS: { role: Role; email: string; locationIds: string[] }[]
   {
     role: 'manager',
     email: 'manager@harbor.example',
-    locationIds: [DINING_ROOM.id, OYSTER_BAR.id],
+    locationIds: [DINING_ROOM.id, OYSTER_BAR.id, BOATHOUSE.id],
   },
   { role: 'host', email: DEMO_HOST, locationIds: [DINING_ROOM.id] },
 ];

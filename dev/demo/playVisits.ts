@@ -25,7 +25,7 @@ function bookedTime({ bookedInMinutes }: Visit, now: Instant): Instant | undefin
 }
 
 function momentsOf(visit: CastVisit, now: Instant): Moment[] {
-  const { entryId, name, phone, partySize, notes, source, steps = [] } = visit;
+  const { entryId, name, phone, partySize, notes, fields, signature, source, steps = [] } = visit;
   const joinedAt = plusMinutes(now, -visit.joinedMinutesAgo);
   const input = {
     id: entryId,
@@ -33,6 +33,8 @@ function momentsOf(visit: CastVisit, now: Instant): Moment[] {
     phone,
     partySize,
     notes,
+    fields,
+    signature,
     appointmentAt: bookedTime(visit, now),
     madeAt: joinedAt,
   };

@@ -1,4 +1,5 @@
-import type { EntryAction, EntrySource } from '@turnlark/rules/types/entry';
+import type { EntryAction, EntrySource, FieldAnswers } from '@turnlark/rules/types/entry';
+import type { Signature } from '@turnlark/rules/waiver';
 import type { DemoLocation } from './locations';
 
 /** Something staff did, or a text from the guest. */
@@ -12,6 +13,8 @@ export interface Visit {
   phone?: string;
   partySize: number;
   notes?: string;
+  fields?: FieldAnswers;
+  signature?: Signature;
   source: EntrySource;
   /** For a booking, when it was made. */
   joinedMinutesAgo: number;

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@turnlark/rules/time';
 import { expect, onTestFinished, test } from 'vitest';
 import { deleteUntouched } from '../../dev/demo/ledger';
 import { loadBusiness } from '../../dev/demo/loadBusiness';
-import { DINING_ROOM } from '../../dev/demo/locations';
+import { BOATHOUSE, DINING_ROOM } from '../../dev/demo/locations';
 import { DEMO_HOST, DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/demo/logins';
 import { refreshDemo } from '../../dev/demo/refreshDemo';
 import { DEMO_VISITS } from '../../dev/demo/visits';
@@ -60,6 +60,20 @@ test('the business has a login for each role, and loading it again keeps changes
   expect((await demo.host.call('listLocations')).locations).toMatchObject([
     { name: 'Mine', lat: null },
   ]);
+});
+
+test('the main location turns nobody away, and another shows a waiver and every field type', async () => {
+  const demo = await startDemo();
+  await demo.refreshAfter(30);
+  const owner = await demo.signIn(DEMO_LOGINS[0]!.email);
+  const [main, , boathouse] = (await owner.call('listLocations')).locations;
+  expect(main).toMatchObject({ hours: null, geofenceM: 0, waiverText: '', cap: null });
+  expect(main!.fields.map(({ required }) => required)).toEqual([false, false]);
+  expect(new Set(boathouse!.fields.map(({ type }) => type)).size).toBe(5);
+
+  const { entries } = await owner.call('listEntries', { id: BOATHOUSE.id });
+  expect(entries.map(({ waiverPending }) => waiverPending)).toEqual([false, false, true]);
+  expect(await owner.call('getWaiver', { id: entries[0]!.id })).toHaveProperty('signature.strokes');
 });
 
 test('days later the line looks as it did, and its counters are right', async () => {

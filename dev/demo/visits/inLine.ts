@@ -1,3 +1,4 @@
+import { HIGH_CHAIR, SEATING } from '../fields';
 import { DINING_ROOM } from '../locations';
 import { visitsAt } from '../visit';
 
@@ -10,6 +11,7 @@ export const inLine = visitsAt(DINING_ROOM, [
     phone: '+12025550141',
     partySize: 4,
     notes: 'Birthday. Window table if one opens up.',
+    fields: { [SEATING.id]: 'Inside' },
     source: 'staff',
     joinedMinutesAgo: 27,
     steps: [
@@ -37,6 +39,7 @@ export const inLine = visitsAt(DINING_ROOM, [
     name: 'Tom Lindqvist',
     phone: '+14105550177',
     partySize: 2,
+    fields: { [SEATING.id]: 'Bar' },
     source: 'qr',
     joinedMinutesAgo: 14,
   },
@@ -52,6 +55,7 @@ export const inLine = visitsAt(DINING_ROOM, [
     phone: '+15715550134',
     partySize: 3,
     notes: 'Shellfish allergy.',
+    fields: { [SEATING.id]: 'Terrace', [HIGH_CHAIR.id]: true },
     source: 'staff',
     joinedMinutesAgo: 7,
   },
