@@ -1,3 +1,4 @@
+import { scanUrl } from '@turnlark/rules/joinLinks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +27,7 @@ export function CheckInLink({ codeSize }: { codeSize: number }): ReactElement {
         style={[styles.code, { padding: Math.round(codeSize / 8) }]}
       >
         <QRCode
-          value={joinUrl}
+          value={scanUrl(joinUrl)}
           size={codeSize}
           color={colors.codeInk}
           backgroundColor={colors.codePaper}

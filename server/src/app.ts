@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import express from 'express';
 import type { DestinationStream } from 'pino';
 import { startGuestChannel } from '../guest/channel';
+import { startDisplayChannel } from '../guest/display/channel';
 import type { ServerContext } from './context';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
@@ -77,7 +78,11 @@ export async function startServer(
       liveLines: createLiveLines(base),
     };
     mountSite(app, context, options);
-    stops.push(startStaffChannel(context, io), startGuestChannel(context, io));
+    stops.push(
+      startStaffChannel(context, io),
+      startGuestChannel(context, io),
+      startDisplayChannel(context, io),
+    );
     stops.push(await startJobs(context));
 
     await once(httpServer.listen(settings.port, settings.host), 'listening');

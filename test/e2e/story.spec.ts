@@ -1,14 +1,8 @@
-import type { Locator } from '@playwright/test';
-import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
+import { createApi } from '../support/api';
 import { PASSWORD, uniqueEmail } from '../support/business';
 import { button, callBack, EMPTY_LINE, field, history, row, showTab, textsTo } from './host';
 import { expect, signIn, test } from './support';
-
-async function scan(code: Locator) {
-  const { data, width, height } = PNG.sync.read(await code.screenshot({ animations: 'disabled' }));
-  return jsQR(new Uint8ClampedArray(data), width, height)?.data ?? 'unreadable';
-}
+import { scan } from './support/scan';
 
 test('a new business runs its first guest from the QR code to served', async ({
   page: host,
@@ -41,7 +35,10 @@ test('a new business runs its first guest from the QR code to served', async ({
     await button(host, 'Show the check-in QR code').click();
     const sheet = host.getByRole('dialog');
     const link = await scan(sheet.getByRole('img', { name: 'QR code' }));
-    await expect(sheet.getByText(link, { exact: true })).toBeVisible();
+    const api = createApi(server.url, (await server.api.call('signIn', { input: login })).token);
+    const { id, joinUrl } = (await api.call('listLocations')).locations[0]!;
+    expect(link).toBe(`${joinUrl}?via=qr`);
+    await expect(sheet.getByText(joinUrl, { exact: true })).toBeVisible();
     await button(host, 'Close').click();
 
     await guest.goto(link);
@@ -51,6 +48,7 @@ test('a new business runs its first guest from the QR code to served', async ({
     await expect(guest.getByText('Your place in line')).toBeVisible();
     await expect(guest).toHaveTitle(/Number 1 in line/);
     await expectStaffToSee('Waiting');
+    expect((await api.call('listEntries', { id })).entries).toMatchObject([{ source: 'qr' }]);
   });
 
   await test.step('the host notifies, and the guest gets a text', async () => {

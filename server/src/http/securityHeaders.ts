@@ -11,6 +11,8 @@ export function securityHeaders({ publicUrl }: Settings): RequestHandler {
         // Older Safari does not count a WebSocket as 'self'.
         connectSrc: ["'self'", publicUrl.replace(/^http/, 'ws')],
         fontSrc: ["'self'", 'data:'],
+        // The previews, when the app was opened under another host name.
+        frameSrc: ["'self'", new URL(publicUrl).origin],
         imgSrc: ["'self'", 'data:', 'blob:'],
         styleSrc: ["'self'", "'unsafe-inline'"],
         upgradeInsecureRequests: null,
