@@ -7,7 +7,7 @@ import { createHttpTransport } from './api/httpTransport';
 import { createDeviceConnectivity } from './connectivity/deviceConnectivity';
 import { createSocketRealtime } from './realtime/socketRealtime';
 import { cacheStorage } from './storage/cacheStorage';
-import { secrets } from './storage/secrets';
+import { hashSecret, secrets } from './storage/secrets';
 import { createTabs } from './tabs/createTabs';
 import type { Services } from './types';
 
@@ -29,6 +29,7 @@ export function createServices(serverUrl = configuredServerUrl()): Services {
     connectivity: createDeviceConnectivity(),
     tabs: createTabs(),
     secrets,
+    hashSecret,
     storage: AsyncStorage,
     cacheStorage,
     newId,

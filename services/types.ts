@@ -1,7 +1,7 @@
 import type { Api } from './api/types';
 import type { Connectivity } from './connectivity/types';
 import type { Realtime } from './realtime/types';
-import type { KeyValueStorage, ListableStorage } from './storage/types';
+import type { HashSecret, KeyValueStorage, ListableStorage } from './storage/types';
 import type { Tabs } from './tabs/types';
 
 /** Everything outside the app. An entry point hands these in. */
@@ -11,6 +11,8 @@ export interface Services {
   connectivity: Connectivity;
   tabs: Tabs;
   secrets: KeyValueStorage;
+  /** Absent where `secrets` is no keychain: the hash of a short PIN is safe only in one. */
+  hashSecret?: HashSecret;
   /** Small things that must last: queued edits and choices. */
   storage: ListableStorage;
   /** Large things that can be fetched again. */

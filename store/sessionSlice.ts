@@ -1,14 +1,24 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type SessionStatus = 'loading' | 'signedOut' | 'signedIn';
+export type SessionStatus = 'loading' | 'signedOut' | 'signedIn' | 'kiosk';
 
 export interface SessionState {
   status: SessionStatus;
+  /** Null in a kiosk too, so that nothing of the member's is shown, fetched or sent. */
   memberId: string | null;
+  kioskLocationId: string | null;
   isOnline: boolean;
+  /** Raised to have the edit queue tried at once, as any change to the session does. */
+  sendRequests: number;
 }
 
-const initialState: SessionState = { status: 'loading', memberId: null, isOnline: true };
+const initialState: SessionState = {
+  status: 'loading',
+  memberId: null,
+  kioskLocationId: null,
+  isOnline: true,
+  sendRequests: 0,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -17,6 +27,15 @@ export const sessionSlice = createSlice({
     memberChanged: (state, { payload }: PayloadAction<string | null>): void => {
       state.status = payload ? 'signedIn' : 'signedOut';
       state.memberId = payload;
+      state.kioskLocationId = null;
+    },
+    kioskEntered: (state, { payload }: PayloadAction<string>): void => {
+      state.status = 'kiosk';
+      state.memberId = null;
+      state.kioskLocationId = payload;
+    },
+    sendingRequested: (state): void => {
+      state.sendRequests += 1;
     },
     connectionChanged: (state, { payload }: PayloadAction<boolean>): void => {
       state.isOnline = payload;
@@ -24,4 +43,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { memberChanged, connectionChanged } = sessionSlice.actions;
+export const { memberChanged, kioskEntered, sendingRequested, connectionChanged } =
+  sessionSlice.actions;

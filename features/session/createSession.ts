@@ -5,38 +5,39 @@ import type { Services } from '@/services/types';
 import type { PersistedStore } from '@/store/createStore';
 import { refusalsDismissed } from '@/store/refusedSlice';
 import { selectOwnRefusals } from '@/store/selectors';
-import { memberChanged } from '@/store/sessionSlice';
+import { kioskEntered, memberChanged } from '@/store/sessionSlice';
 import { locationsQuery, profileQuery, refreshAccount } from './accountQueries';
+import { createKioskSwitch, type KioskSwitch } from './kioskSwitch';
 import { createSavedCache } from './savedCache';
+import type { SignIn } from './types';
 
 const SECRET_KEY = 'turnlark.session';
 const TOPIC = 'session';
-
-/** Stored together, so that even an offline start knows whose queue and cache it may use. */
-interface SignIn {
-  token: string;
-  memberId: string;
-}
 
 export interface Session {
   start(): () => void;
   begin(token: string): Promise<void>;
   signOut(): Promise<void>;
   token(): string | undefined;
+  kiosk: KioskSwitch;
 }
 
 export function createSession(
-  { api, secrets, cacheStorage, tabs }: Services,
+  services: Services,
   { store, restored }: PersistedStore,
   queryClient: QueryClient,
 ): Session {
+  const { api, secrets, cacheStorage, tabs } = services;
+  const kiosk = createKioskSwitch(services, store, { read: () => current, save, adopt });
   const cache = createSavedCache(queryClient, cacheStorage);
   let current: SignIn | null = null;
 
   function become(signIn: SignIn | null): void {
     current = signIn;
-    api.setToken(signIn?.token);
-    store.dispatch(memberChanged(signIn?.memberId ?? null));
+    const lock = signIn?.kiosk;
+    api.setToken(signIn?.token, lock?.leftWith || lock?.unconfirmed ? kiosk.catchUp : undefined);
+    if (lock && !lock.leftWith) store.dispatch(kioskEntered(lock.locationId));
+    else store.dispatch(memberChanged(signIn?.memberId ?? null));
   }
 
   async function leave(): Promise<void> {
@@ -46,9 +47,20 @@ export function createSession(
 
   async function enter(signIn: SignIn, fillCache?: () => void): Promise<void> {
     if (current && current.memberId !== signIn.memberId) await leave();
-    await Promise.all([restored, cache.open(signIn.memberId)]);
+    if (current?.token !== signIn.token) await Promise.all([restored, cache.open(signIn.memberId)]);
     fillCache?.();
     become(signIn);
+    if (store.getState().session.status === 'kiosk') await cache.wipeGuests();
+  }
+
+  function save(signIn: SignIn): Promise<void> {
+    return secrets.setItem(SECRET_KEY, JSON.stringify(signIn));
+  }
+
+  async function adopt(signIn: SignIn, fillCache?: () => void): Promise<void> {
+    await save(signIn);
+    await enter(signIn, fillCache);
+    tabs.tell(TOPIC, signIn);
   }
 
   async function resume(): Promise<void> {
@@ -63,12 +75,10 @@ export function createSession(
       api.call('listLocations', { token }),
     ]);
     const signIn = { token, memberId: profile.member.id };
-    await secrets.setItem(SECRET_KEY, JSON.stringify(signIn));
-    await enter(signIn, () => {
+    await adopt(signIn, () => {
       queryClient.setQueryData(profileQuery(api, signIn.memberId).queryKey, profile);
       queryClient.setQueryData(locationsQuery(api, signIn.memberId).queryKey, locations);
     });
-    tabs.tell(TOPIC, signIn);
   }
 
   async function end(): Promise<void> {
@@ -79,7 +89,10 @@ export function createSession(
   async function signOut(): Promise<void> {
     store.dispatch(refusalsDismissed(selectOwnRefusals(store.getState()).map(({ id }) => id)));
     // The device forgets the token even if the server cannot be told to revoke it.
-    await Promise.all([api.call('signOut').catch(() => undefined), end()]);
+    await Promise.all([
+      api.call('signOut', { token: current?.token }).catch(() => undefined),
+      end(),
+    ]);
   }
 
   function onAnswer({ route, token }: ApiRequest, status: number): void {
@@ -101,5 +114,5 @@ export function createSession(
     return () => stops.forEach((stop) => stop());
   }
 
-  return { start, begin, signOut, token: () => current?.token };
+  return { start, begin, signOut, kiosk, token: () => current?.token };
 }

@@ -2,8 +2,10 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
   type PersistedClient,
+  type PersistedQueryClientSaveOptions,
   type Persister,
 } from '@tanstack/react-query-persist-client';
 import { DAY_MS } from '@turnlark/rules/time';
@@ -18,11 +20,15 @@ const MAX_AGE_MS = 30 * DAY_MS;
 /** The queries that an offline start needs, by the first part of their key. */
 const KEPT_OFFLINE: unknown[] = ['account', 'line', 'done'];
 
+const FREE_OF_GUESTS: unknown[] = ['account', 'kiosk'];
+
 export interface SavedCache {
   /** Loads what this member left on the device, and keeps it current from then on. */
   open(memberId: string): Promise<void>;
   close(): void;
   wipe(): Promise<void>;
+  /** Spares the member's role and locations, without which the app cannot open offline. */
+  wipeGuests(): Promise<void>;
 }
 
 /** Any query's every step asks for a save, and a long line is megabytes to write. */
@@ -35,6 +41,10 @@ function savingOnlyChanges(persister: Persister): Persister {
       if (shallowEqual(data, saved)) return;
       saved = data;
       return persister.persistClient(client);
+    },
+    removeClient: () => {
+      saved = [];
+      return persister.removeClient();
     },
   };
 }
@@ -53,6 +63,7 @@ export function createSavedCache(queryClient: QueryClient, storage: KeyValueStor
   const persister = savingOnlyChanges(
     createAsyncStoragePersister({ storage, key: 'turnlark.cache', serialize }),
   );
+  let saving: PersistedQueryClientSaveOptions | undefined;
   let stopSaving: (() => void) | undefined;
   KEPT_OFFLINE.forEach((kind) => queryClient.setQueryDefaults([kind], { gcTime: Infinity }));
 
@@ -62,14 +73,15 @@ export function createSavedCache(queryClient: QueryClient, storage: KeyValueStor
       await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(() => undefined);
       await queryClient.invalidateQueries({ refetchType: 'none' });
       stopSaving?.();
-      stopSaving = persistQueryClientSubscribe({
+      saving = {
         ...options,
         dehydrateOptions: {
           // The default leaves out a query whose last fetch failed, as they all do offline.
           shouldDehydrateQuery: ({ queryKey, state }) =>
             KEPT_OFFLINE.includes(queryKey[0]) && state.data !== undefined,
         },
-      });
+      };
+      stopSaving = persistQueryClientSubscribe(saving);
     },
     close: () => stopSaving?.(),
     wipe: async () => {
@@ -78,6 +90,18 @@ export function createSavedCache(queryClient: QueryClient, storage: KeyValueStor
       wipes += 1;
       stopSaving?.();
       await Promise.allSettled([persister.removeClient()]);
+    },
+    wipeGuests: async () => {
+      const queries = queryClient.getQueryCache();
+      const withGuests = queries.findAll({
+        predicate: ({ queryKey }) => !FREE_OF_GUESTS.includes(queryKey[0]),
+      });
+      queryClient.getMutationCache().clear();
+      if (withGuests.length === 0) return;
+      withGuests.forEach((query) => queries.remove(query));
+      wipes += 1;
+      await Promise.allSettled([persister.removeClient()]);
+      if (saving) void persistQueryClientSave(saving);
     },
   };
 }

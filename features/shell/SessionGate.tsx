@@ -19,6 +19,9 @@ export function SessionGate(): ReactElement {
       <Stack.Protected guard={status === 'signedIn'}>
         <Stack.Screen name="(staff)" />
       </Stack.Protected>
+      <Stack.Protected guard={status === 'kiosk'}>
+        <Stack.Screen name="kiosk" />
+      </Stack.Protected>
       <Stack.Protected guard={status === 'signedOut'}>
         <Stack.Screen name="(auth)/sign-in" />
         <Stack.Screen name="(auth)/sign-up" />

@@ -1,8 +1,12 @@
 import type { Member, Role } from './types/account';
 
+/** A sign-in that is locked as a kiosk acts as `kiosk`, whatever its member's role. */
+export type ActingRole = Role | 'kiosk';
+
 const EVERYONE = ['owner', 'manager', 'host'] as const;
 const MANAGERS = ['owner', 'manager'] as const;
 const OWNERS = ['owner'] as const;
+const KIOSKS = ['kiosk'] as const;
 
 /** The one table of who may do what, read by the server, its sockets and the app. */
 const ROLES_BY_PERMISSION = {
@@ -10,12 +14,16 @@ const ROLES_BY_PERMISSION = {
   runLine: EVERYONE,
   editSettings: MANAGERS,
   addLocations: OWNERS,
-} satisfies Record<string, readonly Role[]>;
+  runKiosk: KIOSKS,
+  // Open to both sides of the switch, so that a call whose answer was lost can be repeated.
+  switchKiosk: [...EVERYONE, ...KIOSKS],
+  signOut: [...EVERYONE, ...KIOSKS],
+} satisfies Record<string, readonly ActingRole[]>;
 
 export type Permission = keyof typeof ROLES_BY_PERMISSION;
 
-export function can(role: Role, permission: Permission): boolean {
-  const roles: readonly Role[] = ROLES_BY_PERMISSION[permission];
+export function can(role: ActingRole, permission: Permission): boolean {
+  const roles: readonly ActingRole[] = ROLES_BY_PERMISSION[permission];
   return roles.includes(role);
 }
 

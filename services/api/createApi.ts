@@ -15,6 +15,7 @@ function errorFrom({ status, body }: ApiResponse): ApiError {
 export function createApi(transport: Transport, newId: () => string): Api {
   const watchers = new Set<CallWatcher>();
   let sessionToken: string | undefined;
+  let prepareToken: (() => Promise<void>) | undefined;
 
   async function attempt(request: ApiRequest): Promise<ApiResponse> {
     const reports = [...watchers].map((watcher) => watcher(request));
@@ -25,9 +26,10 @@ export function createApi(transport: Transport, newId: () => string): Api {
 
   async function call<Name extends RouteName>(
     route: Name,
-    { id, input, idempotencyKey, token = sessionToken }: CallOptions<Name> = {},
+    { id, input, idempotencyKey, token }: CallOptions<Name> = {},
   ): Promise<RouteAnswer<Name>> {
-    const request: ApiRequest = { route, id, input, token };
+    const request: ApiRequest = { route, id, input, token: token ?? sessionToken };
+    if (prepareToken && !token) await prepareToken();
     // The key is what makes the second attempt safe.
     if (routes[route].method !== 'GET') request.idempotencyKey = idempotencyKey ?? newId();
     let response = await attempt(request);
@@ -38,8 +40,9 @@ export function createApi(transport: Transport, newId: () => string): Api {
 
   return {
     call,
-    setToken: (token) => {
+    setToken: (token, prepare) => {
       sessionToken = token;
+      prepareToken = prepare;
     },
     watch: (watcher) => {
       watchers.add(watcher);

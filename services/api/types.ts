@@ -33,6 +33,7 @@ export type CallWatcher = (request: ApiRequest) => (status: number) => void;
 export interface Api {
   /** Rejects with an `ApiError`. */
   call<Name extends RouteName>(name: Name, options?: CallOptions<Name>): Promise<RouteAnswer<Name>>;
-  setToken(token: string | undefined): void;
+  /** Each call that relies on this token first waits for `prepare`, and fails if that does. */
+  setToken(token: string | undefined, prepare?: () => Promise<void>): void;
   watch(watcher: CallWatcher): () => void;
 }

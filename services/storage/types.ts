@@ -7,3 +7,5 @@ export interface KeyValueStorage {
 export interface ListableStorage extends KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
 }
+
+export type HashSecret = (secret: string) => Promise<string>;

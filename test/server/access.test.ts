@@ -13,10 +13,23 @@ import {
   type TestServer,
 } from '../support';
 
-type Needs = 'nothing' | 'host' | 'manager' | 'owner';
+type Needs = 'nothing' | 'host' | 'manager' | 'owner' | 'kiosk';
+
+interface Expectation {
+  needs: Needs;
+  input?: object;
+  /** Readies the business, and gives the input. */
+  prepare?: (business: Business) => Promise<object>;
+}
+
+async function setPin({ api, locationId }: Business) {
+  const input = { pin: '0482' };
+  await api.call('setKioskPin', { id: locationId, input });
+  return input;
+}
 
 /** Spelled out apart from the route table, so that a new route needs a decision here too. */
-const EXPECTED: Record<RouteName, { needs: Needs; input?: object }> = {
+const EXPECTED: Record<RouteName, Expectation> = {
   signUp: { needs: 'nothing' },
   signIn: { needs: 'nothing' },
   signOut: { needs: 'host' },
@@ -39,6 +52,19 @@ const EXPECTED: Record<RouteName, { needs: Needs; input?: object }> = {
   setCheckInState: { needs: 'host', input: { checkInState: 'paused' } },
   retryMessage: { needs: 'host' },
   retryLastMessage: { needs: 'host' },
+  getWaiver: { needs: 'host' },
+  replaceDisplayLink: { needs: 'manager' },
+  copySettings: {
+    needs: 'manager',
+    prepare: async ({ api }) => ({
+      fromLocationId: (await api.call('createLocation', { input: LOCATION })).id,
+    }),
+  },
+  setKioskPin: { needs: 'manager', input: { pin: '0482' } },
+  startKiosk: { needs: 'host', prepare: setPin },
+  leaveKiosk: { needs: 'host', prepare: setPin },
+  getKiosk: { needs: 'kiosk' },
+  checkInAtKiosk: { needs: 'kiosk', input: { phone: uniquePhone() } },
 };
 
 const RANKS = ['host', 'manager', 'owner'] as const;
@@ -67,9 +93,10 @@ async function setUp(name: RouteName) {
     entries: entry.id,
     messages: message.id,
   };
+  const input = (await EXPECTED[name].prepare?.(business)) ?? EXPECTED[name].input;
   return {
     business,
-    options: { id: ids[routes[name].path.split('/')[2]!], input: EXPECTED[name].input },
+    options: { id: ids[routes[name].path.split('/')[2]!], input },
     snapshot: () => Promise.all([business.readEntry(entry.id), business.api.call('listLocations')]),
   };
 }
@@ -84,9 +111,14 @@ test.each(guarded)('%s admits only the roles it should', async (name) => {
   expect((await createApi(server.url, 'made-up').send(name, options)).status).toBe(401);
 
   const lowest = RANKS.findIndex((role) => role === EXPECTED[name].needs);
+  const reach = (await business.api.call('listLocations')).locations.map(({ id }) => id);
   for (const [rank, role] of RANKS.entries()) {
-    const { status } = await (await addMember(server, business, role)).api.send(name, options);
-    expect(rank < lowest ? [403] : [routes[name].answer.status, 409], role).toContain(status);
+    const { status } = await (
+      await addMember(server, business, role, reach)
+    ).api.send(name, options);
+    expect(lowest < 0 || rank < lowest ? [403] : [routes[name].answer.status, 409], role).toContain(
+      status,
+    );
   }
 });
 

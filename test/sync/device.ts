@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { Entry, EntryAction } from '@turnlark/rules/types/entry';
 import type { LocationView } from '@turnlark/rules/types/location';
 import { expect, onTestFinished } from 'vitest';
@@ -53,6 +53,7 @@ export async function openApp(
       storage: memoryStorage(disk.storage),
       cacheStorage: memoryStorage(disk.cache),
       secrets: memoryStorage(disk.secrets),
+      hashSecret: async (secret) => createHash('sha256').update(secret).digest('hex'),
       newId: randomUUID,
     },
     {

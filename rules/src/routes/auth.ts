@@ -23,7 +23,7 @@ export const authRoutes = {
     method: 'POST',
     path: '/api/auth/sign-out',
     summary: 'Revoke this token',
-    access: 'useAccount',
+    access: 'signOut',
     answer: answers<void>(204),
   },
   getProfile: {

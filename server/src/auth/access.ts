@@ -1,5 +1,5 @@
 import { can, canReach, type Permission } from '@turnlark/rules/permissions';
-import { Refusal } from '@turnlark/rules/refusal';
+import { Refusal, type ProblemCode } from '@turnlark/rules/refusal';
 import type { RouteDefinition } from '@turnlark/rules/routes/define';
 import { UUID } from '@turnlark/rules/schemas/parts';
 import type { Member } from '@turnlark/rules/types/account';
@@ -17,6 +17,8 @@ export type ScopedLocation = Pick<Location, 'id' | 'accountId' | 'tz' | 'country
 export interface Caller {
   member: Member;
   tokenHash: string;
+  /** Set while this sign-in is locked to check-ins there. */
+  kioskLocationId: string | null;
 }
 
 export interface Access extends Caller {
@@ -38,8 +40,9 @@ const LOCATION_ID_SQL: Record<Scope, string> = {
   message: '(SELECT location_id FROM messages WHERE id = asked.id)',
 };
 
-const MEMBER_SQL = `json_build_object('id', members.id, 'accountId', account_id, 'email', email,
-  'role', role, 'locationIds', location_ids, 'status', status) AS member`;
+const CALLER_SQL = `json_build_object('id', members.id, 'accountId', account_id, 'email', email,
+  'role', role, 'locationIds', location_ids, 'status', status) AS member,
+  kiosk_location_id AS "kioskLocationId"`;
 
 const SIGNED_IN_SQL = `FROM sessions JOIN members ON members.id = member_id
   WHERE expires_at > now() AND status = 'active'`;
@@ -50,7 +53,7 @@ type Asked = { tokenHash: string; id: string | null };
 function accessLookup(scope: Scope): (db: Database, asked: Asked) => Promise<Found | null> {
   return sharedLookup(
     '"tokenHash" text, id uuid',
-    `SELECT ${MEMBER_SQL}, ${RENEWAL_DUE_SQL} AS "renewalDue",
+    `SELECT ${CALLER_SQL}, ${RENEWAL_DUE_SQL} AS "renewalDue",
        (SELECT json_build_object('id', id, 'accountId', account_id, 'tz', tz, 'country', country)
         FROM locations WHERE id = ${LOCATION_ID_SQL[scope]}) AS location
      ${SIGNED_IN_SQL} AND token_hash = asked."tokenHash"`,
@@ -62,6 +65,17 @@ const FIND_ACCESS = {
   entry: accessLookup('entry'),
   message: accessLookup('message'),
 };
+
+/** Why a caller may not do something in their own account, or null if they may. */
+export function whyForbidden(
+  { member, kioskLocationId, location }: Access,
+  permission: Permission,
+): ProblemCode | null {
+  if (location && !canReach(member, location)) return 'locationForbidden';
+  if (!kioskLocationId) return can(member.role, permission) ? null : 'forbidden';
+  const isElsewhere = location !== null && location.id !== kioskLocationId;
+  return can('kiosk', permission) && !isElsewhere ? null : 'kioskLocked';
+}
 
 /** The one check for routes and sockets. It costs one statement. */
 export async function authorize(
@@ -75,27 +89,26 @@ export async function authorize(
     id: scope && typeof id === 'string' && UUID.test(id) ? id : null,
   });
   if (!found) throw new Refusal('signedOut', 'signedOut');
-  const { member, location, renewalDue } = found;
+  const { renewalDue, ...caller } = found;
+  const access = { ...caller, tokenHash };
 
-  if (scope) {
-    // Another account's id gets the same answer as one that does not exist.
-    if (location?.accountId !== member.accountId)
-      throw new Refusal('missing', scope === 'entry' ? 'entryNotFound' : 'notFound');
-    if (!canReach(member, location)) throw new Refusal('forbidden', 'locationForbidden');
-  }
-  if (!can(member.role, permission)) throw new Refusal('forbidden', 'forbidden');
+  // Another account's id gets the same answer as one that does not exist.
+  if (scope && access.location?.accountId !== access.member.accountId)
+    throw new Refusal('missing', scope === 'entry' ? 'entryNotFound' : 'notFound');
+  const forbidden = whyForbidden(access, permission);
+  if (forbidden) throw new Refusal('forbidden', forbidden);
   if (renewalDue) await renewSession(db, tokenHash);
-  return { member, tokenHash, location };
+  return access;
 }
 
-/** The members behind those sessions that are still good, by token hash. */
+/** The callers behind those sessions that are still good, by token hash. */
 export async function readSignedIn(
   db: Database,
   tokenHashes: string[],
-): Promise<Map<string, Member>> {
+): Promise<Map<string, Caller>> {
   const callers = await db.rows<Caller>(
-    `SELECT token_hash AS "tokenHash", ${MEMBER_SQL} ${SIGNED_IN_SQL} AND token_hash = ANY($1)`,
+    `SELECT token_hash AS "tokenHash", ${CALLER_SQL} ${SIGNED_IN_SQL} AND token_hash = ANY($1)`,
     [tokenHashes],
   );
-  return new Map(callers.map(({ tokenHash, member }) => [tokenHash, member]));
+  return new Map(callers.map((caller) => [caller.tokenHash, caller]));
 }

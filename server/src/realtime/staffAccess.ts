@@ -1,6 +1,11 @@
-import { can, canReach } from '@turnlark/rules/permissions';
 import type { ExtendedError, Socket } from 'socket.io';
-import { authorize, readSignedIn, type Caller, type ScopedLocation } from '../auth/access';
+import {
+  authorize,
+  readSignedIn,
+  whyForbidden,
+  type Caller,
+  type ScopedLocation,
+} from '../auth/access';
 import type { ServerContext } from '../context';
 import { asRefusal, statusOf } from '../http/errors';
 
@@ -37,14 +42,13 @@ export async function admitStaff(
 /** Drops those of the sockets that would no longer be let in. */
 export async function dropRevoked({ db }: ServerContext, sockets: Socket[]): Promise<void> {
   if (sockets.length === 0) return;
-  const members = await readSignedIn(
+  const callers = await readSignedIn(
     db,
     sockets.map((socket) => watcherOf(socket).tokenHash),
   );
   for (const socket of sockets) {
     const { tokenHash, location } = watcherOf(socket);
-    const member = members.get(tokenHash);
-    if (!member || !canReach(member, location) || !can(member.role, PERMISSION))
-      socket.disconnect(true);
+    const caller = callers.get(tokenHash);
+    if (!caller || whyForbidden({ ...caller, location }, PERMISSION)) socket.disconnect(true);
   }
 }

@@ -1,1 +1,3 @@
-export const kiosk = `SELECT 1`;
+export const kiosk = `
+ALTER TABLE sessions ADD COLUMN kiosk_location_id uuid REFERENCES locations ON DELETE CASCADE;
+`;

@@ -8,7 +8,10 @@ export interface AccountModels {
   Account: Table<{ id: string; name: string }, 'id'>;
   User: Table<{ id: string; email: string; passwordHash: string }, 'id'>;
   Member: Table<Member & { userId: string | null }, 'id'>;
-  Session: Table<{ tokenHash: string; memberId: string; expiresAt: Date }>;
+  Session: Table<
+    { tokenHash: string; memberId: string; expiresAt: Date; kioskLocationId: string | null },
+    'kioskLocationId'
+  >;
 }
 
 export function defineAccountModels(sequelize: Sequelize): AccountModels {
@@ -32,6 +35,7 @@ export function defineAccountModels(sequelize: Sequelize): AccountModels {
       tokenHash: { type: TEXT, primaryKey: true },
       memberId: UUID,
       expiresAt: DATE,
+      kioskLocationId: UUID,
     }),
   };
 }
