@@ -2,29 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequirePermission } from '@/features/shell/RequirePermission';
-import { draftFromDevice } from './locationDraft';
-import { LocationForm } from './LocationForm';
-import type { LocationInput } from './locationFormSchema';
-import { useCreateLocation } from './useCreateLocation';
+import { NewLocationForm } from './NewLocationForm';
 
 export function AddLocationScreen(): ReactElement {
-  const { t } = useTranslation('locations', { keyPrefix: 'create' });
-  const createLocation = useCreateLocation();
-
-  async function save(input: LocationInput): Promise<void> {
-    await createLocation(input);
-    router.dismissTo('/');
-  }
-
+  const { t } = useTranslation('locations');
   return (
     <RequirePermission to="addLocations">
-      <LocationForm
+      <NewLocationForm
         back
-        title={t('title')}
-        subtitle={t('another')}
-        draft={draftFromDevice('')}
-        submitLabel={t('submit')}
-        onSave={save}
+        subtitle={t('create.another')}
+        onCreated={() => router.dismissTo('/')}
       />
     </RequirePermission>
   );

@@ -9,26 +9,20 @@ import { SignOutButton } from '@/features/auth/SignOutButton';
 import { useCan } from '@/features/auth/useCan';
 import { useLocations } from '@/features/session/useLocations';
 import { useSession } from '@/features/session/useSession';
-import { draftFromDevice } from './locationDraft';
-import { LocationForm } from './LocationForm';
-import { useCreateLocation } from './useCreateLocation';
+import { NewLocationForm } from './NewLocationForm';
 
 /** Where someone with no location lands: an owner makes one, anyone else must be given one. */
 export function SetupScreen(): ReactElement {
   const { t } = useTranslation('locations');
   const { profile } = useSession();
   const { refetch, isFetching } = useLocations();
-  const createLocation = useCreateLocation();
   const mayAdd = useCan('addLocations');
   const signOut = <SignOutButton round />;
   return mayAdd ? (
-    <LocationForm
-      title={t('create.title')}
+    <NewLocationForm
       subtitle={t('create.first')}
       actions={signOut}
-      draft={draftFromDevice(profile?.account.name ?? '')}
-      submitLabel={t('create.submit')}
-      onSave={createLocation}
+      suggestedName={profile?.account.name}
     />
   ) : (
     <Page title={t('none.title')} actions={signOut}>

@@ -1,22 +1,24 @@
-import { LOCATION_DEFAULTS } from '@turnlark/rules/locations';
 import { newLocationSchema } from '@turnlark/rules/schemas/location';
 import { problem } from '@turnlark/rules/schemas/parts';
 import { reach, type InferType, type NumberSchema } from 'yup';
+import { geofenceSchema, toGeofence } from '@/features/settings/geofence/geofenceDraft';
 
-function ruleFor(field: keyof typeof newLocationSchema.fields): NumberSchema {
-  return reach(newLocationSchema, field) as NumberSchema;
+export const locationFormSchema = newLocationSchema
+  .pick(['name', 'tz', 'country', 'longTerm', 'preset'])
+  .shape({
+    defaultServiceMin: (reach(newLocationSchema, 'defaultServiceMin') as NumberSchema).required(
+      problem('required'),
+    ),
+  })
+  .concat(geofenceSchema);
+
+export type CleanLocation = InferType<typeof locationFormSchema>;
+export type LocationInput = InferType<typeof newLocationSchema>;
+
+export function toLocationInput({
+  coordinates,
+  geofenceM,
+  ...details
+}: CleanLocation): LocationInput {
+  return { ...details, ...toGeofence({ coordinates, geofenceM }) };
 }
-
-function coordinate(schema: NumberSchema): NumberSchema<number | null | undefined> {
-  return schema.nullable().transform((value: unknown) => value ?? null);
-}
-
-/** To the API a missing value means "leave it"; in a form, an emptied field means "clear it". */
-export const locationFormSchema = newLocationSchema.shape({
-  lat: coordinate(ruleFor('lat')),
-  lng: coordinate(ruleFor('lng')),
-  geofenceM: ruleFor('geofenceM').default(LOCATION_DEFAULTS.geofenceM),
-  defaultServiceMin: ruleFor('defaultServiceMin').required(problem('required')),
-});
-
-export type LocationInput = InferType<typeof locationFormSchema>;

@@ -6,7 +6,7 @@ import { findZone } from './findZone';
 
 type Options = SelectProps['options'];
 
-function cityOf(tz: string): string {
+export function cityOf(tz: string): string {
   return tz.slice(tz.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 

@@ -1,24 +1,22 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import AddLine from 'react-native-remix-icon/src/icons/AddLine';
 import QrCodeLine from 'react-native-remix-icon/src/icons/QrCodeLine';
+import Settings3Line from 'react-native-remix-icon/src/icons/Settings3Line';
 import Store2Line from 'react-native-remix-icon/src/icons/Store2Line';
 import { Page } from '@/components/layout/Page';
 import { ScrollColumn } from '@/components/layout/ScrollColumn';
 import { AppVersion } from '@/components/ui/AppVersion';
 import { MenuCard } from '@/components/ui/MenuCard';
-import { SectionHeading } from '@/components/ui/SectionHeading';
+import { MenuSection } from '@/components/ui/MenuSection';
 import { useCan } from '@/features/auth/useCan';
 import { CheckInSheet } from '@/features/checkin/CheckInSheet';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
-import { themedStyles } from '@/theme/themedStyles';
 import { ProfileCard } from './ProfileCard';
 
 export function ManageScreen(): ReactElement {
-  const styles = useStyles();
-  const { t } = useTranslation(['manage', 'checkin', 'locations']);
+  const { t } = useTranslation(['manage', 'checkin', 'locations', 'settings']);
   const location = useCurrentLocation();
   const mayEdit = useCan('editSettings');
   const mayAdd = useCan('addLocations');
@@ -26,8 +24,7 @@ export function ManageScreen(): ReactElement {
   return (
     <Page title={t('title')} subtitle={location.name}>
       <ScrollColumn>
-        <View style={styles.section}>
-          <SectionHeading>{t('location')}</SectionHeading>
+        <MenuSection title={t('location')}>
           <MenuCard
             icon={QrCodeLine}
             label={t('checkin:title')}
@@ -36,15 +33,22 @@ export function ManageScreen(): ReactElement {
           />
           {mayEdit && (
             <MenuCard
+              icon={Settings3Line}
+              label={t('settings:title')}
+              detail={t('settingsDetail')}
+              onPress={() => router.push('/settings')}
+            />
+          )}
+          {mayEdit && (
+            <MenuCard
               icon={Store2Line}
-              label={t('locations:edit.title')}
+              label={t('locations:edit')}
               detail={t('editDetail')}
               onPress={() => router.push('/locations/edit')}
             />
           )}
-        </View>
-        <View style={styles.section}>
-          <SectionHeading>{t('account')}</SectionHeading>
+        </MenuSection>
+        <MenuSection title={t('account')}>
           {mayAdd && (
             <MenuCard
               icon={AddLine}
@@ -54,14 +58,10 @@ export function ManageScreen(): ReactElement {
             />
           )}
           <ProfileCard />
-        </View>
+        </MenuSection>
         <AppVersion />
       </ScrollColumn>
       <CheckInSheet visible={showingLink} onClose={() => setShowingLink(false)} />
     </Page>
   );
 }
-
-const useStyles = themedStyles(({ space }) => ({
-  section: { gap: space.sm, marginBottom: space.sm },
-}));

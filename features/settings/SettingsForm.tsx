@@ -19,6 +19,12 @@ import { changedSettings, type SettingsEdit } from './changedSettings';
 import { OnlineButton } from './OnlineButton';
 import { SettingsGate } from './SettingsGate';
 
+/** For a part of a topic's page. */
+export type TopicProps<Draft extends FieldValues, Clean = SettingsEdit> = Pick<
+  SchemaForm<Draft, Clean>,
+  'control'
+>;
+
 interface Props<Draft extends FieldValues, Schema extends AnyObjectSchema> {
   title: string;
   /** The topic's settings, as its form holds them. */

@@ -11,12 +11,17 @@ async function savedLocation(api: TestApi) {
   return (await api.call('listLocations')).locations[0];
 }
 
-test("a first location takes the device's time zone and country", async ({ newDevice, server }) => {
+test("a first location takes the device's time zone and country, and a preset", async ({
+  newDevice,
+  server,
+}) => {
   const owner = await newOwner(server);
   const page = await newDevice({ timezoneId: 'Asia/Calcutta', locale: 'en-US' });
   await signIn(page, owner);
   await expect(page.getByText('India (+91)')).toBeVisible();
   await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Veterinary' }).click();
+  await expect(page.getByLabel('Minutes between guests')).toHaveValue('15');
   await page.getByLabel('Location name').fill('Park Street');
   await page.keyboard.press('Enter');
   await expect(page.getByText('No one waiting')).toBeVisible();
@@ -24,6 +29,8 @@ test("a first location takes the device's time zone and country", async ({ newDe
     name: 'Park Street',
     tz: expect.stringMatching(/Calcutta|Kolkata/),
     country: 'IN',
+    defaultServiceMin: 15,
+    fields: expect.arrayContaining([expect.objectContaining({ label: 'Kind of animal' })]),
   });
 });
 
@@ -55,17 +62,15 @@ test('a time zone is found by a city in it, with the keyboard alone', async ({
 test('a geofence needs coordinates, and emptying its fields clears it', async ({
   staffPage: page,
   business,
-  browserErrors,
 }) => {
-  browserErrors.allow(/status of 400/);
   const save = page.getByRole('button', { name: 'Save' });
   await openFromManage(page, 'Edit location');
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByLabel('Geofence radius').fill('200');
   await save.click();
-  await expect(page.getByLabel('Latitude')).toHaveAccessibleDescription(/while the geofence is on/);
-  await page.getByLabel('Latitude').fill('38.8977');
-  await page.getByLabel('Longitude').fill('-77.0365');
+  const coordinates = page.getByRole('textbox', { name: 'Coordinates' });
+  await expect(coordinates).toHaveAccessibleDescription(/needs coordinates/);
+  await coordinates.fill('38.8977, -77.0365');
   await save.click();
   await expect(page.getByText('No one waiting')).toBeVisible();
   expect(await savedLocation(business.api)).toMatchObject({
@@ -75,8 +80,7 @@ test('a geofence needs coordinates, and emptying its fields clears it', async ({
   });
 
   await openFromManage(page, 'Edit location');
-  for (const label of ['Latitude', 'Longitude', 'Geofence radius'])
-    await page.getByLabel(label).clear();
+  for (const label of ['Coordinates', 'Geofence radius']) await page.getByLabel(label).clear();
   await save.click();
   await expect(page.getByText('No one waiting')).toBeVisible();
   expect(await savedLocation(business.api)).toMatchObject({ lat: null, lng: null, geofenceM: 0 });
@@ -122,7 +126,7 @@ test('each location has its own line, and the choice is remembered', async ({
   await expect(page.getByText('Ana', { exact: true })).toBeVisible();
 });
 
-test('a host can copy and open the check-in link, but not change locations', async ({
+test('a host can copy and open the check-in link, but not change locations or settings', async ({
   page,
   context,
   server,
@@ -143,8 +147,8 @@ test('a host can copy and open the check-in link, but not change locations', asy
   await page.keyboard.press('Escape');
   await expect(sheet).toBeHidden();
 
-  await expect(page.getByRole('button', { name: /(Edit|Add) location/ })).toHaveCount(0);
-  for (const path of ['/locations/edit', '/locations/new']) {
+  await expect(page.getByRole('button', { name: /(Edit|Add) location|Settings/ })).toHaveCount(0);
+  for (const path of ['/locations/new', '/settings', '/settings/fields', '/settings/copy']) {
     await page.goto(path);
     await expect(page.getByText('Your role doesn’t allow this')).toBeVisible();
   }

@@ -1,0 +1,1 @@
+export { CopyScreen as default } from '@/features/settings/copy/CopyScreen';

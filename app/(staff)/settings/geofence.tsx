@@ -1,0 +1,1 @@
+export { GeofenceScreen as default } from '@/features/settings/geofence/GeofenceScreen';
