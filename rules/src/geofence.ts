@@ -25,7 +25,8 @@ export interface SentPosition {
 }
 
 export type GeofenceRefusal =
-  { reason: PositionFailure | 'missing' | 'imprecise' } | { reason: 'tooFar'; distanceM: number };
+  | { reason: PositionFailure | 'missing' | 'invalid' | 'imprecise' }
+  | { reason: 'tooFar'; distanceM: number };
 
 export function haversineM(a: Point, b: Point): number {
   const radians = (degrees: number): number => (degrees * Math.PI) / 180;
@@ -53,10 +54,10 @@ export function checkGeofence(
 
   const lat = numberWithin(sent.lat, -90, 90);
   const lng = numberWithin(sent.lng, -180, 180);
-  if (lat === undefined || lng === undefined)
-    return {
-      reason: POSITION_FAILURES.find((failure) => failure === sent.positionFailure) ?? 'missing',
-    };
+  if (lat === undefined || lng === undefined) {
+    const failure = POSITION_FAILURES.find((known) => known === sent.positionFailure);
+    return { reason: failure ?? (sent.lat || sent.lng ? 'invalid' : 'missing') };
+  }
 
   const distanceM = haversineM({ lat: fence.lat, lng: fence.lng }, { lat, lng });
   const accuracyM = numberWithin(sent.accuracy, 0, Infinity) ?? 0;

@@ -8,7 +8,9 @@ import words from './locales/en.json';
 import { pageHeaders } from './page/headers';
 import { sendNotice } from './page/sendNotice';
 import { ASSETS_PATH } from './page/sendPage';
+import { previewRoutes } from './room/preview';
 import { roomRoutes } from './room/routes';
+import { waiverRoutes } from './waiver/routes';
 
 export const refuseUnknownLink: RequestHandler = () => {
   throw new Refusal('missing', 'notFound');
@@ -31,7 +33,7 @@ export function guestPages(context: ServerContext): Router {
   return Router()
     .use(ASSETS_PATH, express.static(context.parts.guestAssetsDir))
     .use(pages, pageHeaders(context.settings.publicUrl))
-    .use(GUEST_PATHS.join, joinRoutes(context, words))
-    .use(GUEST_PATHS.waitingRoom, roomRoutes(context, words))
+    .use(GUEST_PATHS.join, joinRoutes(context, words), previewRoutes(context, words))
+    .use(GUEST_PATHS.waitingRoom, roomRoutes(context, words), waiverRoutes(context, words))
     .use(pages, refuseUnknownLink, showError(context));
 }

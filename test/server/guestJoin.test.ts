@@ -106,7 +106,7 @@ describe('a refused join', () => {
     ['no body', undefined, 400],
     ['repeated fields', new URLSearchParams('name=a&name=b&phone=1&phone=2'), 400],
     ['an unknown channel', new URLSearchParams({ ...ANA, channel: 'pigeon' }), 400],
-    ['a huge body', new URLSearchParams({ name: 'a'.repeat(200_000) }), 413],
+    ['a huge body', new URLSearchParams({ name: 'a'.repeat(1_100_000) }), 413],
   ])('answers %s with a page', async (_, body, status) => {
     const { location } = await newBusiness(server);
     const answer = await openPage(location.joinUrl, { method: 'POST', body });
@@ -114,15 +114,23 @@ describe('a refused join', () => {
     expect(answer.headers.get('content-type')).toContain('text/html');
   });
 
-  test('names the limit per address, which staff can raise at once', async () => {
+  test('names the limit per address, which staff hear of once and can raise at once', async () => {
     const { location, api } = await newBusiness(server, { joinsPerAddress: 2 });
     const join = () => postForm(location.joinUrl, { ...ANA, phone: uniquePhone() });
+    const alerts: unknown[] = [];
+    server.context.notices.subscribe('joinLimitHit', (alert) => alerts.push(alert));
+    await Promise.all([join(), join()]);
+    expect(alerts).toEqual([]);
     await Promise.all([join(), join()]);
     const refused = await join();
     expect(refused.status).toBe(429);
     expect(textOf(refused)).toContain('limit of 2 check-ins in 10 minutes');
-    await api.call('updateLocation', { id: location.id, input: { joinsPerAddress: 10 } });
+    expect(alerts).toEqual([{ locationId: location.id }]);
+
+    await api.call('updateLocation', { id: location.id, input: { joinsPerAddress: 3 } });
     expect((await join()).status).toBe(303);
+    expect((await join()).status).toBe(429);
+    expect(alerts).toHaveLength(2);
   });
 });
 
@@ -136,8 +144,8 @@ describe('a 200 m geofence', () => {
   test.each<[Record<string, string>, string]>([
     [{}, 'Location is needed to join this line'],
     [{ lat: '', lng: '' }, 'Location is needed to join this line'],
-    [{ lat: 'NaN', lng: '-77' }, 'Location is needed to join this line'],
-    [{ lat: '398.9', lng: '-77' }, 'Location is needed to join this line'],
+    [{ lat: 'NaN', lng: '-77' }, 'position your phone sent is not valid'],
+    [{ lat: '398.9', lng: '-77' }, 'position your phone sent is not valid'],
     [{ positionFailure: 'denied' }, 'Location is needed to join this line. Allow it'],
     [{ positionFailure: 'timedOut' }, 'took too long'],
     [{ positionFailure: 'needsHttps' }, 'HTTPS'],

@@ -1,7 +1,8 @@
 import { LIMITS } from '@turnlark/rules/limits';
 import { locate } from '../browser/locate';
+import { startSignature } from '../browser/signature';
 
-const form = document.querySelector('form') as HTMLFormElement;
+const form = document.getElementById('join') as HTMLFormElement;
 const partySize = form.querySelector('#partySize') as HTMLInputElement;
 const submit = form.querySelector('[type=submit]') as HTMLButtonElement;
 const submitLabel = submit.textContent;
@@ -27,6 +28,8 @@ async function submitWithPosition(): Promise<void> {
   showBusy(form.dataset.joining);
   form.submit();
 }
+
+startSignature();
 
 for (const button of form.querySelectorAll<HTMLButtonElement>('[data-step]')) {
   button.hidden = false;

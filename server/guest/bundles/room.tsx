@@ -1,8 +1,10 @@
 import { toInstant } from '@turnlark/rules/time';
 import { hydrate, render } from 'preact';
+import { chime, vibrate } from '../browser/alarm';
+import { connect } from '../browser/connect';
 import { followRoom } from '../live/protocol';
 import { RoomPage, roomTitle, type Freshness, type RoomPageProps } from '../room/RoomPage';
-import { connect } from '../browser/connect';
+import type { RoomState } from '../room/state';
 
 const root = document.getElementById('page') as HTMLElement;
 const start = JSON.parse(root.dataset.start ?? '') as { token: string; props: RoomPageProps };
@@ -23,10 +25,25 @@ function showReconnecting(): void {
   show({ freshness: { ...props.freshness, connection: 'reconnecting' } });
 }
 
+function setRinging(on: boolean): void {
+  show({ ringer: { on, toggle: () => setRinging(!on) } });
+  if (on) chime(1);
+}
+
+function showState(state: RoomState): void {
+  const justCalled = state.entry.stage === 'notified' && props.state.entry.stage !== 'notified';
+  show({ state, freshness: liveNow() });
+  if (!justCalled) return;
+  scrollTo(0, 0);
+  vibrate();
+  if (props.ringer?.on) chime(3);
+}
+
 hydrate(<RoomPage {...props} />, root);
+setRinging(false);
 
 const socket = connect(start.token);
-followRoom(socket, (state) => show({ state, freshness: liveNow() }));
+followRoom(socket, showState);
 socket.on('disconnect', showReconnecting);
 socket.on('connect_error', showReconnecting);
 // A ping shows that a quiet line is still up to date.

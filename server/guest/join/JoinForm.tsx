@@ -1,28 +1,21 @@
+import { liveFields } from '@turnlark/rules/fields';
 import { callingCode } from '@turnlark/rules/phones';
-import type { LocationSettings } from '@turnlark/rules/types/location';
+import type { Location } from '@turnlark/rules/types/location';
 import type { VNode } from 'preact';
+import { InputField } from '../form/Field';
+import { fieldState, type FieldState, type FormErrors, type FormState } from '../form/state';
 import { Icon } from '../page/Icon';
+import { Note } from '../page/Note';
 import { fill, type Words } from '../page/words';
+import { WaiverField } from '../waiver/WaiverField';
+import { answerName } from './answers';
+import { CustomField } from './CustomField';
 import { wordDistance } from './distances';
-import { Field, type FieldState } from './Field';
 
-const BLANK_FORM = { name: '', phone: '', partySize: '1' };
-
-/** A posted form, unchecked. */
-export type SentForm = Record<string, unknown>;
-
-export interface FormErrors {
-  /** What is wrong with no one field. */
-  general?: string;
-  fields?: Record<string, string>;
-}
-
-export interface JoinFormProps {
+export interface JoinFormProps extends FormState {
   words: Words;
-  location: LocationSettings;
+  location: Location;
   formKey: string;
-  sent: SentForm;
-  errors: FormErrors;
 }
 
 function StepButton({ step, label }: { step: 1 | -1; label: string }): VNode {
@@ -33,59 +26,91 @@ function StepButton({ step, label }: { step: 1 | -1; label: string }): VNode {
   );
 }
 
+/** By field name, in the form's order. */
+function labelsOf({ join, waiver }: Words, location: Location): Record<string, string> {
+  return {
+    name: join.name,
+    phone: join.phone,
+    partySize: join.partySize,
+    ...Object.fromEntries(liveFields(location).map(({ id, label }) => [answerName(id), label])),
+    ...(location.waiverText && { signature: waiver.signature }),
+  };
+}
+
+/** On a long form most fields are out of sight, so the wrong ones are named at the top. */
+function summarize(
+  { join, language }: Words,
+  labels: Record<string, string>,
+  { general, fields }: FormErrors,
+): string | undefined {
+  if (!fields) return general;
+  const withoutField = Object.keys(fields).find((name) => !(name in labels));
+  if (withoutField) return fields[withoutField];
+  const wrong = Object.entries(labels).flatMap(([name, label]) => (name in fields ? label : []));
+  return fill(join.checkFields, { fields: new Intl.ListFormat(language).format(wrong) });
+}
+
 export function JoinForm({ words, location, formKey, sent, errors }: JoinFormProps): VNode {
   const { join, language } = words;
-  const { country, geofenceM } = location;
+  const { country, geofenceM, waiverText } = location;
   const countryName = new Intl.DisplayNames(language, { type: 'region' }).of(country) ?? country;
-  const { fields = {} } = errors;
-  const firstWrong = Object.keys(BLANK_FORM).find((name) => name in fields);
-  const general =
-    errors.general ?? Object.entries(fields).find(([name]) => !(name in BLANK_FORM))?.[1];
-  const field = (name: keyof typeof BLANK_FORM): FieldState => ({
-    name,
-    value: typeof sent[name] === 'string' ? sent[name] : BLANK_FORM[name],
-    error: fields[name],
-    focused: name === firstWrong,
-  });
+  const labels = labelsOf(words, location);
+  const summary = summarize(words, labels, errors);
+  const form = { sent: { partySize: '1', ...sent }, errors };
+  const field = (name: string): FieldState => fieldState(form, Object.keys(labels), name);
 
   return (
     <form
+      id="join"
       class="stack"
       method="post"
       novalidate
       data-joining={join.joining}
       data-locating={geofenceM > 0 ? join.locating : undefined}
     >
-      {general && (
-        <p class="note danger" role="alert">
-          <Icon name="warning" />
-          {general}
-        </p>
+      {summary && (
+        <Note icon="warning" tone="danger">
+          {summary}
+        </Note>
       )}
       <input type="hidden" name="key" value={formKey} />
-      <Field
+      <InputField
         {...field('name')}
         label={join.name}
         input={{ autocomplete: 'name', autocapitalize: 'words', spellcheck: false }}
       />
-      <Field
+      <InputField
         {...field('phone')}
+        required
         label={join.phone}
         hint={fill(join.phoneHint, { country: countryName, code: callingCode(country) })}
-        input={{ type: 'tel', autocomplete: 'tel', required: true }}
+        input={{ type: 'tel', autocomplete: 'tel' }}
       />
-      <Field
+      <InputField
         {...field('partySize')}
         label={join.partySize}
         input={{ inputmode: 'numeric', autocomplete: 'off', class: 'count' }}
         before={<StepButton step={-1} label={join.fewer} />}
         after={<StepButton step={1} label={join.more} />}
       />
-      {geofenceM > 0 && !general && (
-        <p class="note brand">
-          <Icon name="pin" />
+      {liveFields(location).map((definition) => (
+        <CustomField
+          key={definition.id}
+          {...field(answerName(definition.id))}
+          words={join}
+          definition={definition}
+        />
+      ))}
+      {waiverText && (
+        <>
+          <h3 class="section-title">{words.waiver.title}</h3>
+          <WaiverField {...field('signature')} words={words.waiver} text={waiverText} sent={sent} />
+        </>
+      )}
+      {geofenceM > 0 && (
+        <Note icon="pin" tone="brand">
           {fill(join.nearbyOnly, { radius: wordDistance(language, country, geofenceM) })}
-        </p>
+        </Note>
       )}
       <button type="submit" class="button">
         {join.submit}

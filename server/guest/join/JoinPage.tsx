@@ -1,12 +1,22 @@
 import { STARTING_PACE, waitRange } from '@turnlark/rules/line/quotes';
 import type { VNode } from 'preact';
 import type { LocationRow } from '../../src/db/models/locations';
+import { Note } from '../page/Note';
 import { Shell } from '../page/Shell';
 import { wordRange } from '../page/words';
+import type { Closure } from './closure';
 import { JoinForm, type JoinFormProps } from './JoinForm';
 
-export function JoinPage(props: JoinFormProps & { location: LocationRow }): VNode {
-  const { words, location } = props;
+export interface JoinPageProps extends JoinFormProps {
+  location: LocationRow;
+  /** The line closed while the form was being filled in. */
+  closure: Closure | null;
+  /** The form holds this browser's last visit. */
+  remembered?: boolean;
+}
+
+export function JoinPage(props: JoinPageProps): VNode {
+  const { words, location, closure, remembered } = props;
   const { ranked = 0, pace = STARTING_PACE } = location.tally ?? {};
   const range = waitRange(ranked + 1, pace, location);
   return (
@@ -25,6 +35,21 @@ export function JoinPage(props: JoinFormProps & { location: LocationRow }): VNod
       </dl>
       <section class="card stack">
         <h2>{words.join.title}</h2>
+        {closure && (
+          <Note icon="clock" tone="warning">
+            <strong>{words.notices[closure.reason].title}</strong>
+            {closure.reopens && <strong>{closure.reopens}</strong>}
+            {words.join.keptForLater}
+          </Note>
+        )}
+        {remembered && (
+          <form class="note brand remembered" method="post">
+            {words.join.remembered}
+            <button class="text-button" name="forget" value="me">
+              {words.join.forget}
+            </button>
+          </form>
+        )}
         <JoinForm {...props} />
       </section>
     </Shell>

@@ -1,114 +1,101 @@
 import { checkGeofence } from '@turnlark/rules/geofence';
 import { LIMITS } from '@turnlark/rules/limits';
-import { whyClosed } from '@turnlark/rules/line/opening';
-import { Refusal, REFUSAL_STATUS } from '@turnlark/rules/refusal';
+import { REFUSAL_STATUS } from '@turnlark/rules/refusal';
 import { selfJoinSchema } from '@turnlark/rules/schemas/entry';
 import { parseInput } from '@turnlark/rules/schemas/parse';
-import express, { Router, type Response } from 'express';
+import { toInstant } from '@turnlark/rules/time';
+import cookieParser from 'cookie-parser';
+import { Router, type Response } from 'express';
 import type { ServerContext } from '../../src/context';
-import type { Database } from '../../src/db/database';
-import type { LocationRow } from '../../src/db/models/locations';
-import { asRefusal, statusOf } from '../../src/http/errors';
-import { wordProblem } from '../../src/http/wordProblem';
-import { sharedLimiter } from '../../src/limits/limiter';
-import { isLinkToken } from '../linkToken';
+import { readForm, refusePost, type RefusedPost } from '../form/posts';
+import type { SentForm } from '../form/state';
 import { sendNotice } from '../page/sendNotice';
 import { sendPage } from '../page/sendPage';
 import { fill, type Words } from '../page/words';
+import { signatureFromForm } from '../waiver/sentSignature';
+import { answersFromForm } from './answers';
+import { closureOf } from './closure';
 import { wordGeofenceRefusal } from './distances';
-import type { FormErrors, SentForm } from './JoinForm';
+import { findLocation } from './findLocation';
+import { countJoin } from './joinLimit';
 import { joinLine, newFormKey } from './joinLine';
-import { JoinPage } from './JoinPage';
+import { JoinPage, type JoinPageProps } from './JoinPage';
+import { forgetVisit, recallVisit, rememberVisit } from './lastVisit';
 
-interface Visit {
-  words: Words;
-  location: LocationRow;
-  sent: SentForm;
-  source: 'qr' | 'link';
-}
-
-async function findLocation(db: Database, publicSlug: string): Promise<LocationRow> {
-  const location =
-    isLinkToken(publicSlug) && (await db.Location.findOne({ where: { publicSlug }, raw: true }));
-  if (!location) throw new Refusal('missing', 'notFound');
-  return location;
-}
-
-function sendForm(
-  response: Response,
-  { words, location, sent }: Omit<Visit, 'source'>,
-  errors: FormErrors = {},
-): void {
+function sendForm(response: Response, props: Omit<JoinPageProps, 'formKey'>): void {
+  const { words, location } = props;
   sendPage(response, {
     language: words.language,
     title: `${words.join.title} · ${location.name}`,
     script: 'join',
-    content: <JoinPage {...{ words, location, sent, errors }} formKey={newFormKey()} />,
+    content: <JoinPage {...props} formKey={newFormKey()} />,
   });
 }
 
-function wordRefusal(refusal: Refusal | undefined): FormErrors {
-  if (!refusal?.fields) return { general: wordProblem(refusal?.problem ?? { code: 'unexpected' }) };
-  const fields = Object.entries(refusal.fields);
-  return {
-    fields: Object.fromEntries(fields.map(([name, problem]) => [name, wordProblem(problem)])),
-  };
-}
-
-async function answerJoin(context: ServerContext, response: Response, visit: Visit): Promise<void> {
-  const { words, location, sent, source } = visit;
-  const input = parseInput(selfJoinSchema, sent, location);
+/** Answers a join that works. One that does not is returned or thrown, to go back to its form. */
+async function tryJoin(
+  context: ServerContext,
+  response: Response,
+  { words, location, sent }: Pick<JoinPageProps, 'words' | 'location' | 'sent'>,
+): Promise<RefusedPost | void> {
+  const { ip, query } = response.req;
+  const fields = answersFromForm(location.fields, sent);
+  const signature = signatureFromForm(sent);
+  const input = parseInput(selfJoinSchema, { ...sent, fields, signature }, location);
 
   const outside = checkGeofence(location, sent);
   if (outside) {
     const general = wordGeofenceRefusal(words, location, outside);
-    return sendForm(response.status(REFUSAL_STATUS.forbidden), visit, { general });
+    return { status: REFUSAL_STATUS.forbidden, errors: { general } };
   }
 
-  const limit = { name: 'joins', max: location.joinsPerAddress, windowMin: LIMITS.joinWindowMin };
-  const usage = await sharedLimiter(context, limit).take(`${location.id} ${response.req.ip}`);
+  const usage = await countJoin(context, location, ip);
   if (!usage.allowed) {
-    response
-      .status(REFUSAL_STATUS.throttled)
-      .set('Retry-After', String(Math.ceil(usage.retryInMs / 1000)));
-    return sendForm(response, visit, { general: fill(words.join.tooMany, limit) });
+    response.set('Retry-After', String(Math.ceil(usage.retryInMs / 1000)));
+    const limit = { max: location.joinsPerAddress, windowMin: LIMITS.joinWindowMin };
+    return {
+      status: REFUSAL_STATUS.throttled,
+      errors: { general: fill(words.join.tooMany, limit) },
+    };
   }
 
-  const guestUrl = await joinLine(
-    context.line,
-    location.id,
-    { type: 'selfJoin', input, source },
-    sent.key,
-  );
-  if (guestUrl) response.redirect(303, guestUrl);
-  else sendNotice(response, words, 'repeated', location.name);
+  const command = { type: 'selfJoin', input, source: query.via === 'qr' ? 'qr' : 'link' } as const;
+  const guestUrl = await joinLine(context.line, location.id, command, sent.key);
+  if (!guestUrl) return sendNotice(response, words, 'repeated', location.name);
+  rememberVisit(response, location, guestUrl);
+  response.redirect(303, guestUrl);
 }
 
 export function joinRoutes(context: ServerContext, words: Words): Router {
-  const router = Router().use(express.urlencoded());
+  const { db, log, parts } = context;
+  const router = Router();
 
-  router.get('/:slug', async (request, response) => {
-    const location = await findLocation(context.db, request.params.slug);
-    const closed = whyClosed(location);
-    if (closed) sendNotice(response, words, closed, location.name);
-    else sendForm(response, { words, location, sent: {} });
+  router.get('/:slug', cookieParser(), async (request, response) => {
+    const location = await findLocation(db, request.params.slug);
+    const closure = closureOf(words, location, toInstant(parts.clock()));
+    if (closure) return sendNotice(response, words, closure.reason, location.name, closure.reopens);
+    const last = await recallVisit(db, request, location);
+    const form = { sent: last ?? {}, errors: {}, remembered: Boolean(last) };
+    sendForm(response, { words, location, closure, ...form });
   });
 
-  router.post('/:slug', async (request, response) => {
-    const visit: Visit = {
-      words,
-      location: await findLocation(context.db, request.params.slug),
-      sent: { ...(request.body as SentForm | undefined) },
-      source: request.query.via === 'qr' ? 'qr' : 'link',
-    };
-    try {
-      await answerJoin(context, response, visit);
-    } catch (err) {
-      // Even a fault of ours keeps what the guest typed.
-      const refusal = asRefusal(err);
-      if (statusOf(refusal) >= 500) context.log.error({ err }, 'A guest could not join');
-      sendForm(response.status(statusOf(refusal)), visit, wordRefusal(refusal));
+  router.post('/:slug', readForm, async (request, response) => {
+    const location = await findLocation(db, request.params.slug);
+    const sent = { ...(request.body as SentForm | undefined) };
+    if (sent.forget) {
+      forgetVisit(response, location);
+      return response.redirect(303, request.originalUrl);
     }
+
+    const visit = { words, location, sent };
+    const refused = await tryJoin(context, response, visit).catch((error: unknown) =>
+      refusePost(log, error),
+    );
+    if (!refused) return;
+    const closure = closureOf(words, location, toInstant(parts.clock()));
+    // The page words a closed line itself, and not as the guest's mistake.
+    const errors = closure && refused.status === REFUSAL_STATUS.conflict ? {} : refused.errors;
+    sendForm(response.status(refused.status), { ...visit, closure, errors });
   });
 
   return router;

@@ -10,6 +10,8 @@ const EMBLEMS: Record<NoticeName, Emblem> = {
   repeated: { icon: 'message', tone: 'success' },
   linePaused: { icon: 'clock', tone: 'warning' },
   lineClosed: { icon: 'clock', tone: 'neutral' },
+  outsideHours: { icon: 'calendar', tone: 'brand' },
+  lineFull: { icon: 'group', tone: 'warning' },
   unknownLink: { icon: 'unlink', tone: 'neutral' },
   unreadable: { icon: 'warning', tone: 'warning' },
   fault: { icon: 'warning', tone: 'warning' },
@@ -21,6 +23,7 @@ export function sendNotice(
   words: Words,
   name: NoticeName,
   heading = 'Turnlark',
+  keyFact?: string,
 ): void {
   const notice: { title: string; body: string; action?: string } = words.notices[name];
   sendPage(response, {
@@ -29,7 +32,9 @@ export function sendNotice(
     content: (
       <Shell heading={heading}>
         <section class="card">
-          <Headline {...EMBLEMS[name]} title={notice.title} body={notice.body} />
+          <Headline {...EMBLEMS[name]} title={notice.title} body={notice.body}>
+            {keyFact && <p class="key-fact">{keyFact}</p>}
+          </Headline>
         </section>
         {notice.action && (
           <a class="button outline" href={response.req.originalUrl}>

@@ -32,7 +32,7 @@ export function CancelPlace({ words, roomPath, startAsking }: CancelPlaceProps):
     );
 
   return (
-    <section class="card stack question" aria-labelledby="question">
+    <section class="card stack question danger" aria-labelledby="question">
       <div>
         <h2 id="question">{words.question}</h2>
         <p>{words.warning}</p>

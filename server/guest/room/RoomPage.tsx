@@ -1,10 +1,11 @@
 import { formatInZone } from '@turnlark/rules/time';
 import type { Instant } from '@turnlark/rules/types/entry';
 import type { VNode } from 'preact';
-import { Shell } from '../page/Shell';
+import { Icon } from '../page/Icon';
 import { fill } from '../page/words';
-import { CancelPlace } from './CancelPlace';
-import { Standing, type StandingProps } from './Standing';
+import { Replies, type RepliesProps } from './Replies';
+import { Room, type RoomProps } from './Room';
+import type { StandingProps } from './Standing';
 
 export interface Freshness {
   /** "still" is the page as the server drew it. */
@@ -12,11 +13,11 @@ export interface Freshness {
   updatedAt: Instant;
 }
 
-export interface RoomPageProps extends StandingProps {
-  roomPath: string;
+export interface RoomPageProps extends RoomProps, RepliesProps {
   joinPath: string;
-  askToCancel: boolean;
   freshness: Freshness;
+  /** Whether the page chimes when the guest is called. Only its script can offer that. */
+  ringer?: { on: boolean; toggle: () => void };
 }
 
 /** Link previews show this, so it never names the guest. */
@@ -41,31 +42,22 @@ function FreshnessLine({ words, state, freshness, roomPath }: RoomPageProps): VN
 
 /** Drawn by the server, then kept live by the browser. */
 export function RoomPage(props: RoomPageProps): VNode {
-  const { words, state, roomPath, joinPath, askToCancel } = props;
-  const { name, partySize, ticket, stage, spot } = state.entry;
-  const details = [
-    name,
-    fill(words.room.party, { size: partySize }),
-    ticket !== null && fill(words.room.ticket, { ticket }),
-  ];
+  const { words, state, joinPath, ringer } = props;
+  const { stage } = state.entry;
   return (
-    <Shell heading={state.venue.name} subheading={details.filter(Boolean).join(' · ')}>
-      <section class="card standing" data-stage={stage} aria-live="polite">
-        <Standing words={words} state={state} />
-      </section>
-      {(spot || stage === 'upcoming') && (
-        <CancelPlace
-          words={spot ? words.room.cancelPlace : words.room.cancelBooking}
-          roomPath={roomPath}
-          startAsking={askToCancel}
-        />
-      )}
+    <Room {...props} replies={<Replies {...props} />}>
       {(stage === 'cancelled' || stage === 'no_show') && (
         <a class="button outline" href={joinPath}>
           {words.room.joinAgain}
         </a>
       )}
+      {ringer && stage === 'waiting' && !state.venue.longTerm && (
+        <button class="text-button ringer" aria-pressed={ringer.on} onClick={ringer.toggle}>
+          <Icon name={ringer.on ? 'check' : 'sound'} />
+          {words.room.ring}
+        </button>
+      )}
       <FreshnessLine {...props} />
-    </Shell>
+    </Room>
   );
 }

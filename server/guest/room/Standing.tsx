@@ -100,7 +100,7 @@ export function Standing({ words, state }: StandingProps): VNode | null {
           <p class="key-fact">{fill(words.room.ticket, { ticket })}</p>
         )}
       </Headline>
-      {isCalled && <Progress words={words} at="turn" />}
+      {stage === 'confirmed' && <Progress words={words} at="turn" />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { EntryStatus } from '@turnlark/rules/types/entry';
 import type { Pace } from '@turnlark/rules/types/line';
 import type { Database } from '../../src/db/database';
 import { POSITION_SQL } from '../../src/line/positions';
+import { GUEST_PATHS } from '../../src/links';
 import { isLinkToken } from '../linkToken';
 import {
   OWN_ENTRY_SOURCES,
@@ -29,6 +30,7 @@ export interface GuestLink {
   entryId: string;
   locationId: string;
   status: EntryStatus;
+  waiverPending: boolean;
   publicSlug: string;
 }
 
@@ -49,11 +51,15 @@ interface SnapshotRow extends Omit<LineHead, 'locationId'> {
   guests: (OwnEntrySource & { token: string; position: number | null })[] | null;
 }
 
+export function roomPathOf({ token }: GuestLink): string {
+  return `${GUEST_PATHS.waitingRoom}/${token}`;
+}
+
 export async function findGuestLink(db: Database, token: unknown): Promise<GuestLink | undefined> {
   if (!isLinkToken(token)) return undefined;
   const [link] = await db.rows<GuestLink>(
     `SELECT guest_token AS token, entries.id AS "entryId", location_id AS "locationId", status,
-       public_slug AS "publicSlug"
+       waiver_pending AS "waiverPending", public_slug AS "publicSlug"
      FROM entries JOIN locations ON locations.id = location_id WHERE guest_token = $1`,
     [token],
   );

@@ -1,50 +1,34 @@
-import { isAwaitingTurn } from '@turnlark/rules/line/order';
-import { Refusal } from '@turnlark/rules/refusal';
+import { renderRichText } from '@turnlark/rules/richText';
 import { toInstant } from '@turnlark/rules/time';
 import { Router } from 'express';
 import type { ServerContext } from '../../src/context';
-import type { LineWriter } from '../../src/line/types';
 import { GUEST_PATHS } from '../../src/links';
+import { findLocation } from '../join/findLocation';
 import { sendPage } from '../page/sendPage';
 import type { Words } from '../page/words';
-import { findGuestLink, readRooms, type GuestLink } from './queries';
+import { GUEST_ACTIONS } from './guestActions';
+import { findGuestLink, readRooms, roomPathOf } from './queries';
 import { RoomPage, roomTitle, type RoomPageProps } from './RoomPage';
 
-function roomPath({ token }: GuestLink): string {
-  return `${GUEST_PATHS.waitingRoom}/${token}`;
-}
-
-/** A page that is out of date cancels nothing: the guest is shown where things stand instead. */
-async function cancelIfWaiting(line: LineWriter, link: GuestLink): Promise<void> {
-  if (!isAwaitingTurn(link)) return;
-  try {
-    await line.write({
-      locationId: link.locationId,
-      command: {
-        type: 'act',
-        entryId: link.entryId,
-        input: { action: 'cancel', expectedStatus: link.status },
-      },
-      actor: 'guest',
-    });
-  } catch (error) {
-    if (!(error instanceof Refusal && error.kind === 'conflict')) throw error;
-  }
-}
-
-export function roomRoutes({ db, line, parts }: ServerContext, words: Words): Router {
+export function roomRoutes(context: ServerContext, words: Words): Router {
+  const { db, parts } = context;
   const router = Router();
 
   router.get('/:token', async (request, response, next) => {
     const link = await findGuestLink(db, request.params.token);
     if (!link) return next();
-    const state = (await readRooms(db, link.locationId, [link.token]))?.rooms.get(link.token);
+    const [location, snapshot] = await Promise.all([
+      findLocation(db, link.publicSlug),
+      readRooms(db, link.locationId, [link.token]),
+    ]);
+    const state = snapshot?.rooms.get(link.token);
     if (!state) return next();
 
     const props: RoomPageProps = {
       state,
       words: { language: words.language, wait: words.wait, room: words.room },
-      roomPath: roomPath(link),
+      contentHtml: renderRichText(location.waitingRoomMd),
+      roomPath: roomPathOf(link),
       joinPath: `${GUEST_PATHS.join}/${link.publicSlug}`,
       askToCancel: request.query.ask === 'cancel',
       freshness: { connection: 'still', updatedAt: toInstant(parts.clock()) },
@@ -58,12 +42,14 @@ export function roomRoutes({ db, line, parts }: ServerContext, words: Words): Ro
     });
   });
 
-  router.post('/:token/cancel', async (request, response, next) => {
-    const link = await findGuestLink(db, request.params.token);
-    if (!link) return next();
-    await cancelIfWaiting(line, link);
-    response.redirect(303, roomPath(link));
-  });
+  for (const [name, action] of Object.entries(GUEST_ACTIONS)) {
+    router.post(`/:token/${name}`, async (request, response, next) => {
+      const link = await findGuestLink(db, request.params.token);
+      if (!link) return next();
+      await action(context, link);
+      response.redirect(303, roomPathOf(link));
+    });
+  }
 
   return router;
 }

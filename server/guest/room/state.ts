@@ -10,7 +10,10 @@ export type Venue = Pick<LocationSettings, 'name' | 'tz' | 'defaultServiceMin' |
 export type Spot = Pick<Entry, 'priority' | 'sortKey'>;
 
 /** What a guest may see of their own entry. */
-export interface OwnEntry extends Pick<Entry, 'name' | 'partySize' | 'ticket' | 'appointmentAt'> {
+export interface OwnEntry extends Pick<
+  Entry,
+  'name' | 'partySize' | 'ticket' | 'appointmentAt' | 'extraTimeMin' | 'waiverPending'
+> {
   stage: EntryStatus | 'upcoming';
   getsTexts: boolean;
   /** Null outside the ranked line. */
@@ -31,6 +34,8 @@ export const OWN_ENTRY_SOURCES = [
   'partySize',
   'ticket',
   'appointmentAt',
+  'extraTimeMin',
+  'waiverPending',
   'status',
   'joinedAt',
   'phone',
@@ -46,6 +51,8 @@ export function ownEntry(entry: OwnEntrySource): OwnEntry {
     partySize: entry.partySize,
     ticket: entry.ticket,
     appointmentAt: entry.appointmentAt,
+    extraTimeMin: entry.extraTimeMin,
+    waiverPending: entry.waiverPending,
     stage: isUpcoming(entry) ? 'upcoming' : entry.status,
     getsTexts: entry.phone !== null && !entry.optedOut,
     spot: isRanked(entry) ? { priority: entry.priority, sortKey: entry.sortKey } : null,

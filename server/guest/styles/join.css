@@ -25,18 +25,26 @@
 
 .field {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 6px;
 }
-.field label {
+.field label,
+.label {
   color: var(--text-secondary);
   font-size: 0.875rem;
   font-weight: 600;
 }
+.optional {
+  color: var(--text-muted);
+  font-weight: 400;
+}
 .control {
+  position: relative;
   display: flex;
   gap: 8px;
 }
-.control input {
+.control input,
+.control select {
   width: 100%;
   min-width: 0;
   min-height: 48px;
@@ -46,6 +54,21 @@
   background: var(--surface);
   color: inherit;
   outline-offset: -1px;
+  appearance: none;
+  scroll-margin: 96px;
+}
+.control ::-webkit-date-and-time-value {
+  text-align: start;
+}
+.control select {
+  padding-inline-end: 40px;
+  text-overflow: ellipsis;
+}
+select + .icon {
+  position: absolute;
+  top: calc(50% - 0.625em);
+  right: 14px;
+  pointer-events: none;
 }
 .control .count {
   font-weight: 600;
@@ -65,6 +88,29 @@
   color: var(--brand);
   font-size: 1.125rem;
   cursor: pointer;
+}
+.tick {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  cursor: pointer;
+}
+.tick input {
+  flex: none;
+  width: 24px;
+  height: 24px;
+  accent-color: var(--button);
+}
+.remembered {
+  align-items: center;
+  justify-content: space-between;
+  padding-block: 6px;
+  padding-inline-end: 4px;
+}
+.remembered button {
+  flex: none;
+  text-decoration: underline;
 }
 .error {
   display: flex;

@@ -22,8 +22,14 @@ body {
   overflow-wrap: anywhere;
   -webkit-text-size-adjust: 100%;
 }
+fieldset {
+  min-width: 0;
+  padding: 0;
+  border: 0;
+}
 button,
-input {
+input,
+select {
   font: inherit;
   touch-action: manipulation;
 }
@@ -96,6 +102,9 @@ main {
   color: var(--ink);
   font-size: 0.875rem;
 }
+.note strong {
+  display: block;
+}
 .note .icon {
   width: 1.45em;
   height: 1.45em;
@@ -123,6 +132,21 @@ main {
   background: none;
   color: var(--ink, var(--button));
 }
+.button:disabled {
+  pointer-events: none;
+}
+.text-button {
+  min-height: 44px;
+  padding: 0 10px;
+  border: 0;
+  border-radius: 10px;
+  background: none;
+  color: var(--button);
+  font-size: 0.875rem;
+  font-weight: 600;
+  cursor: pointer;
+}
+.text-button:active,
 .button:active,
 .step:active {
   opacity: 0.75;

@@ -6,6 +6,7 @@
   --on-button: #ffffff;
   --page: #fafafa;
   --surface: #ffffff;
+  --subtle: #f5f5f5;
   --text: #212121;
   --text-secondary: #424242;
   --text-muted: #616161;
@@ -13,6 +14,7 @@
   --input-border: #8a8a8a;
   --neutral-tint: #eeeeee;
   --success: #2e7d32;
+  --on-success: #ffffff;
   --success-tint: #e8f5e9;
   --warning: #b45300;
   --warning-tint: #fff3e0;
@@ -30,6 +32,7 @@
     --on-button: #00251f;
     --page: #121212;
     --surface: #1e1e1e;
+    --subtle: #2a2a2a;
     --text: #ffffff;
     --text-secondary: #e0e0e0;
     --text-muted: #bdbdbd;
@@ -37,6 +40,7 @@
     --input-border: #757575;
     --neutral-tint: #2e2e2e;
     --success: #81c784;
+    --on-success: #121212;
     --success-tint: #1b3520;
     --warning: #ffd54f;
     --warning-tint: #3a2e00;
@@ -54,8 +58,7 @@
   --ink: var(--text-secondary);
   --tint: var(--neutral-tint);
 }
-.success,
-.calling {
+.success {
   --ink: var(--success);
   --tint: var(--success-tint);
 }

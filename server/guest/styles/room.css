@@ -64,26 +64,24 @@
   font-weight: 600;
 }
 
-.standing[data-stage='notified'] {
-  background: var(--success-tint);
-  box-shadow:
-    inset 0 0 0 2px var(--success),
-    var(--shadow);
+.replies {
+  display: grid;
+  gap: 12px;
 }
-.calling h2 {
-  font-size: 2.125rem;
+.ringer {
+  display: flex;
+  align-items: center;
+  justify-self: center;
+  gap: 8px;
+  margin-bottom: -12px;
+  padding-inline: 16px;
 }
-.calling .emblem {
-  background: var(--ink);
-  color: var(--tint);
-}
-.calling .icon {
-  transform-origin: top;
-  animation: ring 1.2s 4;
+.ringer[aria-pressed='true'] {
+  background: var(--brand-tint);
 }
 
 .question {
-  border: 2px solid var(--danger);
+  border: 2px solid var(--ink);
   color: var(--text-secondary);
 }
 .question h2 {
@@ -127,18 +125,4 @@
 .reconnecting span::before {
   border: 2px solid;
   background: none;
-}
-
-@keyframes ring {
-  10%,
-  30% {
-    transform: rotate(14deg);
-  }
-  20%,
-  40% {
-    transform: rotate(-14deg);
-  }
-  50% {
-    transform: none;
-  }
 }

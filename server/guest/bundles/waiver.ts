@@ -1,0 +1,3 @@
+import { startSignature } from '../browser/signature';
+
+startSignature();

@@ -1,0 +1,36 @@
+import type { VNode } from 'preact';
+import { Icon } from '../page/Icon';
+import { CancelPlace } from './CancelPlace';
+import type { StandingProps } from './Standing';
+
+export interface RepliesProps extends StandingProps {
+  roomPath: string;
+  askToCancel: boolean;
+}
+
+/** What a guest who still awaits their turn can tell the staff. Each button is a plain form. */
+export function Replies({ words: { room }, state, roomPath, askToCancel }: RepliesProps): VNode {
+  const { stage, spot } = state.entry;
+  return (
+    <div class={stage === 'notified' ? 'replies card' : 'replies'}>
+      {stage === 'notified' && (
+        <form action={`${roomPath}/confirm`} method="post">
+          <button class="button">
+            <Icon name="walk" />
+            {room.onMyWay}
+          </button>
+        </form>
+      )}
+      {spot && (
+        <form action={`${roomPath}/more-time`} method="post">
+          <button class="button outline">{room.moreTime}</button>
+        </form>
+      )}
+      <CancelPlace
+        words={spot ? room.cancelPlace : room.cancelBooking}
+        roomPath={roomPath}
+        startAsking={askToCancel}
+      />
+    </div>
+  );
+}
