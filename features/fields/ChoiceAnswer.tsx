@@ -16,7 +16,9 @@ interface Props extends FieldProps {
 /** One tap for a few options, a searchable list for many. An optional choice can be taken back. */
 export function ChoiceAnswer({ question, value, onChange, ...words }: Props): ReactElement {
   const { t } = useTranslation('fields');
-  const options = question.options.map((option) => ({ value: option, label: option }));
+  // An earlier answer stands, even if it is no longer on offer.
+  const offered = new Set(value ? [...question.options, value] : question.options);
+  const options = [...offered].map((option) => ({ value: option, label: option }));
   if (options.length > MOST_CHIPS) {
     const blank = value && !question.required ? [{ value: '', label: t('noAnswer') }] : [];
     return <Select {...words} options={[...blank, ...options]} value={value} onChange={onChange} />;

@@ -5,11 +5,18 @@ import type { FieldValues, Path } from 'react-hook-form';
 import type { Binding } from '@/components/form/useBinding';
 import { AnswerField } from './AnswerField';
 
+export interface QuestionsProps<Typed extends FieldValues, Clean> extends Pick<
+  Binding<Typed, Clean>,
+  'control'
+> {
+  location: Pick<Location, 'fields'>;
+}
+
 /** A location's own questions, bound to the form's `fields`. The parent spaces them. */
 export function CustomFields<Typed extends FieldValues, Clean>({
   control,
   location,
-}: Pick<Binding<Typed, Clean>, 'control'> & { location: Pick<Location, 'fields'> }): ReactElement {
+}: QuestionsProps<Typed, Clean>): ReactElement {
   return (
     <>
       {liveFields(location).map((question) => (

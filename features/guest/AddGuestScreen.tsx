@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goBack } from '@/components/layout/goBack';
 import { showToast } from '@/components/ui/showToast';
+import { answerDraft } from '@/features/fields/answerDraft';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useLine } from '@/features/sync/useLine';
 import { useLineActions } from '@/features/sync/useLineActions';
@@ -44,7 +45,11 @@ export function AddGuestScreen(): ReactElement {
     <GuestForm
       band={{ title: t('form.addTitle'), subtitle: outlook }}
       bookingBand={{ title: t('form.bookTitle'), subtitle: location.name }}
-      draft={{ ...NEW_GUEST, appointmentAt: isIsoTime(at) ? at : null }}
+      draft={{
+        ...NEW_GUEST,
+        fields: answerDraft(location),
+        appointmentAt: isIsoTime(at) ? at : null,
+      }}
       onSave={save}
     />
   );

@@ -31,14 +31,19 @@ function shownStatus(entry: Entry, now: Instant): ShownStatus {
 
 /** The kind of visit, its status and anything unusual about it. The parent lays them out. */
 export function EntryBadges({ entry }: { entry: Entry }): ReactElement {
-  const { t } = useTranslation(['guest', 'waitlist']);
+  const { t } = useTranslation(['guest', 'waitlist', 'fields']);
   const localTime = useLocalTime();
   const status = shownStatus(entry, useServerNow());
   const ended = endedAt(entry);
   const hasExtraTime = entry.extraTimeMin > 0 && isAwaitingTurn(entry);
+  const mustSign = entry.waiverPending && !ended;
   // A narrow row shows only the first badges, so what is unusual goes before what is routine.
-  const hasNews = hasExtraTime || status === 'late' || (entry.picked && !ended);
-  const isStatusLast = hasNews && status === 'waiting';
+  const hasNews =
+    hasExtraTime ||
+    status === 'late' ||
+    (entry.picked && !ended) ||
+    (mustSign && status !== 'booked');
+  const isStatusLast = status === 'booked' ? mustSign : hasNews && status === 'waiting';
   const statusBadge = <Badge tone={TONES[status]} label={t(`status.${status}`)} />;
   const kindBadge = entry.appointmentAt ? (
     <Badge tone="brand" icon={CalendarLine} label={localTime(entry.appointmentAt)} />
@@ -50,6 +55,7 @@ export function EntryBadges({ entry }: { entry: Entry }): ReactElement {
       {!hasNews && kindBadge}
       {!isStatusLast && statusBadge}
       {ended && <Badge label={localTime(ended)} />}
+      {mustSign && <Badge tone="warning" label={t('fields:waiver.pending')} />}
       {hasExtraTime && (
         <Badge tone="warning" label={t('extraTime', { minutes: entry.extraTimeMin })} />
       )}

@@ -12,6 +12,7 @@ import WhatsappLine from 'react-native-remix-icon/src/icons/WhatsappLine';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Answers } from '@/features/fields/Answers';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { themedStyles } from '@/theme/themedStyles';
 import { ActionTiles } from './ActionTiles';
@@ -34,7 +35,7 @@ interface Props {
 export function GuestCard({ entry, position, isPending, guestUrl }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('guest');
-  const { country } = useCurrentLocation();
+  const { country, fields } = useCurrentLocation();
   const waited = useTimeWaited(entry);
   const { name, ticket, phone, notes } = entry;
   return (
@@ -70,6 +71,7 @@ export function GuestCard({ entry, position, isPending, guestUrl }: Props): Reac
         </View>
       )}
       {!entry.anonymized && <ActionTiles entry={entry} guestUrl={guestUrl} />}
+      <Answers fields={fields} answers={entry.fields} />
     </Card>
   );
 }

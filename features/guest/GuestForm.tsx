@@ -1,5 +1,6 @@
+import { liveFields } from '@turnlark/rules/fields';
 import { LIMITS } from '@turnlark/rules/limits';
-import { isAwaitingTurn } from '@turnlark/rules/line/order';
+import { isAwaitingTurn, isLive } from '@turnlark/rules/line/order';
 import { normalizePhone } from '@turnlark/rules/phones';
 import { newEntrySchema, type NewEntry } from '@turnlark/rules/schemas/entry';
 import type { Entry } from '@turnlark/rules/types/entry';
@@ -15,9 +16,13 @@ import { UnsavedGuard } from '@/components/form/UnsavedGuard';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import type { BandProps } from '@/components/layout/Band';
 import { FormPage } from '@/components/layout/FormPage';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { AnswersError } from '@/features/fields/AnswersError';
+import { CustomFields } from '@/features/fields/CustomFields';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
+import { WaiverField } from '@/features/waiver/WaiverField';
 import { CountryPrefix } from './CountryPrefix';
 import type { GuestDraft } from './guestDraft';
 import { NameField } from './NameField';
@@ -36,9 +41,10 @@ interface Props {
 }
 
 export function GuestForm({ band, bookingBand, draft, entry, onSave }: Props): ReactElement {
-  const { t } = useTranslation(['guest', 'common']);
-  const { country, whatsappEnabled } = useCurrentLocation();
-  const form = useSchemaForm(newEntrySchema, draft, { country });
+  const { t } = useTranslation(['guest', 'common', 'fields']);
+  const location = useCurrentLocation();
+  const { country, whatsappEnabled, waiverText } = location;
+  const form = useSchemaForm(newEntrySchema, draft, { ...location, storedAnswers: entry?.fields });
   const { control } = form;
   const { isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const [phone, noPhone, appointmentAt] = useWatch({
@@ -61,6 +67,7 @@ export function GuestForm({ band, bookingBand, draft, entry, onSave }: Props): R
   const footer = (
     <>
       <FormError control={control} />
+      <AnswersError control={control} location={location} />
       <Button label={t('common:save')} busy={isSaving} onPress={submit} />
     </>
   );
@@ -121,6 +128,19 @@ export function GuestForm({ band, bookingBand, draft, entry, onSave }: Props): R
             onSubmitEditing={undefined}
           />
         </Card>
+        {liveFields(location).length > 0 && (
+          <Card title={t('fields:title')}>
+            <CustomFields control={control} location={location} />
+          </Card>
+        )}
+        {waiverText !== '' && (!entry || (entry.waiverPending && isLive(entry))) && (
+          <Card title={t('fields:waiver.title')}>
+            <AppText variant="caption" color="textMuted">
+              {t('fields:waiver.later')}
+            </AppText>
+            <WaiverField control={control} location={location} />
+          </Card>
+        )}
       </SubmitContext>
       <UnsavedGuard control={control} />
     </FormPage>

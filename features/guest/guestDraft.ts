@@ -1,10 +1,12 @@
 import { formatPhone } from '@turnlark/rules/phones';
 import type { EntryEdit, NewEntry } from '@turnlark/rules/schemas/entry';
 import { wallTime } from '@turnlark/rules/time';
-import type { Entry } from '@turnlark/rules/types/entry';
+import type { Entry, FieldAnswers } from '@turnlark/rules/types/entry';
 import type { Location } from '@turnlark/rules/types/location';
 import type { Channel } from '@turnlark/rules/types/message';
+import type { Signature } from '@turnlark/rules/waiver';
 import type { SchemaForm } from '@/components/form/useSchemaForm';
+import { answerDraft } from '@/features/fields/answerDraft';
 
 export const DETAILS = ['phone', 'name', 'partySize', 'channel', 'notes'] as const;
 
@@ -16,6 +18,8 @@ export interface GuestDraft {
   partySize: string;
   channel: Channel;
   notes: string;
+  fields: FieldAnswers;
+  signature: Signature | null;
   /** On the location's clock, as 2027-03-01T19:30. Null for a walk-in. */
   appointmentAt: string | null;
 }
@@ -29,10 +33,13 @@ export const NEW_GUEST: GuestDraft = {
   partySize: '1',
   channel: 'sms',
   notes: '',
+  fields: {},
+  signature: null,
   appointmentAt: null,
 };
 
-export function draftOf(entry: Entry, { country, tz }: Location): GuestDraft {
+export function draftOf(entry: Entry, location: Location): GuestDraft {
+  const { country, tz } = location;
   const { phone, name, partySize, channel, notes, appointmentAt } = entry;
   return {
     phone: phone ? formatPhone(phone, country) : '',
@@ -41,6 +48,8 @@ export function draftOf(entry: Entry, { country, tz }: Location): GuestDraft {
     partySize: String(partySize),
     channel,
     notes,
+    fields: answerDraft(location, entry.fields),
+    signature: null,
     appointmentAt: appointmentAt && wallTime(appointmentAt, tz),
   };
 }
@@ -55,9 +64,17 @@ export function changesTo(opened: Entry, saved: NewEntry, tz: string): EntryEdit
   const changed = ([...DETAILS, 'appointmentAt'] as const).filter(
     (detail) => wanted[detail] !== shown[detail],
   );
-  return Object.fromEntries(
+  const details: EntryEdit = Object.fromEntries(
     changed.map((detail) =>
       wanted[detail] === null ? ['noPhone', true] : [detail, wanted[detail]],
     ),
   );
+  const answers = Object.entries(saved.fields ?? {}).filter(([id, answer]) =>
+    id in opened.fields ? answer !== opened.fields[id] : Boolean(answer),
+  );
+  return {
+    ...details,
+    ...(answers.length > 0 && { fields: Object.fromEntries(answers) }),
+    ...(saved.signature && { signature: saved.signature }),
+  };
 }

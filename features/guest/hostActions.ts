@@ -34,9 +34,14 @@ export const HOST_ACTIONS = {
 
 export type HostAction = keyof typeof HOST_ACTIONS;
 
+/** Such an action is still offered: it leads to the waiver first. */
+export function waitsForWaiver(entry: Entry, action: HostAction, now: Instant): boolean {
+  return whyNot(entry, action, now)?.code === 'waiverPending';
+}
+
 function allowedActions(entry: Entry, now: Instant): HostAction[] {
   return (Object.keys(HOST_ACTIONS) as HostAction[]).filter(
-    (action) => !whyNot(entry, action, now),
+    (action) => !whyNot(entry, action, now) || waitsForWaiver(entry, action, now),
   );
 }
 

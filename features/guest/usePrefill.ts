@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { Prefill } from '@turnlark/rules/types/shift';
 import { useEffect, useRef } from 'react';
+import { answerDraft } from '@/features/fields/answerDraft';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useIsOnline } from '@/features/sync/useIsOnline';
 import { useServices } from '@/services/ServicesContext';
@@ -12,7 +13,7 @@ import { NEW_GUEST, type GuestFormState } from './guestDraft';
  */
 export function usePrefill(form: GuestFormState, phone: string | null): Prefill | null {
   const { api } = useServices();
-  const { id, whatsappEnabled } = useCurrentLocation();
+  const { id, fields, whatsappEnabled } = useCurrentLocation();
   const { watch, getValues, setValue } = form;
   const typed = useRef(new Set<string>());
   const hasFilled = useRef(false);
@@ -41,7 +42,10 @@ export function usePrefill(form: GuestFormState, phone: string | null): Prefill 
     if (!typed.current.has('name')) setValue('name', name);
     if (!typed.current.has('partySize')) setValue('partySize', String(partySize));
     if (!typed.current.has('channel') && whatsappEnabled) setValue('channel', channel);
-  }, [getValues, lastVisit, setValue, whatsappEnabled]);
+    for (const [fieldId, answer] of Object.entries(answerDraft({ fields }, lastVisit?.fields))) {
+      if (!typed.current.has(`fields.${fieldId}`)) setValue(`fields.${fieldId}`, answer);
+    }
+  }, [fields, getValues, lastVisit, setValue, whatsappEnabled]);
 
   return lastVisit;
 }

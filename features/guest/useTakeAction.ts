@@ -1,9 +1,11 @@
 import type { Entry, EntryStatus } from '@turnlark/rules/types/entry';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/showToast';
+import { useEngine } from '@/features/sync/EngineContext';
 import { useLineActions } from '@/features/sync/useLineActions';
+import { askToSign } from '@/features/waiver/askToSign';
 import { guestName } from './guestName';
-import type { HostAction } from './hostActions';
+import { waitsForWaiver, type HostAction } from './hostActions';
 
 export type TakeAction = (entry: Entry, action: HostAction) => void;
 
@@ -21,6 +23,7 @@ function endsVisit(action: HostAction): action is keyof typeof ENDINGS {
 export function useTakeAction(): TakeAction {
   const { t } = useTranslation('guest');
   const actions = useLineActions();
+  const { clock } = useEngine();
 
   function announce(entry: Entry, action: HostAction): void {
     const name = guestName(entry);
@@ -38,6 +41,7 @@ export function useTakeAction(): TakeAction {
   }
 
   return (entry, action) => {
+    if (waitsForWaiver(entry, action, clock.now())) return askToSign(entry, action);
     // First, so that a refusal's toast always replaces this one.
     announce(entry, action);
     void actions.act(entry, action);

@@ -14,9 +14,11 @@ export function wordEvent(
       ? i18n.t('guest:change.time', { from: localTime(from), to: localTime(to) })
       : i18n.t('guest:change.firstTime', { to: localTime(to) });
   }
-  const details = DETAILS.filter((name) => Array.isArray(changed) && changed.includes(name));
-  if (details.length === 0) return i18n.t(`guest:history.${action}`);
-  return i18n.t('guest:change.details', {
+  const has = (name: string): boolean => Array.isArray(changed) && changed.includes(name);
+  const details = ([...DETAILS, 'fields'] as const).filter(has);
+  if (details.length === 0)
+    return i18n.t(has('signature') ? 'guest:change.signed' : `guest:history.${action}`);
+  return i18n.t(has('signature') ? 'guest:change.signedAndDetails' : 'guest:change.details', {
     details: details.map((name) => i18n.t(`guest:detail.${name}`)).join(', '),
   });
 }

@@ -1,10 +1,11 @@
 import { LIMITS } from '@turnlark/rules/limits';
 import type { Location } from '@turnlark/rules/types/location';
 import { waiverVersion, type Signature } from '@turnlark/rules/waiver';
-import { useEffect, useState, type ReactElement } from 'react';
+import { use, useEffect, useState, type ReactElement } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SubmitContext } from '@/components/form/SubmitContext';
 import { wordFieldError, type Binding } from '@/components/form/useBinding';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -25,6 +26,7 @@ export function WaiverField<Typed extends FieldValues, Clean>({
 }): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation('fields', { keyPrefix: 'waiver' });
+  const submit = use(SubmitContext);
   const [method, setMethod] = useState<(typeof METHODS)[number]>('draw');
   const { field, fieldState } = useController({ control, name: 'signature' as Path<Typed> });
   const { ref: register, value, onChange } = field;
@@ -79,6 +81,7 @@ export function WaiverField<Typed extends FieldValues, Clean>({
           label={t('typedName')}
           value={signature && 'typedName' in signature ? signature.typedName : ''}
           onChangeText={(typedName) => sign(typedName.trim() ? { typedName } : null)}
+          onSubmitEditing={() => submit?.()}
           maxLength={LIMITS.nameLength}
           autoCapitalize="words"
           autoComplete="off"

@@ -47,3 +47,21 @@ test('4. Reply confirm', async ({ staffPage: page, business, server }) => {
   await button(page, 'Open Ana').click();
   await expect(messages(page).getByText('Y', { exact: true })).toBeVisible();
 });
+
+test('5. Prefill', async ({ staffPage: page, business }) => {
+  const { fields } = await business.api.call('updateLocation', {
+    id: business.locationId,
+    input: { fields: [{ label: 'Allergies', type: 'text' }] },
+  });
+  const ana = await business.addGuest({
+    phone: '2025550125',
+    fields: { [fields[0].id]: 'Peanuts' },
+  });
+  await business.act(ana.id, 'serve');
+
+  await button(page, 'Add guest').click();
+  await field(page, 'Mobile number').fill('(202) 555-0125');
+
+  await expect(field(page, 'Name')).toHaveValue('Ana');
+  await expect(field(page, 'Allergies')).toHaveValue('Peanuts');
+});

@@ -21,7 +21,7 @@ export interface Engine extends EngineParts {
   session: Session;
   refusals: Refusals;
   start(): () => void;
-  follow(locationId: string): () => void;
+  follow(locationId: string, onJoinLimited?: () => void): () => void;
   actionsAt(location: Location): LineActions;
 }
 
@@ -61,9 +61,9 @@ export function createEngine(services: Services, notices: Notices): Engine {
       ];
       return () => stops.forEach((stop) => stop());
     },
-    follow: (locationId) => {
+    follow: (locationId, onJoinLimited) => {
       const token = session.token();
-      return token ? followLine(parts, { token, locationId }) : () => {};
+      return token ? followLine(parts, { token, locationId }, onJoinLimited) : () => {};
     },
     actionsAt: (location) => createLineActions(parts, maker, sender, location),
   };

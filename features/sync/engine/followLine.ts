@@ -16,6 +16,7 @@ function entryIdsOf({ payload }: LineEvent): string[] {
 export function followLine(
   { services, store, queryClient, clock, lineOf }: EngineParts,
   auth: { token: string; locationId: string },
+  onJoinLimited?: () => void,
 ): () => void {
   const cache = lineOf(auth.locationId);
   const line = new QueryObserver(queryClient, cache.query);
@@ -37,6 +38,7 @@ export function followLine(
 
   function onEvent(event: StaffEvent): void {
     if (event.name === 'location.updated') return refreshAccount(queryClient);
+    if (event.name === 'join.limited') return onJoinLimited?.();
     if (event.name === 'heartbeat') {
       clock.correct(event.payload.now);
       cache.expect(event.payload.revision);

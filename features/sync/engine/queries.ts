@@ -8,6 +8,7 @@ import type {
 } from '@tanstack/react-query';
 import type { EntryDetail } from '@turnlark/rules/types/entry';
 import type { LineView } from '@turnlark/rules/types/line';
+import type { SignedWaiver } from '@turnlark/rules/waiver';
 import type { Api } from '@/services/api/types';
 
 export type DonePages = InfiniteData<LineView>;
@@ -54,7 +55,14 @@ export function detailQuery(api: Api, entryId: string): UseQueryOptions<EntryDet
   return { queryKey: ['entry', entryId], queryFn: () => api.call('getEntry', { id: entryId }) };
 }
 
-/** Reads threads and histories again: those of the given entries, or all. */
+export function waiverQuery(api: Api, entryId: string): UseQueryOptions<SignedWaiver | null> {
+  return {
+    queryKey: ['entry', entryId, 'waiver'],
+    queryFn: () => api.call('getWaiver', { id: entryId }),
+  };
+}
+
+/** Reads threads, histories and waivers again: those of the given entries, or all. */
 export async function refreshDetails(queryClient: QueryClient, entryIds?: string[]): Promise<void> {
   const filters: QueryFilters = {
     queryKey: ['entry'],

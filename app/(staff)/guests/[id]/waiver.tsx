@@ -1,0 +1,1 @@
+export { SignWaiverScreen as default } from '@/features/waiver/SignWaiverScreen';
