@@ -8,6 +8,7 @@ import type { Transaction } from 'sequelize';
 import { v7 } from 'uuid';
 import type { Database } from '../db/database';
 import { randomToken } from '../randomToken';
+import { refreshCopies } from './columns';
 
 const SLUG_LENGTH = 10;
 const DISPLAY_TOKEN_LENGTH = 22;
@@ -64,6 +65,7 @@ export async function editLocation(
   await location.save({ transaction });
   if (fields) await saveFields(db, transaction, id, fields);
   if (templates) await saveTemplates(db, transaction, id, templates);
+  if (fields || templates) await refreshCopies(db, transaction, id);
   return { id };
 }
 
