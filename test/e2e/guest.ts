@@ -28,6 +28,18 @@ export async function drawSignature(page: Page) {
   await page.mouse.up();
 }
 
+export async function drawByFinger(page: Page) {
+  await pad(page).scrollIntoViewIfNeeded();
+  const { x, y } = (await pad(page).boundingBox())!;
+  const screen = await page.context().newCDPSession(page);
+  for (const step of [1, 2, 3, 4])
+    await screen.send('Input.dispatchTouchEvent', {
+      type: step === 1 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + 40 * step, y: y + 20 * step }],
+    });
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 export function hasInk(page: Page) {
   return pad(page).evaluate((canvas: HTMLCanvasElement) =>
     canvas.getContext('2d')!.getImageData(0, 0, canvas.width, canvas.height).data.some(Boolean),

@@ -1,5 +1,15 @@
 import { DOOR, newVet } from '../support/everyOption';
-import { button, drawSignature, expectLive, hasInk, heading, join, pad, submit } from './guest';
+import {
+  button,
+  drawByFinger,
+  drawSignature,
+  expectLive,
+  hasInk,
+  heading,
+  join,
+  pad,
+  submit,
+} from './guest';
 import { expect, expectAccessible, test } from './support';
 
 const PHONE = { width: 390, height: 844 };
@@ -101,7 +111,7 @@ test('a pending waiver is signed from the link: by finger, or by name without sc
   await expect(phone.getByRole('group', { name: 'Signature' })).toHaveAccessibleDescription(
     /sign/i,
   );
-  await pad(phone).tap();
+  await drawByFinger(phone);
   await button(phone, 'Type instead').tap();
   await phone.getByLabel('Type your full name').fill('A');
   await button(phone, 'Draw instead').tap();
@@ -170,7 +180,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await join(page, 'Ana', '5');
     await expect(page.getByRole('alert')).toHaveCount(2);
     await check();
-    await change({ checkInState: 'open', fields: [] });
+    await change({ checkInState: 'open' });
+    await change({ fields: [] });
     await drawSignature(page);
     await join(page, 'Ana');
     await page.goto(location.joinUrl);

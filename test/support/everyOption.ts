@@ -32,7 +32,10 @@ const EVERY_OPTION = {
 export async function newVet(server: { url: string }, settings: object = {}) {
   const business = await newBusiness(server);
   const change = (input: object) =>
-    business.api.call('updateLocation', { id: business.locationId, input });
+    business.api.call('checkInState' in input ? 'setCheckInState' : 'updateLocation', {
+      id: business.locationId,
+      input,
+    });
   const location = await change({ ...EVERY_OPTION, ...settings });
   const [pet, species, weight, vaccinated, nervous] = location.fields.map((field) => field.id);
   const ids = { pet, species, weight, vaccinated, nervous };
