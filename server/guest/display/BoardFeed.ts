@@ -65,7 +65,8 @@ export class BoardFeed {
   }
 
   hearOf(cause: BoardEvent): void {
-    this.cause ??= cause;
+    // Changes that go out together take the most telling name: every text causes an update.
+    if (!this.cause || this.cause === 'entry.updated') this.cause = cause;
     this.wake();
   }
 

@@ -13,6 +13,9 @@ const SIZES = [
   { size: 'medium', rows: 6, letters: Infinity },
 ];
 
+/** In a narrow column a longer name is set smaller, so that it keeps its initial. */
+const SHORT_NAME_LENGTH = 10;
+
 interface PanelProps {
   words: DisplayWords;
   board: Board;
@@ -23,6 +26,10 @@ function sizeFor(names: string[]): string {
   return (
     SIZES.find(({ rows, letters }) => names.length <= rows && longest <= letters)?.size ?? 'crowded'
   );
+}
+
+function Name({ text }: { text: string }): VNode {
+  return <bdi class={text.length > SHORT_NAME_LENGTH ? 'long' : undefined}>{text}</bdi>;
 }
 
 function More({ words, count }: { words: DisplayWords; count: number }): VNode | null {
@@ -64,7 +71,7 @@ export function CalledPanel({ words, board }: PanelProps): VNode {
           {names.map((name, index) => (
             // Namesakes are counted from the end, so that only a new call makes an entrance.
             <li key={`${name} ${names.slice(index).filter((other) => other === name).length}`}>
-              <bdi>{name}</bdi>
+              <Name text={name} />
             </li>
           ))}
         </ul>
@@ -84,7 +91,7 @@ export function NextPanel({ words, board }: PanelProps): VNode {
         <ol>
           {board.next.map((guest) => (
             <li key={guest.position}>
-              <span class="rank">{guest.position}</span> <bdi>{wordGuest(words, guest)}</bdi>
+              <span class="rank">{guest.position}</span> <Name text={wordGuest(words, guest)} />
             </li>
           ))}
         </ol>

@@ -103,6 +103,12 @@ figure {
   border-radius: 0.5rem;
 }
 
+@media (orientation: landscape) {
+  .next .long,
+  .crowded .long {
+    font-size: 0.8em;
+  }
+}
 @keyframes beckon {
   50% {
     transform: scale(1.05);

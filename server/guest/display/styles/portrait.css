@@ -1,7 +1,7 @@
 /* An upright monitor, a phone or a website's column. Too short a frame scrolls. */
 @media (orientation: portrait) {
   html {
-    font-size: max(12px, min(4vw, 2.2vh));
+    font-size: max(12px, min(4vw, 2.1vh));
   }
   .board {
     grid-template: auto 1fr auto auto / minmax(0, 1fr);
