@@ -7,11 +7,15 @@
   line-height: 1;
 }
 .waiver-text {
-  max-height: 15rem;
+  max-height: max(15rem, 55vh);
   padding: 12px 14px;
   overflow-y: auto;
   border-radius: 10px;
-  background: var(--subtle);
+  /* A shade shows that there is more to read, until the text's end scrolls over it. */
+  background:
+    linear-gradient(var(--subtle), var(--subtle)) bottom / 100% 24px no-repeat local,
+    linear-gradient(transparent, rgb(128 128 128 / 45%)) bottom / 100% 24px no-repeat,
+    var(--subtle);
   color: var(--text-secondary);
   font-size: 0.9375rem;
   white-space: pre-wrap;
