@@ -35,9 +35,8 @@ export function KioskForm({ view, obstacle, onJoin, onClear }: Props): ReactElem
   const { location } = view;
   const form = useSchemaForm(selfJoinSchema, blankDraft(location), location);
   const { control, subscribe } = form;
-  const { dirtyFields, isSubmitted, isSubmitting, errors } = useFormState({ control });
-  // Not `isDirty`, which a question added while nobody is here would set.
-  const isInUse = Object.keys(dirtyFields).length > 0 || isSubmitted;
+  const { isDirty, isSubmitted, isSubmitting, errors } = useFormState({ control });
+  const isInUse = isDirty || isSubmitted;
   const submit = submitWith(form, onJoin);
   const hasWaiver = location.waiverText !== '';
   const hasTwoColumns = useIsWide() && hasWaiver;

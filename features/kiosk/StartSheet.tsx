@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { object, type ObjectSchema } from 'yup';
+import { object, string } from 'yup';
 import { FormError } from '@/components/form/FormError';
 import { submitWith } from '@/components/form/submitWith';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
@@ -15,6 +15,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useEngine } from '@/features/sync/EngineContext';
 import { PinField } from './PinField';
 
+const blankPinSchema = object({ pin: string().defined() });
+
 interface Props {
   location: Location;
   onClose: () => void;
@@ -23,8 +25,7 @@ interface Props {
 export function StartSheet({ location, onClose }: Props): ReactElement {
   const { t } = useTranslation('kiosk');
   const { keepsPin, start } = useEngine().session.kiosk;
-  const schema: ObjectSchema<{ pin?: string }> = keepsPin ? pinSchema : object();
-  const form = useSchemaForm(schema, { pin: '' });
+  const form = useSchemaForm(keepsPin ? pinSchema : blankPinSchema, { pin: '' });
   const { control } = form;
   const { isSubmitting } = useFormState({ control });
   const submit = submitWith(form, ({ pin }) => start(location.id, pin || undefined));
