@@ -39,8 +39,8 @@ const EXCERPT_LENGTH = 36;
 
 function excerpt(text: string): string {
   const letters = [...text.replace(/\s+/g, ' ').trim()];
-  const shown = letters.slice(0, EXCERPT_LENGTH).join('').trimEnd();
-  return letters.length > EXCERPT_LENGTH ? `${shown}…` : shown;
+  const shown = letters.slice(0, EXCERPT_LENGTH).join('');
+  return letters.length > EXCERPT_LENGTH ? `${shown.replace(/,? \S*$/, '')}…` : shown;
 }
 
 /** Near enough for one line, and spares the menu the Markdown parser. */
