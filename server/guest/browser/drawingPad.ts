@@ -61,6 +61,8 @@ export function startDrawingPad(canvas: HTMLCanvasElement, input: HTMLInputEleme
       );
     input.value = JSON.stringify(strokes);
   });
+  // Chrome would take a quick last stroke for a fling, and swallow the next tap to stop it.
+  canvas.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
   new ResizeObserver(redraw).observe(canvas);
 
   return () => {
