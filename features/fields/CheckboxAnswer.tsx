@@ -1,4 +1,4 @@
-import { useId, type KeyboardEvent, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import CheckboxBlankLine from 'react-native-remix-icon/src/icons/CheckboxBlankLine';
 import CheckboxFill from 'react-native-remix-icon/src/icons/CheckboxFill';
@@ -17,14 +17,6 @@ export function CheckboxAnswer({ label, help, error, value, onChange }: Props): 
   const styles = useStyles();
   const noteId = useId();
   const note = error ?? help;
-  // react-native-web lets Space press only buttons.
-  const spaceBar = {
-    onKeyDown: (event: KeyboardEvent): void => {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onChange(!value);
-    },
-  };
   return (
     <View>
       <Touchable
@@ -34,7 +26,6 @@ export function CheckboxAnswer({ label, help, error, value, onChange }: Props): 
         accessibilityHint={note}
         onPress={() => onChange(!value)}
         style={styles.row}
-        {...spaceBar}
       >
         <Icon
           icon={value ? CheckboxFill : CheckboxBlankLine}

@@ -2,7 +2,6 @@ import { textsGuest } from '@turnlark/rules/line/moves';
 import type { Entry } from '@turnlark/rules/types/entry';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityProps } from 'react-native';
-import { HOST_ACTIONS } from '@/features/guest/hostActions';
 import { useIsOnline } from '@/features/sync/useIsOnline';
 import { useServerNow } from '@/features/sync/useServerNow';
 import type { Move } from './movesFrom';

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { HOST_ACTIONS, nextAction, type HostAction } from '@/features/guest/hostActions';
+import { nextAction, type HostAction } from '@/features/guest/hostActions';
 import type { TakeAction } from '@/features/guest/useTakeAction';
 import { useEngine } from '@/features/sync/EngineContext';
 import { useIsOnline } from '@/features/sync/useIsOnline';

@@ -1,8 +1,8 @@
 import { foldName } from './names';
 import { Refusal, type Problem } from './refusal';
 import { readAnswer } from './typedAnswers';
-import type { FieldAnswer, FieldAnswers } from './types/entry';
-import type { FieldDef, FieldDraft } from './types/location';
+import type { FieldAnswer, FieldAnswers, Instant } from './types/entry';
+import type { FieldDef, FieldDraft, Location } from './types/location';
 
 /** By field id, as typed. In an edit, a blank or null removes an answer. */
 export type SentAnswers = Record<string, FieldAnswer | null | undefined>;
@@ -10,8 +10,8 @@ export type SentAnswers = Record<string, FieldAnswer | null | undefined>;
 interface Circumstances {
   /** Makes it an edit: only answers that differ from these are checked, and the rest stay. */
   stored?: FieldAnswers;
-  /** It waited on a staff device, whose form may have had other options and required fields. */
-  queued?: boolean;
+  /** It was filled in before the fields were last tightened. */
+  olderForm?: boolean;
 }
 
 /** The fields that forms ask, in order. */
@@ -19,18 +19,33 @@ export function liveFields({ fields }: { fields: readonly FieldDef[] }): FieldDe
   return fields.filter((field) => !field.archived);
 }
 
+/** Whether answers that were good before could be refused after. */
+export function tightens(before: readonly FieldDef[], after: readonly FieldDef[]): boolean {
+  return liveFields({ fields: after }).some(({ id, required, options }) => {
+    const was = before.find((field) => field.id === id && !field.archived);
+    return (required && !was?.required) || was?.options.some((option) => !options.includes(option));
+  });
+}
+
+export function tightenedSince(
+  { fieldsTightenedAt }: Pick<Location, 'fieldsTightenedAt'>,
+  at: Instant,
+): boolean {
+  return fieldsTightenedAt !== null && fieldsTightenedAt > at;
+}
+
 /** The answers that are good, and a problem at `fields.<id>` for each that is not. */
 export function readAnswers(
   fields: readonly FieldDef[],
   sent: Record<string, unknown> = {},
-  { stored, queued = false }: Circumstances = {},
+  { stored, olderForm = false }: Circumstances = {},
 ): { answers: FieldAnswers; problems: Record<string, Problem> } {
   const answers = { ...stored };
   const problems: Record<string, Problem> = {};
 
   for (const { id, type, options, required, archived } of fields) {
     if (stored && (sent[id] === undefined || sent[id] === stored[id])) continue;
-    const outdated = archived || queued;
+    const outdated = archived || olderForm;
     const listed = readAnswer({ type, options }, sent[id]);
     const unlisted = outdated && type === 'select' && typeof listed === 'object';
     const answer = unlisted ? readAnswer({ type: 'text', options }, sent[id]) : listed;

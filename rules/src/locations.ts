@@ -23,6 +23,7 @@ export const LOCATION_DEFAULTS: Omit<Location, 'id' | 'accountId' | 'name' | 'tz
   displayTicketsOnly: false,
   templates: {},
   hasKioskPin: false,
+  fieldsTightenedAt: null,
 };
 
 /** Refuses settings that are each valid but do not fit together. */

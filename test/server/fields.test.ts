@@ -94,13 +94,29 @@ test('renaming, retyping or deleting a field or an option loses no answer', asyn
 
 test('an add made offline is kept whole, however the fields have changed since', async () => {
   const { addGuest, setFields, pet, animal } = await newClinic();
-  const madeAt = new Date(server.clock.now()).toISOString();
+  const madeAt = new Date(server.clock.now() - 1).toISOString();
   await setFields([
     { ...animal, options: ['Cat'] },
     { label: 'Reason', type: 'text', required: true },
   ]);
   const fields = { [pet.id]: 'Rex', [animal.id]: 'Dog' };
   expect((await addGuest({ fields, madeAt })).fields).toEqual(fields);
+});
+
+test('madeAt excuses nothing unless the fields were tightened after it', async () => {
+  const { api, id, addGuest, setFields, pet, animal } = await newClinic();
+  const entry = await addGuest({ fields: { [pet.id]: 'Rex' } });
+  async function expectRefused(madeMs) {
+    const fields = { [pet.id]: '', [animal.id]: 'Fox' };
+    const input = { phone: uniquePhone(), fields, madeAt: new Date(madeMs).toISOString() };
+    const problems = { [`fields.${pet.id}`]: 'required', [`fields.${animal.id}`]: 'notChoice' };
+    expect(problemsOf(await api.send('addEntry', { id, input }))).toEqual(problems);
+    expect(problemsOf(await api.send('editEntry', { id: entry.id, input }))).toEqual(problems);
+  }
+  await setFields([animal, { ...pet, label: 'Patient' }]);
+  await expectRefused(server.clock.now() - 60_000);
+  await setFields([pet, { ...animal, options: ['Cat'] }]);
+  await expectRefused(server.clock.now());
 });
 
 test("a field's id cannot reach into another location", async () => {

@@ -1,4 +1,4 @@
-import { checkAnswers } from '../fields';
+import { checkAnswers, tightenedSince } from '../fields';
 import { Refusal } from '../refusal';
 import type { NewEntry } from '../schemas/entry';
 import { queueWelcome } from '../texts/outbox';
@@ -49,10 +49,10 @@ export function add(draft: Draft, input: NewEntry, source: EntrySource): string 
   if (existing?.locationId === draft.location.id) return id;
   if (existing) throw new Refusal('conflict', 'idTaken');
   draft.requireRoom();
-  const queued = input.madeAt !== undefined;
-  const fields = checkAnswers(draft.location.fields, input.fields, { queued });
-
   draft.backdate(input.madeAt);
+  const olderForm = tightenedSince(draft.location, draft.at);
+  const fields = checkAnswers(draft.location.fields, input.fields, { olderForm });
+
   draft.put({
     ...UNTOUCHED,
     ...(input.appointmentAt ? bookingSlot(draft, input.appointmentAt) : walkInPlace(draft)),

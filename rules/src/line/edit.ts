@@ -1,4 +1,4 @@
-import { checkAnswers } from '../fields';
+import { checkAnswers, tightenedSince } from '../fields';
 import { Refusal } from '../refusal';
 import type { EntryEdit } from '../schemas/entry';
 import { queueWelcome } from '../texts/outbox';
@@ -14,7 +14,8 @@ const DETAILS = ['name', 'phone', 'partySize', 'channel', 'notes'] as const;
 function mergeAnswers(draft: Draft, entry: Entry, input: EntryEdit): boolean {
   const { fields: asked } = draft.location;
   const stored = entry.fields;
-  const fields = checkAnswers(asked, input.fields, { stored, queued: input.madeAt !== undefined });
+  const olderForm = tightenedSince(draft.location, draft.at);
+  const fields = checkAnswers(asked, input.fields, { stored, olderForm });
   const changed = asked.some(({ id }) => fields[id] !== stored[id]);
   if (changed) draft.update(entry.id, { fields });
   return changed;

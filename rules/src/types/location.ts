@@ -1,4 +1,5 @@
 import type { CountryCode } from 'libphonenumber-js';
+import type { Instant } from './entry';
 import type { TemplateKind } from './message';
 
 export type Country = CountryCode;
@@ -69,6 +70,8 @@ export interface Location extends LocationSettings {
   /** The texts that are worded differently from the defaults. */
   templates: Partial<Record<TemplateKind, string>>;
   hasKioskPin: boolean;
+  /** When a field last became required or lost an option. */
+  fieldsTightenedAt: Instant | null;
 }
 
 /** `fields` and `templates` each replace the whole set. */

@@ -1,8 +1,9 @@
-import { reviseFields } from '@turnlark/rules/fields';
+import { reviseFields, tightens } from '@turnlark/rules/fields';
 import { checkLocation, LOCATION_DEFAULTS } from '@turnlark/rules/locations';
 import { PRESETS } from '@turnlark/rules/presets';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { RouteInput } from '@turnlark/rules/routes/table';
+import type { Instant } from '@turnlark/rules/types/entry';
 import type { FieldDraft, Location, LocationEdit } from '@turnlark/rules/types/location';
 import type { Transaction } from 'sequelize';
 import { v7 } from 'uuid';
@@ -30,10 +31,16 @@ async function saveFields(
   transaction: Transaction,
   locationId: string,
   wanted: FieldDraft[],
+  changedAt: Instant | null,
 ): Promise<void> {
   const where = { locationId };
   const stored = await db.FieldDef.findAll({ where, order: ['order'], raw: true, transaction });
   const fields = reviseFields(stored, wanted, () => v7());
+  if (changedAt && tightens(stored, fields))
+    await db.Location.update(
+      { fieldsTightenedAt: changedAt },
+      { where: { id: locationId }, transaction },
+    );
   await db.FieldDef.destroy({ where, transaction });
   await db.FieldDef.bulkCreate(
     fields.map((field, order) => ({ ...field, locationId, order })),
@@ -54,16 +61,18 @@ async function saveTemplates(
   );
 }
 
+/** `changedAt` is null for a new location, whose form no device has shown yet. */
 export async function editLocation(
   db: Database,
   transaction: Transaction,
   id: string,
   { fields, templates, ...columns }: LocationEdit,
+  changedAt: Instant | null,
 ): Promise<{ id: string }> {
   const location = await lockLocation(db, transaction, id);
   checkLocation(location.set(columns));
   await location.save({ transaction });
-  if (fields) await saveFields(db, transaction, id, fields);
+  if (fields) await saveFields(db, transaction, id, fields, changedAt);
   if (templates) await saveTemplates(db, transaction, id, templates);
   if (fields || templates) await refreshCopies(db, transaction, id);
   return { id };
@@ -86,5 +95,5 @@ export async function addLocation(
   });
   const owned = await db.Location.count({ where: { id, accountId }, transaction });
   if (!owned) throw new Refusal('conflict', 'locationIdTaken');
-  return editLocation(db, transaction, id, { ...(preset && PRESETS[preset]), ...chosen });
+  return editLocation(db, transaction, id, { ...(preset && PRESETS[preset]), ...chosen }, null);
 }

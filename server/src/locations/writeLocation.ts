@@ -1,3 +1,4 @@
+import { toInstant } from '@turnlark/rules/time';
 import type { Member } from '@turnlark/rules/types/account';
 import type { LocationEdit, LocationView } from '@turnlark/rules/types/location';
 import type { Transaction } from 'sequelize';
@@ -36,6 +37,12 @@ export function changeLocation(
   request: LocationWrite & { id: string; input: LocationEdit },
 ): Promise<LocationView> {
   return writeLocation(context, request, (transaction) =>
-    editLocation(context.db, transaction, request.id, request.input),
+    editLocation(
+      context.db,
+      transaction,
+      request.id,
+      request.input,
+      toInstant(context.parts.clock()),
+    ),
   );
 }

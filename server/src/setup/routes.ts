@@ -2,6 +2,7 @@ import { copiedSettings } from '@turnlark/rules/locations';
 import { canReach } from '@turnlark/rules/permissions';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { setupRoutes } from '@turnlark/rules/routes/setup';
+import { toInstant } from '@turnlark/rules/time';
 import type { Handlers } from '../http/handlers';
 import { editLocation, lockLocation } from '../locations/commands';
 import { findLocationBy } from '../locations/queries';
@@ -17,7 +18,8 @@ export const setupHandlers: Handlers<typeof setupRoutes> = {
     if (!canReach(member, source)) throw new Refusal('forbidden', 'locationForbidden');
     return writeLocation(context, request, async (transaction) => {
       const target = await lockLocation(db, transaction, id);
-      return editLocation(db, transaction, id, copiedSettings(source, target));
+      const now = toInstant(context.parts.clock());
+      return editLocation(db, transaction, id, copiedSettings(source, target), now);
     });
   },
   getWaiver: ({ db }, { id }) => readWaiver(db, id),

@@ -3,6 +3,7 @@ ALTER TABLE locations
   ADD hours jsonb,
   ADD cap integer,
   ADD display_tickets_only boolean NOT NULL DEFAULT false,
+  ADD fields_tightened_at timestamptz,
   ADD fields_copy json NOT NULL DEFAULT '[]',
   ADD templates_copy json NOT NULL DEFAULT '{}';
 

@@ -3,7 +3,7 @@ import type { FieldDef, Location } from '@turnlark/rules/types/location';
 import { DataTypes, type Sequelize } from 'sequelize';
 import { idColumn, type Table } from './columns';
 
-const { ARRAY, BOOLEAN, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+const { ARRAY, BOOLEAN, DATE, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 export interface LocationRow extends Location {
   publicSlug: string;
@@ -44,6 +44,7 @@ export function defineLocationModels(sequelize: Sequelize): LocationModels {
       hours: JSONB,
       cap: INTEGER,
       displayTicketsOnly: BOOLEAN,
+      fieldsTightenedAt: DATE,
       publicSlug: TEXT,
       displayToken: TEXT,
       revision: INTEGER,
