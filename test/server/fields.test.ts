@@ -101,6 +101,7 @@ test('an add made offline is kept whole, however the fields have changed since',
   ]);
   const fields = { [pet.id]: 'Rex', [animal.id]: 'Dog' };
   expect((await addGuest({ fields, madeAt })).fields).toEqual(fields);
+  expect((await addGuest({ fields, formAt: madeAt })).fields).toEqual(fields);
 });
 
 test('madeAt excuses nothing unless the fields were tightened after it', async () => {

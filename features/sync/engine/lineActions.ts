@@ -7,6 +7,7 @@ import {
   type NewEntry,
 } from '@turnlark/rules/schemas/entry';
 import { parseInput } from '@turnlark/rules/schemas/parse';
+import { toInstant } from '@turnlark/rules/time';
 import type { Entry, EntryAction } from '@turnlark/rules/types/entry';
 import type { Location } from '@turnlark/rules/types/location';
 import { toApiError } from '@/services/api/ApiError';
@@ -45,6 +46,8 @@ export function createLineActions(
   const { services, clock, notices } = parts;
   const { bulk, endDay } = createBulkActions(parts, maker, sender, location);
 
+  const formAt = location.fieldsTightenedAt ?? toInstant(0);
+
   async function submit(intent: Intent): Promise<boolean> {
     const problem = maker.whyNot(isText(intent.command));
     if (problem) notices.editRefused(intent.entry, problem);
@@ -55,7 +58,7 @@ export function createLineActions(
   async function add(typed: NewEntry): Promise<Entry> {
     const input = parseInput(
       newEntrySchema,
-      { ...typed, id: typed.id ?? services.newId() },
+      { ...typed, formAt, id: typed.id ?? services.newId() },
       location,
     );
     const command = { type: 'add', input, source: 'staff' } as const;
@@ -66,7 +69,7 @@ export function createLineActions(
   }
 
   async function edit(entry: Entry, changedFields: EntryEdit): Promise<void> {
-    const input = parseInput(entryEditSchema, changedFields, location);
+    const input = parseInput(entryEditSchema, { ...changedFields, formAt }, location);
     const command = { type: 'edit', entryId: entry.id, input } as const;
     previewCommand(new Map([[entry.id, entry]]), command, location, clock.now());
     await submit({ entry, command });

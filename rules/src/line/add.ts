@@ -50,7 +50,7 @@ export function add(draft: Draft, input: NewEntry, source: EntrySource): string 
   if (existing) throw new Refusal('conflict', 'idTaken');
   draft.requireRoom();
   draft.backdate(input.madeAt);
-  const olderForm = tightenedSince(draft.location, draft.at);
+  const olderForm = tightenedSince(draft.location, input.formAt ?? draft.at);
   const fields = checkAnswers(draft.location.fields, input.fields, { olderForm });
 
   draft.put({

@@ -14,7 +14,7 @@ const DETAILS = ['name', 'phone', 'partySize', 'channel', 'notes'] as const;
 function mergeAnswers(draft: Draft, entry: Entry, input: EntryEdit): boolean {
   const { fields: asked } = draft.location;
   const stored = entry.fields;
-  const olderForm = tightenedSince(draft.location, draft.at);
+  const olderForm = tightenedSince(draft.location, input.formAt ?? draft.at);
   const fields = checkAnswers(asked, input.fields, { stored, olderForm });
   const changed = asked.some(({ id }) => fields[id] !== stored[id]);
   if (changed) draft.update(entry.id, { fields });

@@ -54,6 +54,8 @@ const staffDetails = {
   appointmentAt: isoTime(),
   /** When the edit was made, if it waited in a device's queue. */
   madeAt: isoTime(),
+  /** How old the device's copy of the custom fields was. Offline, it misses changes to them. */
+  formAt: isoTime(),
 };
 
 export const selfJoinSchema = yup.object({
