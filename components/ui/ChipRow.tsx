@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/theme/themedStyles';
 import { AppText } from './AppText';
-import { pressOrSpace } from './pressOrSpace';
 import { Touchable } from './Touchable';
 
 export interface Option<Value extends string = string> {
@@ -37,7 +36,7 @@ export function ChipRow<Value extends string>({
           <Touchable
             key={option.value}
             role={kind}
-            {...pressOrSpace(() => onChange(option.value))}
+            onPress={() => onChange(option.value)}
             style={styles.target}
             {...state}
           >

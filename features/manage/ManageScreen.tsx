@@ -12,6 +12,7 @@ import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuSection } from '@/components/ui/MenuSection';
 import { useCan } from '@/features/auth/useCan';
 import { CheckInSheet } from '@/features/checkin/CheckInSheet';
+import { StartKioskCard } from '@/features/kiosk/StartKioskCard';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { ProfileCard } from './ProfileCard';
 
@@ -31,6 +32,7 @@ export function ManageScreen(): ReactElement {
             detail={t('checkInDetail')}
             onPress={() => setShowingLink(true)}
           />
+          <StartKioskCard />
           {mayEdit && (
             <MenuCard
               icon={Settings3Line}

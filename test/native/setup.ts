@@ -42,3 +42,5 @@ Object.assign(NativeModules, {
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
 });
+
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));

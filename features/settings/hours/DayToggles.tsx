@@ -4,7 +4,6 @@ import CheckLine from 'react-native-remix-icon/src/icons/CheckLine';
 import SubtractLine from 'react-native-remix-icon/src/icons/SubtractLine';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { pressOrSpace } from '@/components/ui/pressOrSpace';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/theme/themedStyles';
 import { useWeek } from './useWeek';
@@ -28,9 +27,9 @@ export function DayToggles({ days, onChange }: Props): ReactElement {
             role="checkbox"
             aria-label={long}
             aria-checked={isOn}
-            {...pressOrSpace(() =>
-              onChange(isOn ? days.filter((other) => other !== day) : [...days, day].sort()),
-            )}
+            onPress={() =>
+              onChange(isOn ? days.filter((other) => other !== day) : [...days, day].sort())
+            }
             style={[styles.day, isOn && styles.on]}
           >
             <AppText variant="badge" color={ink}>

@@ -8,11 +8,11 @@ import type { FieldDraft, Location, LocationEdit } from '@turnlark/rules/types/l
 import type { Transaction } from 'sequelize';
 import { v7 } from 'uuid';
 import type { Database } from '../db/database';
+import { newDisplayToken } from '../display/token';
 import { randomToken } from '../randomToken';
 import { refreshCopies } from './columns';
 
 const SLUG_LENGTH = 10;
-const DISPLAY_TOKEN_LENGTH = 22;
 
 export function lockLocation(
   db: Database,
@@ -87,7 +87,7 @@ export async function addLocation(
 ): Promise<{ id: string }> {
   const links = {
     publicSlug: randomToken(SLUG_LENGTH),
-    displayToken: randomToken(DISPLAY_TOKEN_LENGTH),
+    displayToken: newDisplayToken(),
   };
   await db.Location.bulkCreate([{ ...LOCATION_DEFAULTS, ...chosen, ...links, id, accountId }], {
     transaction,

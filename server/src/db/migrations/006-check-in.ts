@@ -10,4 +10,6 @@ ALTER TABLE locations
 -- Callers may choose a field's id, so it counts only within its location.
 ALTER TABLE field_defs DROP CONSTRAINT field_defs_pkey, ADD PRIMARY KEY (location_id, id);
 DROP INDEX field_defs_location;
+
+CREATE INDEX entries_called ON entries (location_id) WHERE ranked AND status <> 'waiting';
 `;
