@@ -12,9 +12,12 @@ import lineTools from './en/lineTools.json';
 import locations from './en/locations.json';
 import manage from './en/manage.json';
 import pickers from './en/pickers.json';
+import privacy from './en/privacy.json';
+import profile from './en/profile.json';
 import settings from './en/settings.json';
 import shell from './en/shell.json';
 import sync from './en/sync.json';
+import team from './en/team.json';
 import waitlist from './en/waitlist.json';
 
 /** One namespace per area of the app. */
@@ -32,9 +35,12 @@ export const english = {
   locations,
   manage,
   pickers,
+  privacy,
+  profile,
   settings,
   shell,
   sync,
+  team,
   waitlist,
   problems: englishProblems,
 };

@@ -13,7 +13,11 @@ const ROLES_BY_PERMISSION = {
   useAccount: EVERYONE,
   runLine: EVERYONE,
   editSettings: MANAGERS,
+  anonymize: MANAGERS,
   addLocations: OWNERS,
+  manageTeam: OWNERS,
+  managePrivacy: OWNERS,
+  manageAccount: OWNERS,
   runKiosk: KIOSKS,
   // Open to both sides of the switch, so that a call whose answer was lost can be repeated.
   switchKiosk: [...EVERYONE, ...KIOSKS],

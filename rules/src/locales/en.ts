@@ -2,7 +2,8 @@ import accounts from './en/accounts.json';
 import checkIn from './en/checkIn.json';
 import general from './en/general.json';
 import line from './en/line.json';
+import team from './en/team.json';
 import server from './en/server.json';
 
 /** The wording of each problem code, as i18next resources for the app and the server. */
-export const englishProblems = { ...general, ...accounts, ...line, ...checkIn, ...server };
+export const englishProblems = { ...general, ...accounts, ...line, ...checkIn, ...team, ...server };

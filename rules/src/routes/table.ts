@@ -6,6 +6,9 @@ import { locationRoutes } from './locations';
 import { setupRoutes } from './setup';
 import { displayRoutes } from './display';
 import { kioskRoutes } from './kiosk';
+import { teamRoutes } from './team';
+import { accountRoutes } from './account';
+import { privacyRoutes } from './privacy';
 import { shiftRoutes } from './shift';
 import { textRoutes } from './texts';
 
@@ -15,6 +18,9 @@ export const routes = {
   ...locationRoutes,
   ...lineRoutes,
   ...shiftRoutes,
+  ...privacyRoutes,
+  ...accountRoutes,
+  ...teamRoutes,
   ...kioskRoutes,
   ...displayRoutes,
   ...setupRoutes,

@@ -5,6 +5,9 @@ import { locationHandlers } from '../locations/routes';
 import { setupHandlers } from '../setup/routes';
 import { displayHandlers } from '../display/routes';
 import { kioskHandlers } from '../kiosk/routes';
+import { teamHandlers } from '../team/routes';
+import { accountHandlers } from '../account/routes';
+import { privacyHandlers } from '../privacy/routes';
 import { shiftHandlers } from '../shift/routes';
 import { textHandlers } from '../texts/routes';
 import type { Handlers } from './handlers';
@@ -14,6 +17,9 @@ export const allHandlers: Handlers<Routes> = {
   ...locationHandlers,
   ...lineHandlers,
   ...shiftHandlers,
+  ...privacyHandlers,
+  ...accountHandlers,
+  ...teamHandlers,
   ...kioskHandlers,
   ...displayHandlers,
   ...setupHandlers,

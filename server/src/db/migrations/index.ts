@@ -5,6 +5,10 @@ import { texts } from './004-texts';
 import { shift } from './005-shift';
 import { checkIn } from './006-check-in';
 import { kiosk } from './007-kiosk';
+import { signInLinks } from './008-sign-in-links';
+import { invites } from './009-invites';
+import { archive } from './010-archive';
+import { privacy } from './011-privacy';
 
 /** In the order they run. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -15,4 +19,8 @@ export const MIGRATIONS: Record<string, string> = {
   '005-shift': shift,
   '006-check-in': checkIn,
   '007-kiosk': kiosk,
+  '008-sign-in-links': signInLinks,
+  '009-invites': invites,
+  '010-archive': archive,
+  '011-privacy': privacy,
 };

@@ -1,0 +1,1 @@
+export const signInLinks = `SELECT 1`;
