@@ -21,9 +21,11 @@ export const LOCATION_DEFAULTS: Omit<Location, 'id' | 'accountId' | 'name' | 'tz
   hours: null,
   cap: null,
   displayTicketsOnly: false,
+  retentionDays: null,
   templates: {},
   hasKioskPin: false,
   fieldsTightenedAt: null,
+  archivedAt: null,
 };
 
 /** Refuses settings that are each valid but do not fit together. */

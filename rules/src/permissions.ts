@@ -1,4 +1,5 @@
 import type { Member, Role } from './types/account';
+import type { LocationEdit } from './types/location';
 
 /** A sign-in that is locked as a kiosk acts as `kiosk`, whatever its member's role. */
 export type ActingRole = Role | 'kiosk';
@@ -15,6 +16,7 @@ const ROLES_BY_PERMISSION = {
   editSettings: MANAGERS,
   anonymize: MANAGERS,
   addLocations: OWNERS,
+  archiveLocations: OWNERS,
   manageTeam: OWNERS,
   managePrivacy: OWNERS,
   manageAccount: OWNERS,
@@ -29,6 +31,11 @@ export type Permission = keyof typeof ROLES_BY_PERMISSION;
 export function can(role: ActingRole, permission: Permission): boolean {
   const roles: readonly ActingRole[] = ROLES_BY_PERMISSION[permission];
   return roles.includes(role);
+}
+
+/** Retention erases guests' data, so it takes more than the other settings do. */
+export function permissionToEdit(edit: LocationEdit): Permission {
+  return edit.retentionDays === undefined ? 'editSettings' : 'managePrivacy';
 }
 
 export function canReach(member: Member, location: { id: string; accountId: string }): boolean {

@@ -34,6 +34,8 @@ const country = rawText()
   .transform((value: unknown) => (typeof value === 'string' ? value.trim().toUpperCase() : value))
   .oneOf(COUNTRIES, problem('countryInvalid'));
 
+export const retentionDays = wholeNumber(1, 36_500);
+
 export const locationEditSchema = yup.object({
   name,
   tz,
@@ -52,6 +54,7 @@ export const locationEditSchema = yup.object({
   hours: hoursSchema,
   cap: wholeNumber(1, LIMITS.liveEntries).nullable(),
   displayTicketsOnly: flag(),
+  retentionDays: retentionDays.nullable(),
 });
 
 export const newLocationSchema = locationEditSchema.shape({

@@ -62,6 +62,8 @@ export interface LocationSettings {
   /** Self check-in stops while this many parties are in line. */
   cap: number | null;
   displayTicketsOnly: boolean;
+  /** Visits are anonymized this many days after they end. Null keeps them. */
+  retentionDays: number | null;
 }
 
 export interface Location extends LocationSettings {
@@ -72,6 +74,8 @@ export interface Location extends LocationSettings {
   hasKioskPin: boolean;
   /** When a field last became required or lost an option. */
   fieldsTightenedAt: Instant | null;
+  /** An archived location takes no guests, and keeps its history. */
+  archivedAt: Instant | null;
 }
 
 /** `fields` and `templates` each replace the whole set. */

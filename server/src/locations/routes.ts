@@ -1,3 +1,5 @@
+import { can, permissionToEdit } from '@turnlark/rules/permissions';
+import { Refusal } from '@turnlark/rules/refusal';
 import type { locationRoutes } from '@turnlark/rules/routes/locations';
 import type { Handlers } from '../http/handlers';
 import { addLocation } from './commands';
@@ -12,5 +14,9 @@ export const locationHandlers: Handlers<typeof locationRoutes> = {
     writeLocation(context, request, (transaction) =>
       addLocation(context.db, transaction, request.member.accountId, request.input),
     ),
-  updateLocation: changeLocation,
+  updateLocation: (context, request) => {
+    if (!can(request.member.role, permissionToEdit(request.input)))
+      throw new Refusal('forbidden', 'forbidden');
+    return changeLocation(context, request);
+  },
 };

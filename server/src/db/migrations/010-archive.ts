@@ -1,1 +1,3 @@
-export const archive = `SELECT 1`;
+export const archive = `
+ALTER TABLE locations ADD archived_at timestamptz;
+`;
