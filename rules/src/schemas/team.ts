@@ -1,0 +1,34 @@
+import * as yup from 'yup';
+import { ROLES } from '../types/account';
+import { signInSchema, signUpSchema } from './auth';
+import { choice, problem, singleLine, uuid, uuidList } from './parts';
+
+const role = choice(ROLES);
+const locationIds = uuidList(1_000);
+
+export const accessSchema = yup.object({
+  role: role.required(problem('required')),
+  locationIds: locationIds
+    .default(() => [])
+    .test({
+      message: problem('locationNeeded'),
+      test: (ids, { parent }) => (parent as { role: unknown }).role === 'owner' || ids.length > 0,
+    }),
+});
+
+export const accessEditSchema = yup.object({ role, locationIds });
+
+export const inviteSchema = signInSchema.pick(['email']).concat(accessSchema);
+
+export const ownPasswordSchema = signInSchema.pick(['password']);
+export const firstPasswordSchema = signUpSchema.pick(['password']);
+
+export const inviteTokenSchema = yup.object({
+  token: singleLine(200).required(problem('required')),
+});
+
+export const acceptInviteSchema = inviteTokenSchema.concat(ownPasswordSchema);
+
+export const switchBusinessSchema = ownPasswordSchema.shape({
+  memberId: uuid().required(problem('required')),
+});
