@@ -71,6 +71,7 @@ export class Batch {
     this.changes.audits = this.changes.audits.concat(changes.audits);
     this.changes.signatures.push(...changes.signatures);
     this.changes.unworded = this.changes.unworded.concat(changes.unworded);
+    this.changes.purge = changes.purge;
     return outcome;
   }
 
@@ -130,6 +131,17 @@ export class Batch {
 
   /** The batch as events, numbered on from the stored revision. */
   events(storedRevision: number): LineEvent[] {
+    const { purge, tally } = this.changes;
+    if (purge) {
+      const payload = {
+        revision: storedRevision + 1,
+        entries: [],
+        pace: tally.pace,
+        purgedThrough: purge.through,
+      };
+      return purge.tell ? [{ name: 'entry.updated', payload }] : [];
+    }
+
     const byEvent = {
       'entry.created': [] as Entry[],
       'entry.updated': [] as Entry[],
@@ -149,7 +161,7 @@ export class Batch {
       if (entries.length > 0)
         events.push({
           name,
-          payload: { revision: nextRevision(), entries, pace: this.changes.tally.pace },
+          payload: { revision: nextRevision(), entries, pace: tally.pace },
         });
     }
     // No device has yet read the thread of an entry that is only now created.

@@ -2,10 +2,11 @@ import { Refusal } from '../refusal';
 import type { ActionRequest } from '../schemas/entry';
 import { queueText } from '../texts/outbox';
 import type { Entry, EntryAction } from '../types/entry';
+import { ANONYMIZED_ENTRY } from './anonymize';
 import { admitIfDue, enterLine } from './bookings';
 import type { Draft } from './Draft';
 import { textsGuest, whyNot } from './moves';
-import { endedAt } from './order';
+import { endedAt, isLive } from './order';
 import { issueTicket } from './tickets';
 
 const MORE_TIME_MIN = 10;
@@ -36,10 +37,16 @@ function restore(draft: Draft, entry: Entry): void {
   });
 }
 
+function anonymize(draft: Draft, entry: Entry): void {
+  if (isLive(entry)) takeAction(draft, entry.id, 'cancel');
+  draft.update(entry.id, ANONYMIZED_ENTRY);
+}
+
 const EFFECTS: Record<EntryAction, (draft: Draft, entry: Entry) => void> = {
   notify,
   notifyAgain: notify,
   restore,
+  anonymize,
   confirm: (draft, { id }) => draft.update(id, { status: 'confirmed' }),
   moreTime: (draft, { id, extraTimeMin }) =>
     draft.update(id, { extraTimeMin: extraTimeMin + MORE_TIME_MIN }),

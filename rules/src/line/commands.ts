@@ -28,6 +28,10 @@ export type Command =
   | { type: 'textLink'; entryId: string }
   | { type: 'report'; reports: DeliveryReport[] }
   | { type: 'retryText'; messageId: string }
+  /** Anonymizes some of the entries that are past the location's retention. */
+  | { type: 'purge' }
+  /** Anonymizes some of the entries with this number, live or ended. */
+  | { type: 'erasePhone'; phone: string }
   /** Does whatever has come due. */
   | { type: 'tick' };
 
@@ -39,7 +43,7 @@ export interface Outcome {
   entryIds: string[];
   /** A self-join that matched a place already held. Its link must not be shown. */
   repeated?: boolean;
-  /** Of a bulk action. */
+  /** Of a bulk action, a purge or an erasure. */
   done?: number;
   skips?: Skip[];
   /** Of a draw. */

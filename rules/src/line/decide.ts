@@ -10,6 +10,7 @@ import { Draft } from './Draft';
 import { draw } from './draw';
 import { edit } from './edit';
 import { compareRank } from './order';
+import { erasePhone, purge } from './purge';
 import { reorder } from './reorder';
 import { selfJoin } from './selfJoin';
 import { accountForService } from './serviceGap';
@@ -51,6 +52,10 @@ function run(draft: Draft, command: Command): Outcome | void {
       return command.reports.forEach((report) => recordDelivery(draft, report));
     case 'retryText':
       return { entryIds: [retryText(draft, command.messageId)] };
+    case 'purge':
+      return purge(draft);
+    case 'erasePhone':
+      return erasePhone(draft, command.phone);
     case 'tick':
       return tick(draft);
   }

@@ -1,3 +1,4 @@
+import type { Permission } from '../permissions';
 import type { Problem, ProblemCode } from '../refusal';
 import { minutesBetween } from '../time';
 import type { Entry, EntryAction, EntryStatus, Instant } from '../types/entry';
@@ -20,6 +21,7 @@ const ALLOWED_FROM: Record<EntryAction, readonly EntryStatus[]> = {
   noShow: AWAITING,
   restore: ['serving', 'served', 'cancelled', 'no_show'],
   markRead: ENTRY_STATUSES,
+  anonymize: ENTRY_STATUSES,
 };
 
 const BLOCKED_BY: Record<EntryStatus, ProblemCode> = {
@@ -35,6 +37,10 @@ const BLOCKED_BY: Record<EntryStatus, ProblemCode> = {
 /** Such an action happens now or not at all: it never waits in a device's queue. */
 export function textsGuest(action: EntryAction): boolean {
   return action === 'notify' || action === 'notifyAgain';
+}
+
+export function permissionFor(action: EntryAction): Permission {
+  return action === 'anonymize' ? 'anonymize' : 'runLine';
 }
 
 /** Why an action cannot be taken on an entry now, or null if it can. */

@@ -11,11 +11,17 @@ export interface Needs {
   due?: boolean;
   /** Every live entry. */
   whole?: boolean;
-  /**
-   * The entry ranked next after this one (the first, for null), and the positions of `entryIds`.
-   * Another command would make them stale, so this one must be alone in its batch.
-   */
+  /** The oldest entries that are past the location's retention and not yet anonymized. */
+  expired?: boolean;
+  /** Entries with this number, live or ended. */
+  visitsOf?: string;
+  /** The entry ranked next after this one (the first, for null), and the positions of `entryIds`. */
   behind?: { id: string | null };
+  /**
+   * No other command may share its batch. One would make a move's positions stale, or store and
+   * broadcast the very details that are being anonymized.
+   */
+  alone?: boolean;
 }
 
 export function needsOf(command: Command): Needs {
@@ -29,10 +35,17 @@ export function needsOf(command: Command): Needs {
       return {
         entryIds: [command.entryId, ...(afterId ? [afterId] : [])],
         behind: { id: afterId },
+        alone: true,
       };
     }
+    case 'act':
+      return { entryIds: [command.entryId], alone: command.input.action === 'anonymize' };
     case 'bulk':
-      return { entryIds: command.input.entryIds };
+      return { entryIds: command.input.entryIds, alone: command.input.action === 'anonymize' };
+    case 'purge':
+      return { expired: true, alone: true };
+    case 'erasePhone':
+      return { visitsOf: command.phone, alone: true };
     case 'draw':
     case 'endDay':
     case 'liftWaiver':

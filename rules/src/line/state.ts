@@ -40,6 +40,8 @@ export interface Changes {
   signatures: SignatureRecord[];
   /** Texts whose body is still a template, until `settle` knows the positions. */
   unworded: string[];
+  /** Set by a purge, whose entries are too many to go out in events. */
+  purge?: { through: Instant; tell: boolean };
 }
 
 /** Thrown when a rule finds it needs every live entry. Load them and decide again. */

@@ -1,3 +1,4 @@
+import { ANONYMIZED_MESSAGE } from '../line/anonymize';
 import type { DeliveryReport } from '../line/commands';
 import type { Draft } from '../line/Draft';
 import { Refusal } from '../refusal';
@@ -27,9 +28,11 @@ const FALLS_BACK: readonly (MessageFailure | undefined)[] = [
 ];
 
 function updateMessage(draft: Draft, message: Message, patch: Partial<Message>): void {
-  const updated = { ...message, ...patch };
+  const { anonymized, lastMessageId } = draft.entry(message.entryId);
+  // A send that was under way reports back after its guest was anonymized.
+  const updated = { ...message, ...patch, ...(anonymized && ANONYMIZED_MESSAGE) };
   draft.changes.messages.set(message.id, updated);
-  if (draft.entry(message.entryId).lastMessageId === message.id) {
+  if (lastMessageId === message.id) {
     draft.update(message.entryId, { lastMessageStatus: updated.status });
   }
 }

@@ -26,6 +26,7 @@ export const ENTRY_ACTIONS = [
   'noShow',
   'restore',
   'markRead',
+  'anonymize',
 ] as const;
 export type EntryAction = (typeof ENTRY_ACTIONS)[number];
 

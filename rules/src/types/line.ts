@@ -32,6 +32,11 @@ interface EntriesPayload {
   revision: number;
   entries: Entry[];
   pace: Pace;
+  /**
+   * A purge lists no entries. Its `entry.updated` says instead that all which had ended by this
+   * time are anonymized, so drop or refetch them. It comes every few seconds, and at the end.
+   */
+  purgedThrough?: Instant;
 }
 
 /** Each event raises its location's revision by exactly one. */

@@ -1,5 +1,6 @@
 import type { Batch } from '@turnlark/rules/line/Batch';
 import { PACE_WINDOW, type ServedSample } from '@turnlark/rules/line/pace';
+import { retentionCutoff } from '@turnlark/rules/line/retention';
 import type { Entry, Instant } from '@turnlark/rules/types/entry';
 import type { Message } from '@turnlark/rules/types/message';
 import type { Transaction } from 'sequelize';
@@ -8,11 +9,13 @@ import type { LocationRow } from '../db/models/locations';
 import { isoText } from '../db/rawTable';
 import { Statement } from '../db/Statement';
 import { locationColumns } from '../locations/columns';
+import { purgeableSql } from '../privacy/queries';
 import { POSITION_SQL } from './positions';
 import type { LockedTurn } from './types';
 
 /** A backlog is worked off over several ticks, so that taps get the lock in between. */
 const DUE_PER_TICK = 500;
+const ANONYMIZED_PER_STEP = 100;
 
 /** Must be a statement of its own: one that waits for the lock still reads from before the wait. */
 export async function lockLocations(
@@ -67,13 +70,24 @@ async function loadPositions(
 }
 
 /** Conditions on `entries` for what a turn cannot name by id. */
-function searchesOf({ locationId, needs }: LockedTurn, sql: Statement, now: Instant): string[] {
+function searchesOf(
+  { locationId, needs, batch }: LockedTurn,
+  sql: Statement,
+  now: Instant,
+): string[] {
+  const { retentionDays } = batch.location;
   const phones = needs.flatMap((need) => need.phones ?? []);
   return [
     phones.length > 0 &&
       `phone = ANY(${sql.bind(phones)}) AND served_at IS NULL AND cancelled_at IS NULL`,
     needs.some((need) => need.due) &&
       `wake_at <= ${sql.bind(now)} ORDER BY wake_at LIMIT ${DUE_PER_TICK}`,
+    needs.some((need) => need.expired) &&
+      retentionDays &&
+      `${purgeableSql(sql.bind(retentionCutoff(retentionDays, now)))} ORDER BY ended_at LIMIT ${ANONYMIZED_PER_STEP}`,
+    ...needs.map(
+      ({ visitsOf }) => visitsOf && `phone = ${sql.bind(visitsOf)} LIMIT ${ANONYMIZED_PER_STEP}`,
+    ),
     ...needs.flatMap(({ behind }) => (behind ? searchesBehind(behind.id, sql) : [])),
   ].flatMap((search) => (search ? `location_id = ${sql.bind(locationId)} AND ${search}` : []));
 }

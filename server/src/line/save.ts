@@ -3,6 +3,7 @@ import type { Transaction } from 'sequelize';
 import type { Database } from '../db/database';
 import type { Receipt } from '../db/models/line';
 import { Statement } from '../db/Statement';
+import { eraseTraces } from '../privacy/traces';
 import type { AppliedTurn } from './applyTurn';
 import { recordVisitsSql, refreshGuests } from './guests';
 
@@ -59,7 +60,7 @@ export async function saveTurns(
       SELECT * FROM json_to_recordset(${rows}) AS sent("entryId" uuid, "waiverText" text, signature jsonb))`,
   );
   step(newReceipts, (rows) => `new_receipts AS (${receipts.insert(rows)})`);
-  if (steps.length === 0) return;
+  if (steps.length === 0 && turns.every(({ commit }) => commit.events.length === 0)) return;
 
   const lines = turns.map(({ batch, commit }) => ({
     id: commit.locationId,
@@ -67,15 +68,18 @@ export async function saveTurns(
     revision: commit.revision,
     tally: batch.changes.tally,
   }));
+  steps.unshift(`lines AS (
+    SELECT * FROM json_to_recordset(${sql.json(lines)}) AS sent(id uuid, "accountId" uuid, revision int, tally jsonb)
+  )`);
   await db.rows(
-    `WITH lines AS (
-       SELECT * FROM json_to_recordset(${sql.json(lines)}) AS sent(id uuid, "accountId" uuid, revision int, tally jsonb)
-     ), ${steps.join(', ')}
+    `WITH ${steps.join(', ')}
      UPDATE locations SET revision = lines.revision, tally = lines.tally FROM lines
      WHERE locations.id = lines.id AND locations.id = ANY(ARRAY(SELECT id FROM lines))`,
     sql.values,
     transaction,
   );
-  for (const batch of batches)
+  for (const batch of batches) {
     await refreshGuests(db, transaction, batch.location.accountId, batch.entryChanges());
+    await eraseTraces(db, transaction, batch, newReceipts);
+  }
 }

@@ -1,20 +1,27 @@
 import type { Command } from '@turnlark/rules/line/commands';
+import { permissionFor } from '@turnlark/rules/line/moves';
+import { can } from '@turnlark/rules/permissions';
 import { Refusal } from '@turnlark/rules/refusal';
+import type { Member } from '@turnlark/rules/types/account';
 import type { EntryAnswer } from '@turnlark/rules/types/entry';
 import type { ServerContext } from '../context';
 import type { WriteResult } from './types';
 
 interface StaffRequest {
-  member: { email: string };
+  member: Pick<Member, 'email' | 'role'>;
   location: { id: string };
   idempotencyKey?: string;
 }
 
-export function writeAsStaff(
+export async function writeAsStaff(
   { line }: ServerContext,
   { member, location, idempotencyKey }: StaffRequest,
   command: Command,
 ): Promise<WriteResult> {
+  // One route serves every action, and some need more than the route's own permission.
+  const isAction = command.type === 'act' || command.type === 'bulk';
+  if (isAction && !can(member.role, permissionFor(command.input.action)))
+    throw new Refusal('forbidden', 'forbidden');
   return line.write({ locationId: location.id, command, actor: member.email, idempotencyKey });
 }
 

@@ -16,7 +16,7 @@ interface Pending extends WriteRequest {
 }
 
 function mustBeAlone({ command, alongside }: WriteRequest): boolean {
-  return Boolean(alongside ?? needsOf(command).behind);
+  return Boolean(alongside ?? needsOf(command).alone);
 }
 
 function weightOf(request: WriteRequest): number {

@@ -1,0 +1,25 @@
+import * as yup from 'yup';
+import { COUNTRIES, examplePhone, normalizePhone } from '../phones';
+import { newLocationSchema } from './location';
+import { problem, rawText, wholeNumber } from './parts';
+
+export const purgeableSchema = yup.object({
+  days: wholeNumber(1, 3_650).required(problem('required')),
+});
+
+/** Gives E.164. An account's locations may be in several countries, so the caller names one. */
+export const personSchema = newLocationSchema.pick(['country']).shape({
+  phone: rawText()
+    .required(problem('required'))
+    .when('country', ([sent], schema) => {
+      const country = COUNTRIES.find((known) => known === sent);
+      if (!country) return schema;
+      return schema
+        .transform((typed: unknown) =>
+          typeof typed === 'string' ? (normalizePhone(typed, country) ?? '') : typed,
+        )
+        .required(problem('phoneInvalid', { example: examplePhone(country) }));
+    }),
+});
+
+export type Person = yup.InferType<typeof personSchema>;
