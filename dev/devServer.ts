@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { LINK_PATHS } from '@turnlark/rules/mailedLinks';
 import { MINUTE_MS } from '@turnlark/rules/time';
 import cors from 'cors';
 import { Router } from 'express';
@@ -25,6 +26,12 @@ import { createRecordingNotifier } from './standIns/notifier';
 
 const DELIVERY_MS = 800;
 const REFRESH_MS = 30 * MINUTE_MS;
+
+/** Mailed links name the server, but open screens of the staff app. */
+const APP_PATHS = [
+  '/',
+  ...[...Object.values(LINK_PATHS), '/invite'].map((path) => `${path}/:token`),
+];
 
 export interface DevServer {
   context: ServerContext;
@@ -99,7 +106,9 @@ export async function startDevServer(
         Router()
           .use(cors({ origin: appOrigins, maxAge: 600 }))
           .use(PHONE_PATH, phoneRoutes(server, handset, phoneDir))
-          .get('/', (_request, response) => response.redirect(addresses.appUrl)),
+          .get(APP_PATHS, (request, response) =>
+            response.redirect(addresses.appUrl + request.path),
+          ),
     },
   );
 

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { ConnectionError } from 'sequelize';
 import { createHttpGateway } from './adapters/httpGateway';
+import { createSmtpMailer } from './adapters/smtpMailer';
 import { startServer } from './app';
 import { readSettings, SettingsError } from './settings';
 
@@ -25,6 +26,7 @@ async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const server = await startServer(settings, {
     gateway: settings.gatewayUrl ? createHttpGateway(settings.gatewayUrl) : undefined,
+    mailer: settings.smtp && createSmtpMailer(settings.smtp),
     clock: Date.now,
     guestAssetsDir: builtFolder('guest'),
     webAppDir: builtFolder('web'),
@@ -40,6 +42,7 @@ async function serve(): Promise<void> {
   }
   log.info({ host: settings.host, port: server.port }, `Turnlark is at ${settings.publicUrl}`);
   if (!settings.gatewayUrl) log.warn('GATEWAY_URL is not set, so texts will fail');
+  if (!settings.smtp) log.warn('SMTP_URL is not set, so no links or invites will be mailed');
   if (!settings.gatewayToken) log.warn('GATEWAY_TOKEN is not set, so replies will be refused');
 }
 

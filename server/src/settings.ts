@@ -10,6 +10,7 @@ export interface Settings {
   port: number;
   gatewayUrl?: string;
   gatewayToken?: string;
+  smtp?: { url: string; from: string };
   openSignUp: boolean;
   /** How many reverse proxies stand in front, and so may name the client's address. */
   trustProxy: number;
@@ -22,6 +23,7 @@ export class SettingsError extends Error {}
 const SECRET_KEY_LENGTH = 16;
 const LOG_LEVELS = ['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'] as const;
 const REQUIRED = 'is required';
+const SENDER = /^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/;
 
 function address(message: string, fits: (url: URL) => boolean): yup.StringSchema {
   return yup.string().test({
@@ -56,6 +58,14 @@ const environmentSchema = yup.object({
   PORT: count(65_535, 'must be a port number').default(3000),
   GATEWAY_URL: address('must be an http:// or https:// address', isWeb),
   GATEWAY_TOKEN: yup.string(),
+  SMTP_URL: address(
+    'must look like smtp://user:password@host:587, or start with smtps://',
+    (url) => /^smtps?:$/.test(url.protocol) && url.hostname !== '',
+  ),
+  MAIL_FROM: yup
+    .string()
+    .matches(SENDER, 'must look like line@example.com or Name <line@example.com>')
+    .when('SMTP_URL', ([url], from) => (url ? from.required(`${REQUIRED} with SMTP_URL`) : from)),
   OPEN_SIGN_UP: yup.boolean().typeError('must be true or false').default(false),
   TRUST_PROXY: count(10, 'must be the number of proxies in front, from 0 to 10').default(0),
   LOG_LEVEL: yup
@@ -92,6 +102,10 @@ export function readSettings(environment: Environment): Settings {
     port: valid.PORT,
     gatewayUrl: valid.GATEWAY_URL,
     gatewayToken: valid.GATEWAY_TOKEN,
+    smtp:
+      valid.SMTP_URL && valid.MAIL_FROM
+        ? { url: valid.SMTP_URL, from: valid.MAIL_FROM }
+        : undefined,
     openSignUp: valid.OPEN_SIGN_UP,
     trustProxy: valid.TRUST_PROXY,
     logLevel: valid.LOG_LEVEL,

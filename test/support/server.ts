@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres';
 import { createRecordingGateway } from '../../dev/standIns/gateway';
+import { createRecordingMailer, type RecordingMailer } from '../../dev/standIns/mailer';
 import { buildGuestAssets } from '../../server/guest/build';
 import { startServer, type RunningServer } from '../../server/src/app';
 import type { Additions } from '../../server/src/http/site';
@@ -17,7 +18,7 @@ import { createClock, type TestClock } from './clock';
 export const GATEWAY_TOKEN = 'test-gateway-token';
 
 export interface TestServerOptions extends Additions {
-  /** Share that server's database, clock and gateway. The last to close drops the database. */
+  /** Share that server's database, clock and stand-ins. The last to close drops the database. */
   beside?: TestServer;
   settings?: Partial<Settings>;
   parts?: Partial<Parts>;
@@ -31,10 +32,12 @@ interface Installation {
   guestAssetsDir: string;
   clock: TestClock;
   gateway: ReturnType<typeof createRecordingGateway>;
+  mailer: RecordingMailer;
   servers: number;
 }
 
-export interface TestServer extends RunningServer, Pick<Installation, 'clock' | 'gateway'> {
+export interface TestServer
+  extends RunningServer, Pick<Installation, 'clock' | 'gateway' | 'mailer'> {
   url: string;
   /** Signed in as nobody. */
   api: TestApi;
@@ -54,6 +57,7 @@ async function install(): Promise<Installation> {
     guestAssetsDir,
     clock: createClock(),
     gateway: createRecordingGateway(),
+    mailer: createRecordingMailer(),
     servers: 0,
   };
 }
@@ -80,7 +84,7 @@ async function onFreePort(start: (port: number) => Promise<RunningServer>): Prom
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const { beside, settings, parts, webAppDir, ...additions } = options;
   const installation = beside?.installation ?? (await install());
-  const { clock, gateway, guestAssetsDir } = installation;
+  const { clock, gateway, mailer, guestAssetsDir } = installation;
   installation.servers++;
 
   const logs: string[] = [];
@@ -102,7 +106,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     });
     return startServer(
       { ...defaults, ...settings },
-      { gateway, clock: clock.now, guestAssetsDir, webAppDir, ...parts },
+      { gateway, mailer, clock: clock.now, guestAssetsDir, webAppDir, ...parts },
       { ...additions, logTo: { write } },
     );
   }).catch(async (error) => {
@@ -113,5 +117,5 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const url = `http://127.0.0.1:${server.port}`;
   let closing: Promise<void> | undefined;
   const close = () => (closing ??= server.close().then(() => leave(installation)));
-  return { ...server, url, api: createApi(url), clock, gateway, logs, installation, close };
+  return { ...server, url, api: createApi(url), clock, gateway, mailer, logs, installation, close };
 }

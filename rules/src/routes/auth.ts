@@ -1,4 +1,13 @@
-import { signInSchema, signUpSchema } from '../schemas/auth';
+import {
+  changePasswordSchema,
+  checkLinkSchema,
+  codeSignInSchema,
+  linkSignInSchema,
+  requestLinkSchema,
+  resetPasswordSchema,
+  signInSchema,
+  signUpSchema,
+} from '../schemas/auth';
 import type { Profile } from '../types/account';
 import { answers, type RouteGroup } from './define';
 
@@ -18,6 +27,69 @@ export const authRoutes = {
     access: 'public',
     input: signInSchema,
     answer: answers<{ token: string }>(),
+  },
+  requestSignInLink: {
+    method: 'POST',
+    path: '/api/auth/magic-link',
+    summary: 'Mail a sign-in link and code',
+    access: 'public',
+    input: requestLinkSchema,
+    answer: answers<void>(204),
+  },
+  requestPasswordReset: {
+    method: 'POST',
+    path: '/api/auth/forgot-password',
+    summary: 'Mail a link that resets the password',
+    access: 'public',
+    input: requestLinkSchema,
+    answer: answers<void>(204),
+  },
+  checkMailedLink: {
+    method: 'POST',
+    path: '/api/auth/check-link',
+    summary: 'Whose mailed link this is, without using it up',
+    access: 'public',
+    input: checkLinkSchema,
+    answer: answers<{ email: string }>(),
+  },
+  signInWithLink: {
+    method: 'POST',
+    path: '/api/auth/sign-in-with-link',
+    summary: 'Sign in with a mailed link',
+    access: 'public',
+    input: linkSignInSchema,
+    answer: answers<{ token: string }>(),
+  },
+  signInWithCode: {
+    method: 'POST',
+    path: '/api/auth/sign-in-with-code',
+    summary: 'Sign in with a mailed code',
+    access: 'public',
+    input: codeSignInSchema,
+    answer: answers<{ token: string }>(),
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/api/auth/reset-password',
+    summary: 'Set a password with a mailed link, ending every other sign-in',
+    access: 'public',
+    input: resetPasswordSchema,
+    answer: answers<{ token: string }>(),
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/api/auth/change-password',
+    summary: 'Change the password, ending every other sign-in',
+    access: 'useAccount',
+    input: changePasswordSchema,
+    answer: answers<void>(204),
+  },
+  signOutEverywhere: {
+    method: 'POST',
+    path: '/api/auth/sign-out-everywhere',
+    summary: 'Revoke every token of this person, this one too',
+    access: 'useAccount',
+    answer: answers<void>(204),
   },
   signOut: {
     method: 'POST',

@@ -2,24 +2,24 @@ import { Refusal } from '@turnlark/rules/refusal';
 import type { Routes } from '@turnlark/rules/routes/table';
 import type { ServerContext } from '../context';
 import type { HandlerRequest } from '../http/handlers';
-import { countGuess } from '../limits/guesses';
-import { passwordMatches } from './passwords';
-import { openSession } from './sessions';
+import { checkPassword } from './checkPassword';
+import { openUserSession } from './sessions';
 
 export async function signIn(
   context: ServerContext,
   { input: { email, password }, address }: HandlerRequest<Routes['signIn']>,
 ): Promise<{ token: string }> {
   const { db } = context;
-  // With the address in the key, a stranger cannot lock an owner out.
-  const forgive = await countGuess(context, 'signIn', `${email} ${address}`);
-
-  const user = await db.User.findOne({ where: { email } });
-  const matches = await passwordMatches(user?.passwordHash, password);
-  const member =
-    user && matches && (await db.Member.findOne({ where: { userId: user.id, status: 'active' } }));
-  if (!member) throw new Refusal('signedOut', 'wrongCredentials');
-
-  await forgive();
-  return { token: await openSession(context, member.id) };
+  const { id, passwordHash } = await checkPassword(context, { email, password, address });
+  return db.sequelize.transaction(async (transaction) => {
+    // A password that was replaced while it was being checked opens nothing.
+    const unchanged = await db.User.findOne({
+      where: { id, passwordHash },
+      lock: true,
+      transaction,
+    });
+    const token = unchanged && (await openUserSession(context, id, transaction));
+    if (!token) throw new Refusal('signedOut', 'wrongCredentials');
+    return { token };
+  });
 }

@@ -4,10 +4,11 @@ import { MINUTE_MS } from '@turnlark/rules/time';
 import type { ServerContext } from '../context';
 import { sharedLimiter } from './limiter';
 
-const REFUSALS = { signIn: 'tooManyGuesses', pin: 'tooManyPins' } satisfies Record<
-  string,
-  ProblemCode
->;
+const REFUSALS = {
+  signIn: 'tooManyGuesses',
+  code: 'tooManyCodes',
+  pin: 'tooManyPins',
+} satisfies Record<string, ProblemCode>;
 
 /**
  * Call it before checking a secret, or simultaneous guesses would all get through. It gives the
