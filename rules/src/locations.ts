@@ -1,9 +1,11 @@
 import { liveFields } from './fields';
 import { LIMITS } from './limits';
 import { Refusal, type Problem } from './refusal';
+import type { Instant } from './types/entry';
 import type { Location, LocationEdit, LocationSettings } from './types/location';
 
 type Fence = Pick<LocationSettings, 'lat' | 'lng' | 'geofenceM'>;
+type Standing = Pick<Location, 'archivedAt' | 'checkInState'>;
 
 export const LOCATION_DEFAULTS: Omit<Location, 'id' | 'accountId' | 'name' | 'tz' | 'country'> = {
   lat: null,
@@ -29,13 +31,25 @@ export const LOCATION_DEFAULTS: Omit<Location, 'id' | 'accountId' | 'name' | 'tz
 };
 
 /** Refuses settings that are each valid but do not fit together. */
-export function checkLocation(settings: Fence): void {
+export function checkLocation(settings: Fence & Standing): void {
+  if (settings.archivedAt && settings.checkInState !== 'closed')
+    throw new Refusal('conflict', 'locationArchived');
   const fields: Record<string, Problem> = {};
   for (const axis of ['lat', 'lng'] as const) {
     if (settings.geofenceM > 0 && settings[axis] === null)
       fields[axis] = { code: 'coordinateNeeded' };
   }
   if (Object.keys(fields).length > 0) throw new Refusal('invalid', 'invalid', { fields });
+}
+
+/** Refused while any entry is live, so that archiving neither strands nor cancels a guest. */
+export function archiving(live: number, now: Instant): Standing {
+  if (live > 0) throw new Refusal('conflict', 'lineNotEmpty');
+  return { archivedAt: now, checkInState: 'closed' };
+}
+
+export function unarchiving(): Standing {
+  return { archivedAt: null, checkInState: 'open' };
 }
 
 /** How one location runs its check-in, without what belongs to the place itself. */

@@ -18,7 +18,12 @@ export function startGuestChannel(context: ServerContext, io: Server): () => Pro
   async function checkLines(locationIds: string[]): Promise<void> {
     const watched = locationIds.filter((id) => feeds.has(id));
     if (watched.length === 0) return;
-    for (const head of await readLineHeads(db, watched)) feeds.get(head.locationId)?.check(head);
+    const deleted = new Set(watched);
+    for (const head of await readLineHeads(db, watched)) {
+      deleted.delete(head.locationId);
+      feeds.get(head.locationId)?.check(head);
+    }
+    for (const id of deleted) feeds.get(id)?.startOver();
   }
 
   namespace.use((socket, next) => {

@@ -88,3 +88,15 @@ export interface LocationView extends Location {
   joinUrl: string;
   displayUrl: string;
 }
+
+/** How a location is doing right now. */
+export interface LocationSummary extends Pick<
+  Location,
+  'id' | 'name' | 'checkInState' | 'retentionDays'
+> {
+  archived: boolean;
+  /** Parties in line. */
+  waiting: number;
+  /** Those, with the ones being served or booked for later. */
+  live: number;
+}

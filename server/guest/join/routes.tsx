@@ -72,6 +72,7 @@ export function joinRoutes(context: ServerContext, words: Words): Router {
 
   router.get('/:slug', cookieParser(), async (request, response) => {
     const location = await findLocation(db, request.params.slug);
+    if (location.archivedAt) return sendNotice(response, words, 'locationArchived', location.name);
     const closure = closureOf(words, location, toInstant(parts.clock()));
     if (closure) return sendNotice(response, words, closure.reason, location.name, closure.reopens);
     const last = await recallVisit(db, request, location);

@@ -74,6 +74,12 @@ export class LocationFeed {
     this.watchForGap();
   }
 
+  /** Gives every page a new snapshot, or drops it if its link has stopped working. */
+  startOver(): void {
+    this.audience.markAllStale();
+    this.wake();
+  }
+
   async close(): Promise<void> {
     this.closed = true;
     clearTimeout(this.gapTimer);

@@ -10,6 +10,7 @@ const EMBLEMS: Record<NoticeName, Emblem> = {
   repeated: { icon: 'message', tone: 'success' },
   linePaused: { icon: 'clock', tone: 'warning' },
   lineClosed: { icon: 'clock', tone: 'neutral' },
+  locationArchived: { icon: 'clock', tone: 'neutral' },
   outsideHours: { icon: 'calendar', tone: 'brand' },
   lineFull: { icon: 'group', tone: 'warning' },
   unknownLink: { icon: 'unlink', tone: 'neutral' },

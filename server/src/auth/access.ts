@@ -12,7 +12,9 @@ import { RENEWAL_DUE_SQL, renewSession } from './sessions';
 
 type Scope = NonNullable<RouteDefinition['scope']>;
 
-export type ScopedLocation = Pick<Location, 'id' | 'accountId' | 'tz' | 'country'>;
+export type ScopedLocation = Pick<Location, 'id' | 'accountId' | 'tz' | 'country'> & {
+  archived: boolean;
+};
 
 export interface Caller {
   member: Member;
@@ -54,7 +56,8 @@ function accessLookup(scope: Scope): (db: Database, asked: Asked) => Promise<Fou
   return sharedLookup(
     '"tokenHash" text, id uuid',
     `SELECT ${CALLER_SQL}, ${RENEWAL_DUE_SQL} AS "renewalDue",
-       (SELECT json_build_object('id', id, 'accountId', account_id, 'tz', tz, 'country', country)
+       (SELECT json_build_object('id', id, 'accountId', account_id, 'tz', tz, 'country', country,
+          'archived', archived_at IS NOT NULL)
         FROM locations WHERE id = ${LOCATION_ID_SQL[scope]}) AS location
      ${SIGNED_IN_SQL} AND token_hash = asked."tokenHash"`,
   );
@@ -72,6 +75,7 @@ export function whyForbidden(
   permission: Permission,
 ): ProblemCode | null {
   if (location && !canReach(member, location)) return 'locationForbidden';
+  if (location?.archived && permission === 'runLine') return 'locationArchived';
   if (!kioskLocationId) return can(member.role, permission) ? null : 'forbidden';
   const isElsewhere = location !== null && location.id !== kioskLocationId;
   return can('kiosk', permission) && !isElsewhere ? null : 'kioskLocked';

@@ -22,7 +22,7 @@ export function lockLocation(
   return db.Location.findByPk(id, {
     transaction,
     lock: transaction.LOCK.NO_KEY_UPDATE,
-    rejectOnEmpty: true,
+    rejectOnEmpty: new Refusal('missing', 'notFound'),
   });
 }
 

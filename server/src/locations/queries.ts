@@ -1,7 +1,7 @@
-import { canReach } from '@turnlark/rules/permissions';
+import { can, canReach } from '@turnlark/rules/permissions';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { Member } from '@turnlark/rules/types/account';
-import type { LocationView } from '@turnlark/rules/types/location';
+import type { LocationSummary, LocationView } from '@turnlark/rules/types/location';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { LocationRow } from '../db/models/locations';
@@ -49,10 +49,24 @@ export async function listLocations(
   member: Member,
 ): Promise<LocationView[]> {
   const rows = await db.rows<LocationRow>(
-    `SELECT ${locationColumns(db)} FROM locations WHERE account_id = $1 ORDER BY created_at, id`,
+    `SELECT ${locationColumns(db)} FROM locations
+     WHERE account_id = $1 AND archived_at IS NULL ORDER BY created_at, id`,
     [member.accountId],
   );
   return rows.filter((row) => canReach(member, row)).map((row) => presentLocation(settings, row));
+}
+
+/** Oldest first. The counts come from each line's tally, so no entry is read. */
+export async function summarizeLocations(db: Database, member: Member): Promise<LocationSummary[]> {
+  const { accountId, role } = member;
+  const rows = await db.rows<LocationSummary>(
+    `SELECT id, name, check_in_state AS "checkInState", retention_days AS "retentionDays",
+       archived_at IS NOT NULL AS archived,
+       coalesce((tally->>'ranked')::int, 0) AS waiting, coalesce((tally->>'live')::int, 0) AS live
+     FROM locations WHERE account_id = $1 AND (archived_at IS NULL OR $2) ORDER BY created_at, id`,
+    [accountId, can(role, 'archiveLocations')],
+  );
+  return rows.filter(({ id }) => canReach(member, { id, accountId }));
 }
 
 export async function readLocation(

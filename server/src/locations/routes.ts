@@ -1,17 +1,22 @@
 import { can, permissionToEdit } from '@turnlark/rules/permissions';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { locationRoutes } from '@turnlark/rules/routes/locations';
+import { toInstant } from '@turnlark/rules/time';
 import type { Handlers } from '../http/handlers';
+import { archiveLocation, unarchiveLocation } from './archive';
 import { addLocation } from './commands';
-import { listLocations } from './queries';
-import { changeLocation, writeLocation } from './writeLocation';
+import { listLocations, summarizeLocations } from './queries';
+import { changeLocation, writeLocationList } from './writeLocation';
 
 export const locationHandlers: Handlers<typeof locationRoutes> = {
   listLocations: async (context, { member }) => ({
     locations: await listLocations(context, member),
   }),
+  summarizeLocations: async ({ db }, { member }) => ({
+    locations: await summarizeLocations(db, member),
+  }),
   createLocation: (context, request) =>
-    writeLocation(context, request, (transaction) =>
+    writeLocationList(context, request, (transaction) =>
       addLocation(context.db, transaction, request.member.accountId, request.input),
     ),
   updateLocation: (context, request) => {
@@ -19,4 +24,12 @@ export const locationHandlers: Handlers<typeof locationRoutes> = {
       throw new Refusal('forbidden', 'forbidden');
     return changeLocation(context, request);
   },
+  archiveLocation: (context, request) =>
+    writeLocationList(context, { ...request, input: { archived: true } }, (transaction) =>
+      archiveLocation(context.db, transaction, request.id, toInstant(context.parts.clock())),
+    ),
+  unarchiveLocation: (context, request) =>
+    writeLocationList(context, { ...request, input: { archived: false } }, (transaction) =>
+      unarchiveLocation(context.db, transaction, request.id),
+    ),
 };

@@ -32,6 +32,17 @@ export async function writeLocation(
   return location;
 }
 
+/** For a write that changes which locations there are, so devices at the others hear too. */
+export async function writeLocationList(
+  context: ServerContext,
+  request: LocationWrite,
+  write: (transaction: Transaction) => Promise<{ id: string }>,
+): Promise<LocationView> {
+  const location = await writeLocation(context, request, write);
+  context.notices.publish('accountChanged', { accountId: location.accountId });
+  return location;
+}
+
 export function changeLocation(
   context: ServerContext,
   request: LocationWrite & { id: string; input: LocationEdit },

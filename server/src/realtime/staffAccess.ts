@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { StaffEventPayloads } from '@turnlark/rules/types/line';
 import type { ExtendedError, Socket } from 'socket.io';
 import {
   authorize,
@@ -39,16 +41,28 @@ export async function admitStaff(
   }
 }
 
-/** Drops those of the sockets that would no longer be let in. */
-export async function dropRevoked({ db }: ServerContext, sockets: Socket[]): Promise<void> {
+/** On this event a device reads its role and its locations again. */
+export function askToRefresh(socket: Socket): void {
+  const payload: StaffEventPayloads['location.updated'] = {
+    locationId: watcherOf(socket).location.id,
+  };
+  if (socket.connected) socket.emit('location.updated', payload);
+}
+
+/** Drops the sockets that would no longer be let in, and tells those whose member has changed. */
+export async function recheckAccess({ db }: ServerContext, sockets: Socket[]): Promise<void> {
   if (sockets.length === 0) return;
   const callers = await readSignedIn(
     db,
     sockets.map((socket) => watcherOf(socket).tokenHash),
   );
   for (const socket of sockets) {
-    const { tokenHash, location } = watcherOf(socket);
+    const { tokenHash, location, member } = watcherOf(socket);
     const caller = callers.get(tokenHash);
     if (!caller || whyForbidden({ ...caller, location }, PERMISSION)) socket.disconnect(true);
+    else if (!isDeepStrictEqual(caller.member, member)) {
+      socket.data = { ...caller, location };
+      askToRefresh(socket);
+    }
   }
 }

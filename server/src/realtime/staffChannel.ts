@@ -3,7 +3,7 @@ import type { StaffEventPayloads } from '@turnlark/rules/types/line';
 import type { Server, Socket } from 'socket.io';
 import type { ServerContext } from '../context';
 import { repeat } from '../jobs/repeat';
-import { admitStaff, dropRevoked, watcherOf } from './staffAccess';
+import { admitStaff, askToRefresh, recheckAccess, watcherOf } from './staffAccess';
 
 const HEARTBEAT_MS = 5_000;
 
@@ -25,9 +25,9 @@ export function startStaffChannel(context: ServerContext, io: Server): () => Pro
   /** Checks access too: a sign-out's notice can be lost, or pass a socket that is connecting. */
   async function sendHeartbeats(sockets: Socket[]): Promise<void> {
     if (sockets.length === 0) return;
-    await dropRevoked(context, sockets);
+    await recheckAccess(context, sockets);
     const rows = await db.rows<{ id: string; revision: number }>(
-      'SELECT id, revision FROM locations WHERE id = ANY($1)',
+      'SELECT id, revision FROM locations WHERE id = ANY($1) AND archived_at IS NULL',
       [sockets.map((socket) => watcherOf(socket).location.id)],
     );
     const revisions = new Map(rows.map(({ id, revision }) => [id, revision]));
@@ -56,11 +56,18 @@ export function startStaffChannel(context: ServerContext, io: Server): () => Pro
     tellRoom(locationId, 'join.limited', { locationId }),
   );
   notices.subscribe('accessChanged', ({ memberId }) =>
-    dropRevoked(
+    recheckAccess(
       context,
       connected().filter((socket) => watcherOf(socket).member.id === memberId),
     ),
   );
+  notices.subscribe('accountChanged', async ({ accountId }) => {
+    const sockets = connected().filter(
+      (socket) => watcherOf(socket).member.accountId === accountId,
+    );
+    await sendHeartbeats(sockets);
+    sockets.forEach(askToRefresh);
+  });
 
   return repeat(log, HEARTBEAT_MS, () => sendHeartbeats(connected()));
 }

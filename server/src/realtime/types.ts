@@ -7,6 +7,8 @@ export interface Notices {
   joinLimitHit: { locationId: string };
   /** A sign-in or a member's reach changed: their open sockets must be checked again. */
   accessChanged: { memberId: string };
+  /** A business was renamed or deleted, or its list of locations changed. */
+  accountChanged: { accountId: string };
 }
 
 /**
