@@ -1,4 +1,4 @@
-import { Link } from 'expo-router';
+import { LINK_LIFE_MIN } from '@turnlark/rules/mailedLinks';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -8,19 +8,55 @@ import { AppText } from '@/components/ui/AppText';
 import { AppVersion } from '@/components/ui/AppVersion';
 import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
+import { useSession } from '@/features/session/useSession';
 import { themedStyles } from '@/theme/themedStyles';
 import { useIsWide } from '@/theme/useIsWide';
+import { AuthLink } from './AuthLink';
 
 const OTHER_PAGE = { signIn: '/sign-up', signUp: '/sign-in' } as const;
 
+type MailStep =
+  'askLink' | 'code' | 'link' | 'askReset' | 'resetSent' | 'reset' | 'deadLink' | 'uncheckedLink';
+
 interface Props {
-  purpose: keyof typeof OTHER_PAGE;
-  busy: boolean;
+  purpose: keyof typeof OTHER_PAGE | MailStep;
+  /** Whom the page is about, where its lead says so. */
+  email?: string;
+  busy?: boolean;
   onSubmit: () => void;
+  /** Another way to go on, under the main button. */
+  alternative?: ReactNode;
   children: ReactNode;
 }
 
-export function AuthPage({ purpose, busy, onSubmit, children }: Props): ReactElement {
+function WayOut({ purpose }: Pick<Props, 'purpose'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const isSignedIn = useSession().status === 'signedIn';
+  if (purpose !== 'signIn' && purpose !== 'signUp') {
+    return (
+      <AuthLink href={isSignedIn ? '/' : '/sign-in'} dismissTo>
+        {t(isSignedIn ? 'backToWaitlist' : 'backToSignIn')}
+      </AuthLink>
+    );
+  }
+  return (
+    <>
+      <AppText color="textMuted">{t(`${purpose}.otherPrompt`)}</AppText>
+      <AuthLink href={OTHER_PAGE[purpose]} replace>
+        {t(`${purpose}.other`)}
+      </AuthLink>
+    </>
+  );
+}
+
+export function AuthPage({
+  purpose,
+  email,
+  busy,
+  onSubmit,
+  alternative,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('auth');
   const isWide = useIsWide();
@@ -34,7 +70,9 @@ export function AuthPage({ purpose, busy, onSubmit, children }: Props): ReactEle
               <AppText role="heading" aria-level={1} variant="display" color="brand">
                 {t(`${purpose}.title`)}
               </AppText>
-              <AppText color="textMuted">{t(`${purpose}.lead`)}</AppText>
+              <AppText color="textMuted">
+                {t(`${purpose}.lead`, { email, minutes: LINK_LIFE_MIN })}
+              </AppText>
             </View>
             <SubmitContext value={onSubmit}>{children}</SubmitContext>
             <Button
@@ -43,11 +81,9 @@ export function AuthPage({ purpose, busy, onSubmit, children }: Props): ReactEle
               onPress={onSubmit}
               style={styles.submit}
             />
+            {alternative}
             <View style={styles.other}>
-              <AppText color="textMuted">{t(`${purpose}.otherPrompt`)}</AppText>
-              <Link href={OTHER_PAGE[purpose]} replace style={styles.link}>
-                {t(`${purpose}.other`)}
-              </Link>
+              <WayOut purpose={purpose} />
             </View>
           </View>
           <AppVersion />
@@ -57,7 +93,7 @@ export function AuthPage({ purpose, busy, onSubmit, children }: Props): ReactEle
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, shadow, size, space, typography }) => ({
+const useStyles = themedStyles(({ colors, radius, shadow, size, space }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1, gap: space.lg, padding: space.xl },
   form: { width: '100%', maxWidth: size.dialog, margin: 'auto', gap: space.lg },
@@ -72,10 +108,4 @@ const useStyles = themedStyles(({ colors, radius, shadow, size, space, typograph
   titles: { gap: space.xs, marginBottom: space.sm },
   submit: { marginTop: space.sm },
   other: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
-  link: {
-    ...typography.heading,
-    color: colors.brand,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.md,
-  },
 }));

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { Refusal } from '@turnlark/rules/refusal';
 import { routes } from '@turnlark/rules/routes/table';
 import type { ApiRequest } from '@/services/api/types';
 import type { Services } from '@/services/types';
@@ -17,7 +18,8 @@ const TOPIC = 'session';
 export interface Session {
   start(): () => void;
   begin(token: string): Promise<void>;
-  signOut(): Promise<void>;
+  /** `revoked` says that the server has already ended this sign-in. */
+  signOut(options?: { revoked?: boolean }): Promise<void>;
   token(): string | undefined;
   kiosk: KioskSwitch;
 }
@@ -74,6 +76,8 @@ export function createSession(
       api.call('getProfile', { token }),
       api.call('listLocations', { token }),
     ]);
+    if (store.getState().session.status === 'kiosk') throw new Refusal('forbidden', 'kioskLocked');
+    if (current && current.token !== token) await signOut();
     const signIn = { token, memberId: profile.member.id };
     await adopt(signIn, () => {
       queryClient.setQueryData(profileQuery(api, signIn.memberId).queryKey, profile);
@@ -86,11 +90,11 @@ export function createSession(
     await Promise.all([leave(), secrets.removeItem(SECRET_KEY)]);
   }
 
-  async function signOut(): Promise<void> {
+  async function signOut({ revoked = false } = {}): Promise<void> {
     store.dispatch(refusalsDismissed(selectOwnRefusals(store.getState()).map(({ id }) => id)));
     // The device forgets the token even if the server cannot be told to revoke it.
     await Promise.all([
-      api.call('signOut', { token: current?.token }).catch(() => undefined),
+      revoked || api.call('signOut', { token: current?.token }).catch(() => undefined),
       end(),
     ]);
   }

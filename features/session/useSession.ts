@@ -6,13 +6,14 @@ import { useAppSelector } from '@/store/hooks';
 import { selectMemberId } from '@/store/selectors';
 import type { SessionStatus } from '@/store/sessionSlice';
 import { profileQuery } from './accountQueries';
+import type { Session } from './createSession';
 
 export interface SessionView {
   status: SessionStatus;
   profile: Profile | undefined;
   /** Signs in with a token from the server. Resolves with the profile and locations loaded. */
   begin(token: string): Promise<void>;
-  signOut(): Promise<void>;
+  signOut: Session['signOut'];
 }
 
 export function useSession(): SessionView {

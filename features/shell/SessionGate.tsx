@@ -26,6 +26,13 @@ export function SessionGate(): ReactElement {
         <Stack.Screen name="(auth)/sign-in" />
         <Stack.Screen name="(auth)/sign-up" />
       </Stack.Protected>
+      <Stack.Protected guard={status !== 'kiosk'}>
+        <Stack.Screen name="(auth)/email-link" />
+        <Stack.Screen name="(auth)/forgot-password" />
+        <Stack.Screen name="(auth)/link/[token]" />
+        <Stack.Screen name="(auth)/reset/[token]" />
+        <Stack.Screen name="invite/[token]" />
+      </Stack.Protected>
     </Stack>
   );
 }

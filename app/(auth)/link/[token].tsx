@@ -1,0 +1,1 @@
+export { LinkSignInScreen as default } from '@/features/auth/LinkSignInScreen';
