@@ -25,3 +25,10 @@ export async function addMember(
   const token = await openSession(context, id);
   return { id, email, password: PASSWORD, token, api: createApi(url, token) };
 }
+
+/** An open invite, by default for a new host at the business's location. */
+export async function invite({ api, location }: Business, more: object = {}) {
+  const input = { email: uniqueEmail('host'), role: 'host', locationIds: [location.id], ...more };
+  const sent = await api.call('inviteMember', { input });
+  return { ...sent, email: input.email };
+}

@@ -13,7 +13,10 @@ export interface RouteDefinition {
   path: string;
   summary: string;
   access: Permission | 'public';
-  /** What `:id` names. The caller must be able to reach its location. */
+  /**
+   * What `:id` names. The caller must be able to reach its location. Without a scope, the handler
+   * must look `:id` up within the caller's account.
+   */
   scope?: 'location' | 'entry' | 'message';
   /** The query of a GET, otherwise the JSON body. */
   input?: AnySchema;

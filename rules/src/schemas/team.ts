@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { ROLES } from '../types/account';
-import { signInSchema, signUpSchema } from './auth';
+import { email, newPassword, password } from './auth';
 import { choice, problem, singleLine, uuid, uuidList } from './parts';
 
 const role = choice(ROLES);
@@ -18,10 +18,10 @@ export const accessSchema = yup.object({
 
 export const accessEditSchema = yup.object({ role, locationIds });
 
-export const inviteSchema = signInSchema.pick(['email']).concat(accessSchema);
+export const inviteSchema = accessSchema.shape({ email });
 
-export const ownPasswordSchema = signInSchema.pick(['password']);
-export const firstPasswordSchema = signUpSchema.pick(['password']);
+export const ownPasswordSchema = yup.object({ password });
+export const firstPasswordSchema = yup.object({ password: newPassword });
 
 export const inviteTokenSchema = yup.object({
   token: singleLine(200).required(problem('required')),

@@ -43,19 +43,28 @@ export async function createMember(
 }
 
 /** A person's businesses, starting with the one that they last joined or switched to. */
-export function listMemberships(db: Database, userId: string): Promise<Membership[]> {
+export function listMemberships(
+  db: Database,
+  userId: string,
+  transaction?: Transaction,
+): Promise<Membership[]> {
   return db.rows<Membership>(
     `SELECT members.id AS "memberId", accounts.name AS "businessName", role
      FROM members JOIN accounts ON accounts.id = account_id
      WHERE user_id = $1 AND status = 'active'
      ORDER BY coalesce(chosen_at, members.created_at) DESC`,
     [userId],
+    transaction,
   );
 }
 
 /** The id of the member that a sign-in opens. Call it only for someone who has proved who they are. */
-export async function chooseMembership(db: Database, userId: string): Promise<string> {
-  const [latest] = await listMemberships(db, userId);
+export async function chooseMembership(
+  db: Database,
+  userId: string,
+  transaction?: Transaction,
+): Promise<string> {
+  const [latest] = await listMemberships(db, userId, transaction);
   if (!latest) throw new Refusal('signedOut', 'noBusiness');
   return latest.memberId;
 }

@@ -8,7 +8,8 @@ export type HandlerRequest<Route extends RouteDefinition> = {
   input: Route extends { input: infer Schema extends AnySchema } ? InferType<Schema> : undefined;
   idempotencyKey?: string;
 } & (Route['access'] extends 'public' ? { address: string } : Caller) &
-  (Route extends { scope: string } ? { id: string; location: ScopedLocation } : unknown);
+  (Route['path'] extends `${string}:id${string}` ? { id: string } : unknown) &
+  (Route extends { scope: string } ? { location: ScopedLocation } : unknown);
 
 export type Handler<Route extends RouteDefinition> = (
   context: ServerContext,

@@ -1,0 +1,63 @@
+import { can } from '@turnlark/rules/permissions';
+import { fieldRefusal, Refusal } from '@turnlark/rules/refusal';
+import type { Routes } from '@turnlark/rules/routes/table';
+import { parseInput } from '@turnlark/rules/schemas/parse';
+import { accessSchema } from '@turnlark/rules/schemas/team';
+import { isLastOwner, type MemberAccess } from '@turnlark/rules/team';
+import type { TeamMember } from '@turnlark/rules/types/team';
+import type { Transaction } from 'sequelize';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import type { HandlerRequest } from '../http/handlers';
+import { expireLinksMadeBy } from './inviteLinks';
+import { memberOf, readTeam } from './queries';
+import { writeTeam } from './writeTeam';
+
+/** Gives the access as it is stored, or refuses locations that are not the account's. */
+export async function checkAccess(
+  db: Database,
+  accountId: string,
+  { role, locationIds: asked }: MemberAccess,
+  transaction: Transaction,
+): Promise<MemberAccess> {
+  const locationIds = [...new Set(asked)];
+  const known = await db.Location.count({ where: { accountId, id: locationIds }, transaction });
+  if (known < locationIds.length) throw fieldRefusal('locationIds', 'locationUnknown');
+  return { role, locationIds: role === 'owner' ? [] : locationIds };
+}
+
+export async function updateMember(
+  context: ServerContext,
+  request: HandlerRequest<Routes['updateMember']>,
+): Promise<TeamMember> {
+  const { db, notices } = context;
+  const { id, input } = request;
+  const { accountId } = request.member;
+  await writeTeam(context, request, ['updateMember', id, input], async (team, transaction) => {
+    const before = memberOf(team, id);
+    const { role = before.role, locationIds = before.locationIds } = input;
+    if (role !== 'owner' && isLastOwner(id, team)) throw new Refusal('conflict', 'lastOwner');
+    const asked = parseInput(accessSchema, { role, locationIds });
+    const access = await checkAccess(db, accountId, asked, transaction);
+    await db.Member.update(access, { where: { id }, transaction });
+    if (!can(role, 'manageTeam')) await expireLinksMadeBy(context, id, transaction);
+    return { id };
+  });
+  notices.publish('accessChanged', { memberId: id });
+  return memberOf(await readTeam(context, accountId), id);
+}
+
+/** Their sign-ins go with them. What they did stays in each guest's history. */
+export async function removeMember(
+  context: ServerContext,
+  request: HandlerRequest<Routes['removeMember']>,
+): Promise<void> {
+  const { id } = request;
+  await writeTeam(context, request, ['removeMember', id], async (team, transaction) => {
+    if (isLastOwner(memberOf(team, id).id, team)) throw new Refusal('conflict', 'lastOwner');
+    await context.db.Member.destroy({ where: { id }, transaction });
+    await expireLinksMadeBy(context, id, transaction);
+    return { id };
+  });
+  context.notices.publish('accessChanged', { memberId: id });
+}

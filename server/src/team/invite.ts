@@ -1,0 +1,70 @@
+import { Refusal } from '@turnlark/rules/refusal';
+import type { Routes } from '@turnlark/rules/routes/table';
+import { INVITE_DAYS, INVITE_MAILS_PER_DAY } from '@turnlark/rules/team';
+import type { Member } from '@turnlark/rules/types/account';
+import type { SentInvite } from '@turnlark/rules/types/team';
+import type { ServerContext } from '../context';
+import type { HandlerRequest } from '../http/handlers';
+import { sharedLimiter } from '../limits/limiter';
+import { sendMail } from '../mail/sendMail';
+import { checkAccess } from './changeMember';
+import { makeInviteLink } from './inviteLinks';
+import { writeTeam } from './writeTeam';
+
+const ROLE_WORDS = { owner: 'an owner', manager: 'a manager', host: 'a host' };
+
+/** Invites go out under the operator's name, to any address. */
+async function countMail(context: ServerContext, { accountId }: Member): Promise<void> {
+  const max = INVITE_MAILS_PER_DAY;
+  const mails = sharedLimiter(context, { name: 'invites', max, windowMin: 24 * 60 });
+  const { allowed } = await mails.take(accountId);
+  if (!allowed) throw new Refusal('throttled', 'tooManyInvites', { values: { max } });
+}
+
+async function mailInvite(context: ServerContext, owner: Member, id: string): Promise<SentInvite> {
+  const { invited, inviteUrl } = await makeInviteLink(context, owner, id);
+  const { name } = await context.db.Account.findByPk(owner.accountId, { rejectOnEmpty: true });
+  const mail = await sendMail(context, {
+    to: invited.email,
+    subject: `Join ${name} on Turnlark`,
+    heading: `Join ${name}`,
+    paragraphs: [
+      `${owner.email} invited you to help run the waitlist at ${name} as ${ROLE_WORDS[invited.role]}.`,
+    ],
+    footnote: `This works once, within ${INVITE_DAYS} days. If you didn't expect it, you can ignore this email.`,
+    button: { label: 'See your invite', url: inviteUrl },
+  });
+  return { id, inviteUrl, mail };
+}
+
+export async function inviteMember(
+  context: ServerContext,
+  request: HandlerRequest<Routes['inviteMember']>,
+): Promise<SentInvite> {
+  const { db } = context;
+  const { member: owner, input } = request;
+  const { accountId } = owner;
+  await countMail(context, owner);
+  const { id } = await writeTeam(context, request, ['invite', input], async (team, transaction) => {
+    const known = team.find(({ email }) => email === input.email);
+    if (known) {
+      const code = known.invite ? 'alreadyInvited' : 'alreadyMember';
+      throw new Refusal('conflict', code, { fields: { email: { code } } });
+    }
+    const access = await checkAccess(db, accountId, input, transaction);
+    const invited = await db.Member.create(
+      { ...access, accountId, email: input.email, userId: null, status: 'invited' },
+      { transaction },
+    );
+    return { id: invited.id };
+  });
+  return mailInvite(context, owner, id);
+}
+
+export async function resendInvite(
+  context: ServerContext,
+  { member: owner, id }: HandlerRequest<Routes['resendInvite']>,
+): Promise<SentInvite> {
+  await countMail(context, owner);
+  return mailInvite(context, owner, id);
+}
