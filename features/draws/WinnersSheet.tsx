@@ -10,7 +10,7 @@ import { HOST_ACTIONS } from '@/features/guest/hostActions';
 import { useLocalTime } from '@/features/guest/useLocalTime';
 import { useIsOnline } from '@/features/sync/useIsOnline';
 import { useShownLine } from '@/features/sync/useShownLine';
-import type { ShownDraw } from './useDraws';
+import { usePastDraws, type ShownDraw } from './useDraws';
 import { WinnerRow } from './WinnerRow';
 
 const PAGE = 50;
@@ -29,6 +29,8 @@ export function WinnersSheet({ draw, onNotify, onClose }: Props): ReactElement {
   const { byId } = useShownLine().line;
   const [listed, setListed] = useState(PAGE);
   const { winners, poolSize, count, at, actor } = draw;
+  const pastWinners = usePastDraws().data?.flatMap((past) => past.winners);
+  const lastRead = new Map(pastWinners?.map((winner) => [winner.id, winner]));
   const waiting = winners
     .flatMap(({ id }) => byId.get(id) ?? [])
     .filter(({ status }) => status === 'waiting');
@@ -74,7 +76,10 @@ export function WinnersSheet({ draw, onNotify, onClose }: Props): ReactElement {
       {winners.length > 0 && (
         <View role="list">
           {winners.slice(0, listed).map((winner) => (
-            <WinnerRow key={winner.id} winner={byId.get(winner.id) ?? winner} />
+            <WinnerRow
+              key={winner.id}
+              winner={byId.get(winner.id) ?? lastRead.get(winner.id) ?? winner}
+            />
           ))}
         </View>
       )}

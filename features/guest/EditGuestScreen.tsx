@@ -2,8 +2,10 @@ import type { NewEntry } from '@turnlark/rules/schemas/entry';
 import type { Entry } from '@turnlark/rules/types/entry';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import EraserLine from 'react-native-remix-icon/src/icons/EraserLine';
 import { goBack } from '@/components/layout/goBack';
 import { Page } from '@/components/layout/Page';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useLineActions } from '@/features/sync/useLineActions';
 import { changesTo, draftOf } from './guestDraft';
@@ -15,10 +17,15 @@ import { useRoutedGuest } from './useRoutedGuest';
 export function EditGuestScreen(): ReactElement {
   const { t } = useTranslation('guest');
   const guest = useRoutedGuest();
-  if (guest.entry) return <EditGuest key={guest.entry.id} entry={guest.entry} />;
+  const { entry } = guest;
+  if (entry && !entry.anonymized) return <EditGuest key={entry.id} entry={entry} />;
   return (
     <Page back title={t('form.editTitle')}>
-      <NotLoaded state={guest} />
+      {entry ? (
+        <EmptyState icon={EraserLine} tone="neutral" message={t('detailsRemoved')} />
+      ) : (
+        <NotLoaded state={guest} />
+      )}
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Coupon2Line from 'react-native-remix-icon/src/icons/Coupon2Line';
+import EraserLine from 'react-native-remix-icon/src/icons/EraserLine';
 import GroupLine from 'react-native-remix-icon/src/icons/GroupLine';
 import PhoneLine from 'react-native-remix-icon/src/icons/PhoneLine';
 import StickyNoteLine from 'react-native-remix-icon/src/icons/StickyNoteLine';
@@ -48,6 +49,7 @@ export function GuestCard({ entry, position, isPending, guestUrl }: Props): Reac
           </AppText>
           <View style={styles.badges}>
             <EntryBadges entry={entry} />
+            {entry.anonymized && <Badge icon={EraserLine} label={t('anonymized')} />}
             {entry.optedOut && <Badge tone="warning" label={t('optedOut')} />}
             {isPending && <PendingMark />}
           </View>

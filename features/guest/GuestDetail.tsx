@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import { GuestPrivacy } from '@/features/privacy/GuestPrivacy';
 import type { ShownEntry } from '@/features/sync/useEntry';
 import { GuestCard } from './GuestCard';
 import { GuestRecord } from './GuestRecord';
@@ -12,6 +13,7 @@ export function GuestDetail({ guest }: { guest: ShownEntry }): ReactElement {
     <Fragment key={entry.id}>
       <GuestCard entry={entry} position={position} isPending={isPending} guestUrl={guestUrl} />
       <GuestRecord guest={guest} />
+      <GuestPrivacy entry={entry} />
     </Fragment>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Chat3Line from 'react-native-remix-icon/src/icons/Chat3Line';
+import EraserLine from 'react-native-remix-icon/src/icons/EraserLine';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { themedStyles } from '@/theme/themedStyles';
 import { MessageBubble } from './MessageBubble';
@@ -13,6 +14,8 @@ export function Thread({ entry, messages }: { entry: Entry; messages: Message[] 
   const styles = useStyles();
   const { t } = useTranslation('guest');
   useMarkRead(entry, messages);
+  if (entry.anonymized)
+    return <EmptyState icon={EraserLine} tone="neutral" message={t('detailsRemoved')} />;
   if (messages.length === 0) {
     return (
       <EmptyState

@@ -1,14 +1,17 @@
 import { textsGuest } from '@turnlark/rules/line/moves';
 import { isAwaitingTurn, isLive } from '@turnlark/rules/line/order';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import EraserLine from 'react-native-remix-icon/src/icons/EraserLine';
 import ShuffleLine from 'react-native-remix-icon/src/icons/ShuffleLine';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCan } from '@/features/auth/useCan';
 import { HOST_ACTIONS } from '@/features/guest/hostActions';
+import { AnonymizeDialog } from '@/features/privacy/AnonymizeDialog';
 import { useIsOnline } from '@/features/sync/useIsOnline';
 import type { Tone } from '@/theme/colors';
 import { themedStyles } from '@/theme/themedStyles';
@@ -17,16 +20,25 @@ import { BULK_ACTIONS, type BulkAction, type BulkRunner } from './useBulkAction'
 import { useSelectable, type ListName } from './useFilteredLists';
 import { useMultiSelect } from './useMultiSelect';
 
+/** Six buttons need a window this wide. In less, they go in two even rows. */
+const ONE_ROW_WIDTH = 375;
+
 export function SelectionBar({ list, bulk }: { list: ListName; bulk: BulkRunner }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation(['lineTools', 'guest', 'draws']);
+  const { t } = useTranslation(['lineTools', 'guest', 'draws', 'privacy']);
   const { stop } = useMultiSelect();
   const { checked } = useSelectable(list);
   const isOnline = useIsOnline();
+  const canAnonymize = useCan('anonymize');
+  const { width, fontScale } = useWindowDimensions();
+  const [isAsking, setAsking] = useState(false);
+  const inThirds = canAnonymize && width < ONE_ROW_WIDTH * fontScale;
+  const named = checked.filter((entry) => !entry.anonymized);
 
   /** Generous on purpose: a skip says why, and a disabled button cannot. */
   function isOffered(action: BulkAction): boolean {
     if (bulk.running) return bulk.running === action;
+    if (action === 'anonymize') return isOnline && named.length > 0;
     if (textsGuest(action) && !isOnline) return false;
     return action === 'restore' ? !checked.every(isAwaitingTurn) : checked.some(isLive);
   }
@@ -41,6 +53,7 @@ export function SelectionBar({ list, bulk }: { list: ListName; bulk: BulkRunner 
       {BULK_ACTIONS.map((action) => (
         <BarButton
           key={action}
+          inThirds={inThirds}
           icon={HOST_ACTIONS[action].icon}
           tone={HOST_ACTIONS[action].tone}
           label={t(`guest:action.${action}`)}
@@ -50,12 +63,31 @@ export function SelectionBar({ list, bulk }: { list: ListName; bulk: BulkRunner 
         />
       ))}
       <BarButton
+        inThirds={inThirds}
         icon={ShuffleLine}
         tone="neutral"
         label={t('draws:title')}
         disabled={!isOnline}
         onPress={pick}
       />
+      {canAnonymize && (
+        <BarButton
+          inThirds={inThirds}
+          icon={EraserLine}
+          tone="neutral"
+          label={t('privacy:anonymize.label')}
+          disabled={!isOffered('anonymize')}
+          busy={bulk.running === 'anonymize'}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      {isAsking && (
+        <AnonymizeDialog
+          entries={named}
+          onConfirm={() => bulk.run(named, 'anonymize', stop)}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </View>
   );
 }
@@ -66,10 +98,19 @@ interface ButtonProps {
   label: string;
   disabled: boolean;
   busy?: boolean;
+  inThirds: boolean;
   onPress: () => void;
 }
 
-function BarButton({ icon, tone, label, disabled, busy, onPress }: ButtonProps): ReactElement {
+function BarButton({
+  icon,
+  tone,
+  label,
+  disabled,
+  busy,
+  inThirds,
+  onPress,
+}: ButtonProps): ReactElement {
   const styles = useStyles();
   const { ink, tint } = useTheme().tones[tone];
   return (
@@ -77,7 +118,7 @@ function BarButton({ icon, tone, label, disabled, busy, onPress }: ButtonProps):
       aria-busy={busy}
       disabled={disabled}
       onPress={busy ? undefined : onPress}
-      style={[styles.button, { backgroundColor: tint }]}
+      style={[styles.button, inThirds && styles.third, { backgroundColor: tint }]}
     >
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : <Icon icon={icon} tone={tone} />}
       <AppText variant="badge" tone={tone} centered>
@@ -104,8 +145,9 @@ const useStyles = themedStyles(({ colors, radius, shadow, size, space }) => ({
     minWidth: size.target,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
     paddingVertical: space.sm,
     borderRadius: radius.row,
   },
+  third: { minWidth: '30%' },
 }));

@@ -6,14 +6,13 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/showToast';
+import { announceFailure } from '@/features/sync/announceFailure';
 import type { LineActions } from '@/features/sync/engine/lineActions';
 import { useLineActions } from '@/features/sync/useLineActions';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
 
 export const BULK_ACTIONS = ['notify', 'cancel', 'serve', 'restore'] as const;
 
-export type BulkAction = (typeof BULK_ACTIONS)[number];
+export type BulkAction = (typeof BULK_ACTIONS)[number] | 'anonymize';
 
 const ENDS_AS: Partial<Record<BulkAction, EntryStatus>> = { serve: 'served', cancel: 'cancelled' };
 
@@ -91,17 +90,16 @@ export function useBulkAction(): BulkRunner {
     }
   }
 
-  const job = useMutation({ mutationFn: perform, onError: announceFailure });
+  // A job is dropped once it ends, since it holds its guests' details.
+  const job = useMutation({ mutationFn: perform, onError: announceFailure, gcTime: 0 });
   return {
     run: (entries, action, onDone) =>
-      job.mutate({ actions: lineActions, entries, action }, { onSuccess: onDone }),
+      job.mutate(
+        { actions: lineActions, entries, action },
+        { onSuccess: onDone, onSettled: () => job.reset() },
+      ),
     running: job.isPending ? job.variables.action : undefined,
     report,
     closeReport: () => setReport(undefined),
   };
-}
-
-function announceFailure(error: unknown): void {
-  void notificationAsync(NotificationFeedbackType.Error);
-  showToast({ tone: 'danger', message: wordProblem(problemOf(error)) });
 }

@@ -7,6 +7,7 @@ import { Page } from '@/components/layout/Page';
 import { ScrollColumn } from '@/components/layout/ScrollColumn';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuSection } from '@/components/ui/MenuSection';
+import { useCan } from '@/features/auth/useCan';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useLocations } from '@/features/session/useLocations';
 import { SettingsGate } from './SettingsGate';
@@ -18,16 +19,19 @@ const SECTIONS = [
   { name: 'screens', topics: ['room', 'display', 'kiosk'] },
 ] as const;
 
+const OWNER_SECTIONS = [...SECTIONS, { name: 'guestData', topics: ['privacy'] }] as const;
+
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const location = useCurrentLocation();
   const { data: locations = [] } = useLocations();
   const summarize = useTopics();
+  const sections = useCan('managePrivacy') ? OWNER_SECTIONS : SECTIONS;
   return (
     <SettingsGate>
       <Page back title={t('title')} subtitle={location.name}>
         <ScrollColumn>
-          {SECTIONS.map(({ name, topics }) => (
+          {sections.map(({ name, topics }) => (
             <MenuSection key={name} title={t(`sections.${name}`)}>
               {topics.map((topic) => (
                 <MenuCard

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import ArticleLine from 'react-native-remix-icon/src/icons/ArticleLine';
 import MapPinLine from 'react-native-remix-icon/src/icons/MapPinLine';
 import QuillPenLine from 'react-native-remix-icon/src/icons/QuillPenLine';
+import ShieldUserLine from 'react-native-remix-icon/src/icons/ShieldUserLine';
 import Store2Line from 'react-native-remix-icon/src/icons/Store2Line';
 import SurveyLine from 'react-native-remix-icon/src/icons/SurveyLine';
 import TabletLine from 'react-native-remix-icon/src/icons/TabletLine';
@@ -24,6 +25,7 @@ const ICONS = {
   room: ArticleLine,
   display: Tv2Line,
   kiosk: TabletLine,
+  privacy: ShieldUserLine,
 };
 
 export type Topic = keyof typeof ICONS;
@@ -88,6 +90,9 @@ export function useTopics(): (topic: Topic, location: Location) => TopicSummary 
       t(displayTicketsOnly ? 'display.tickets' : 'display.names'),
     ],
     kiosk: ({ hasKioskPin }) => [t(hasKioskPin ? 'kiosk.ready' : 'kiosk.noPin')],
+    privacy: ({ retentionDays: count }) => [
+      count ? t('privacy.days', { count }) : t('privacy.kept'),
+    ],
   };
 
   return (topic, location) => ({

@@ -8,6 +8,7 @@ import Chat3Fill from 'react-native-remix-icon/src/icons/Chat3Fill';
 import ChatOffLine from 'react-native-remix-icon/src/icons/ChatOffLine';
 import CheckDoubleLine from 'react-native-remix-icon/src/icons/CheckDoubleLine';
 import CheckLine from 'react-native-remix-icon/src/icons/CheckLine';
+import EraserLine from 'react-native-remix-icon/src/icons/EraserLine';
 import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
 import ReplyLine from 'react-native-remix-icon/src/icons/ReplyLine';
 import SendPlaneLine from 'react-native-remix-icon/src/icons/SendPlaneLine';
@@ -70,6 +71,7 @@ export function LastMessage({ entry, tabIndex }: Props): ReactElement | null {
   const figure = (icon: Glyph, label: string): ReactElement => (
     <RowFigure icon={icon} label={label} text={isTight ? undefined : label} />
   );
+  if (entry.anonymized) return figure(EraserLine, t('guest:anonymized'));
   if (entry.phone === null) return figure(ChatOffLine, t('guest:noPhone'));
   if (optedOut) return figure(ChatOffLine, t('guest:optedOut'));
   return status && figure(ICONS[status], t(`guest:delivery.${status}`));

@@ -16,7 +16,7 @@ export type BulkResult = Omit<BulkAnswer, 'revision'>;
 
 /** Each rejects with an `ApiError` if it fails as a whole. */
 export interface BulkActions {
-  /** Offline, each guest's edit is queued, and texts are skipped. */
+  /** Offline, each guest's edit is queued, texts are skipped, and Anonymize fails. */
   bulk(entries: Entry[], action: EntryAction): Promise<BulkResult>;
   /** Needs the server, which alone knows who is in line by now. */
   endDay(): Promise<BulkResult>;
@@ -52,8 +52,8 @@ export function createBulkActions(
       await lineOf(id).reach(revision);
       return skips;
     } catch (error) {
-      // The call may have arrived, so only what cannot happen twice is tried again.
-      const isSafeToRepeat = !textsGuest(action) && action !== 'moreTime';
+      // The call may have arrived, so only what can wait, and cannot happen twice, is queued.
+      const isSafeToRepeat = !textsGuest(action) && action !== 'moreTime' && action !== 'anonymize';
       if (!isSafeToRepeat || !isUnreachable(toApiError(error).status)) throw error;
       return queueEach(entries, action);
     }
@@ -69,15 +69,26 @@ export function createBulkActions(
     return [...(await sendTogether(clear, action)), ...(await queueEach(behind, action))];
   }
 
+  async function sendPendingFirst(): Promise<void> {
+    if (isOnline()) await sender.sendNow();
+    if (!isOnline()) throw new ApiError(NO_ANSWER, { code: 'unreachable' });
+  }
+
+  /** A guest is told that their details are gone only once the server has said so. */
+  async function anonymize(entries: Entry[]): Promise<Skip[]> {
+    await sendPendingFirst();
+    return sendTogether(entries, 'anonymize');
+  }
+
   return {
     bulk: async (entries, action) => {
       parseInput(bulkSchema, { action, entryIds: entries.map((entry) => entry.id) }, location);
-      const skips = await (isOnline() ? send : queueEach)(entries, action);
+      const perform = isOnline() ? send : queueEach;
+      const skips = await (action === 'anonymize' ? anonymize(entries) : perform(entries, action));
       return { done: entries.length - skips.length, skipped: skips.length, skips };
     },
     endDay: async () => {
-      if (isOnline()) await sender.sendNow();
-      if (!isOnline()) throw new ApiError(NO_ANSWER, { code: 'unreachable' });
+      await sendPendingFirst();
       const { revision, ...result } = await api.call('endDay', { id });
       await lineOf(id).reach(revision);
       return result;

@@ -13,7 +13,10 @@ interface CachedEntry {
 export interface CachedLine {
   /** Every event up to this one is included. */
   revision: number;
-  /** The last revision reached by a snapshot, not by events. Anything read before it is stale. */
+  /**
+   * The last revision reached without hearing which entries changed: by a snapshot or a purge.
+   * Anything read before it is stale.
+   */
   skippedTo: number;
   pace: Pace;
   /** The live entries, and ended ones that the fetched history may not have yet. */
@@ -46,7 +49,10 @@ function newer(known: CachedEntry | undefined, told: Entry, revision: number): C
 export function withEntries(line: CachedLine, entries: Entry[], revision: number): CachedLine {
   if (revision <= line.revision) return line;
   const rows = rowsById(line.rows);
-  for (const entry of entries) rows.set(entry.id, newer(rows.get(entry.id), entry, revision));
+  // A purge goes through all of history, which must not pile up here.
+  const wanted = entries.filter(({ id, anonymized }) => !anonymized || rows.has(id));
+  if (wanted.length === 0) return line;
+  for (const entry of wanted) rows.set(entry.id, newer(rows.get(entry.id), entry, revision));
   return { ...line, rows: [...rows.values()] };
 }
 
@@ -57,6 +63,7 @@ export function withEvents(line: CachedLine, events: ReadonlyMap<number, LineEve
     const { payload } = next;
     if ('entries' in payload) {
       result = { ...withEntries(result, payload.entries, payload.revision), pace: payload.pace };
+      if (payload.purgedThrough) result.skippedTo = payload.revision;
     }
     result = { ...result, revision: payload.revision };
   }

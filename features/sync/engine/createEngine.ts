@@ -7,6 +7,7 @@ import type { Services } from '@/services/types';
 import { createStore } from '@/store/createStore';
 import { createEditMaker } from './editMaker';
 import { createEditQueue } from './editQueue';
+import { forgetLostLocations } from './erasures';
 import { followLine } from './followLine';
 import { createLineActions, type LineActions } from './lineActions';
 import { createLineCache } from './lineCache';
@@ -55,6 +56,7 @@ export function createEngine(services: Services, notices: Notices): Engine {
         clock.start(),
         services.connectivity.onWake(clock.tick),
         watchConnection(parts),
+        forgetLostLocations(parts),
         sender.start(),
         refusals.start(),
         session.start(),

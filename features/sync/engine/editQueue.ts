@@ -3,6 +3,7 @@ import type { EntryAnswer } from '@turnlark/rules/types/entry';
 import { editsMade, editSettled, type PendingEdit } from '@/store/editsSlice';
 import { refusalKept } from '@/store/refusedSlice';
 import { selectOwnEdits } from '@/store/selectors';
+import { forgetErased } from './erasures';
 import { refreshDetails } from './queries';
 import { needsReview } from './refusals';
 import type { EngineParts } from './types';
@@ -40,6 +41,7 @@ export function createEditQueue(parts: EngineParts): EditQueue {
       store.dispatch(refusalKept({ ...edit, problem }));
     store.dispatch(editSettled(editId));
     if (edit && problem) notices.editRefused(answer ?? edit.entry, problem);
+    if (answer) forgetErased(parts, [answer]);
   }
 
   return {

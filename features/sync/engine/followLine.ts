@@ -3,8 +3,12 @@ import type { LineEvent } from '@turnlark/rules/types/line';
 import { refreshAccount } from '@/features/session/accountQueries';
 import type { StaffEvent } from '@/services/realtime/types';
 import { selectIsOnline } from '@/store/selectors';
+import { checkIdleEdits, forgetErased } from './erasures';
+import { distrustCachedGuests, keepGuestsOnlyAt } from './guestCaches';
 import { doneQuery, refreshDetails } from './queries';
 import type { EngineParts } from './types';
+
+const CHECK_ELSEWHERE_MS = 30_000;
 
 function entryIdsOf({ payload }: LineEvent): string[] {
   return 'entries' in payload
@@ -14,10 +18,11 @@ function entryIdsOf({ payload }: LineEvent): string[] {
 
 /** Keeps a location's cached line current until the returned function is called. */
 export function followLine(
-  { services, store, queryClient, clock, lineOf }: EngineParts,
+  parts: EngineParts,
   auth: { token: string; locationId: string },
   onJoinLimited?: () => void,
 ): () => void {
+  const { services, store, queryClient, clock, lineOf } = parts;
   const cache = lineOf(auth.locationId);
   const line = new QueryObserver(queryClient, cache.query);
   const history = new InfiniteQueryObserver(queryClient, doneQuery(services.api, auth.locationId));
@@ -45,6 +50,7 @@ export function followLine(
       if (!selectIsOnline(store.getState())) refetchLine();
     } else {
       cache.takeEvent(event);
+      if ('entries' in event.payload) forgetErased(parts, event.payload.entries);
       void refreshDetails(queryClient, entryIdsOf(event));
     }
     catchUp();
@@ -64,14 +70,23 @@ export function followLine(
     refetchLine();
   }
 
+  function onEventsSkipped(): void {
+    // No event would say that a guest of another location was anonymized.
+    keepGuestsOnlyAt(queryClient, [auth.locationId]);
+    distrustCachedGuests(queryClient);
+    void checkIdleEdits(parts);
+  }
+
+  const checks = setInterval(() => void checkIdleEdits(parts, auth.locationId), CHECK_ELSEWHERE_MS);
   let skippedTo = -1;
   const stops = [
     room.leave,
+    () => clearInterval(checks),
     line.subscribe(({ data, isSuccess, isFetching }) => {
       if (!isSuccess || isFetching) return;
       if (data.skippedTo !== skippedTo) {
         skippedTo = data.skippedTo;
-        void refreshDetails(queryClient);
+        onEventsSkipped();
       }
       catchUp();
     }),

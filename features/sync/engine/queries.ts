@@ -62,12 +62,15 @@ export function waiverQuery(api: Api, entryId: string): UseQueryOptions<SignedWa
   };
 }
 
-/** Reads threads, histories and waivers again: those of the given entries, or all. */
-export async function refreshDetails(queryClient: QueryClient, entryIds?: string[]): Promise<void> {
-  const filters: QueryFilters = {
+/** Reads the threads, histories and waivers of these entries again. */
+export function refreshDetails(queryClient: QueryClient, entryIds: string[]): Promise<void> {
+  return readAgain(queryClient, {
     queryKey: ['entry'],
-    predicate: ({ queryKey }) => entryIds?.includes(String(queryKey[1])) ?? true,
-  };
+    predicate: ({ queryKey }) => entryIds.includes(String(queryKey[1])),
+  });
+}
+
+export async function readAgain(queryClient: QueryClient, filters: QueryFilters): Promise<void> {
   // Invalidating alone would let a first read that is under way finish with older data.
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
