@@ -1,16 +1,16 @@
 import * as yup from 'yup';
 import { COUNTRIES, examplePhone, normalizePhone } from '../phones';
-import { newLocationSchema } from './location';
-import { problem, rawText, wholeNumber } from './parts';
+import { newLocationSchema, retentionDays } from './location';
+import { problem, rawText } from './parts';
 
 export const purgeableSchema = yup.object({
-  days: wholeNumber(1, 3_650).required(problem('required')),
+  days: retentionDays.required(problem('required')),
 });
 
 /** Gives E.164. An account's locations may be in several countries, so the caller names one. */
 export const personSchema = newLocationSchema.pick(['country']).shape({
   phone: rawText()
-    .required(problem('required'))
+    .defined(problem('required'))
     .when('country', ([sent], schema) => {
       const country = COUNTRIES.find((known) => known === sent);
       if (!country) return schema;
