@@ -16,6 +16,36 @@ export function showTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
+export async function fromMenu(page: Page, name: string) {
+  await button(page, 'Waitlist options').click();
+  await page.getByRole('button', { name }).click();
+}
+
+export async function selectAll(page: Page) {
+  await fromMenu(page, 'Select guests');
+  await button(page, 'Select all').click();
+}
+
+export function answer(page: Page, question: string, name: string) {
+  return page
+    .getByRole('dialog', { name: question })
+    .getByRole('button', { name, exact: true })
+    .click();
+}
+
+export function savedCache(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise<string>((resolve) => {
+        const opening = indexedDB.open('keyval-store');
+        opening.onsuccess = () => {
+          const reading = opening.result.transaction('keyval').objectStore('keyval').getAll();
+          reading.onsuccess = () => resolve(reading.result.join());
+        };
+      }),
+  );
+}
+
 export function textsTo(server: TestServer, phone: string, kind: string) {
   return server.gateway.sent.filter((text) => text.to === phone && text.kind === kind);
 }

@@ -1,19 +1,9 @@
 import type { Page } from '@playwright/test';
-import { button, field, row, showTab } from './host';
+import { button, field, fromMenu, row, selectAll, showTab } from './host';
 import { expect, expectAccessible, test } from './support';
 
 const inTwoDays = () => new Date(Date.now() + 48 * 3_600_000).toISOString();
 const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
-
-async function fromMenu(page: Page, name: string) {
-  await button(page, 'Waitlist options').click();
-  await page.getByRole('button', { name }).click();
-}
-
-async function selectAll(page: Page) {
-  await fromMenu(page, 'Select guests');
-  await button(page, 'Select all').click();
-}
 
 test('bulk actions say who was skipped and why, and can be undone', async ({
   staffPage: page,

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { addServiceWorker } from '../../scripts/serviceWorker';
 import { startTestServer } from '../support/server';
-import { button, field, row, showTab } from './host';
+import { button, field, row, savedCache, showTab } from './host';
 import { expect, expectAccessible, test } from './support';
 
 const alert = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text });
@@ -13,19 +13,6 @@ function whenInstalled(page: Page) {
   return expect
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
     .toBe('activated');
-}
-
-function savedCache(page: Page) {
-  return page.evaluate(
-    () =>
-      new Promise<string>((resolve) => {
-        const opening = indexedDB.open('keyval-store');
-        opening.onsuccess = () => {
-          const reading = opening.result.transaction('keyval').objectStore('keyval').getAll();
-          reading.onsuccess = () => resolve(reading.result.join());
-        };
-      }),
-  );
 }
 
 test('12. Offline notify', async ({ staffPage: page, business, context, browserErrors }) => {
