@@ -2,27 +2,45 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import AddLine from 'react-native-remix-icon/src/icons/AddLine';
-import CheckLine from 'react-native-remix-icon/src/icons/CheckLine';
-import Store2Line from 'react-native-remix-icon/src/icons/Store2Line';
 import { Button } from '@/components/ui/Button';
-import { MenuCard } from '@/components/ui/MenuCard';
 import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
 import { useCan } from '@/features/auth/useCan';
 import { useChooseLocation } from '@/features/session/useChooseLocation';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useLocations } from '@/features/session/useLocations';
 import { themedStyles } from '@/theme/themedStyles';
+import { LocationRow } from './LocationRow';
+import { useSummaryOf } from './useSummaries';
 
 interface Props {
   visible: boolean;
   onClose: () => void;
 }
 
-export function LocationsSheet({ visible, onClose }: Props): ReactElement {
+/** Apart from the sheet, so that counts are asked for only while it is open. */
+function Choices({ onChoose }: { onChoose: (id: string) => void }): ReactElement[] {
   const styles = useStyles();
-  const { t } = useTranslation('locations');
-  const { data: locations } = useLocations();
+  const { data: locations = [] } = useLocations();
   const current = useCurrentLocation();
+  const summaryOf = useSummaryOf();
+  return locations.map((location) => {
+    const { id } = location;
+    const isCurrent = id === current.id;
+    return (
+      <Touchable
+        key={id}
+        onPress={() => onChoose(id)}
+        style={[styles.row, isCurrent && styles.current]}
+      >
+        <LocationRow location={location} summary={summaryOf(id)} isCurrent={isCurrent} />
+      </Touchable>
+    );
+  });
+}
+
+export function LocationsSheet({ visible, onClose }: Props): ReactElement {
+  const { t } = useTranslation('locations');
   const chooseLocation = useChooseLocation();
   const mayAdd = useCan('addLocations');
 
@@ -37,28 +55,20 @@ export function LocationsSheet({ visible, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet visible={visible} title={t('switcher.title')} onClose={onClose}>
-      {locations?.map(({ id, name }) => {
-        const isCurrent = id === current.id;
-        return (
-          <MenuCard
-            key={id}
-            icon={Store2Line}
-            tone={isCurrent ? 'brand' : 'neutral'}
-            label={name}
-            detail={isCurrent ? t('switcher.current') : undefined}
-            trailingIcon={isCurrent ? CheckLine : null}
-            onPress={() => choose(id)}
-            style={[styles.row, isCurrent && styles.current]}
-          />
-        );
-      })}
+    <Sheet visible={visible} title={t('title')} onClose={onClose}>
+      <Choices onChoose={choose} />
       {mayAdd && <Button icon={AddLine} label={t('add')} variant="tinted" onPress={add} />}
     </Sheet>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  row: { borderWidth: 1, borderColor: colors.divider },
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  row: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
   current: { borderColor: colors.brand },
 }));

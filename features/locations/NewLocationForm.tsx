@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormError } from '@/components/form/FormError';
@@ -18,9 +18,16 @@ import { useCreateLocation } from './useCreateLocation';
 interface Props extends Omit<BandProps, 'title'> {
   suggestedName?: string;
   onCreated?: () => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
 }
 
-export function NewLocationForm({ suggestedName = '', onCreated, ...band }: Props): ReactElement {
+export function NewLocationForm({
+  suggestedName = '',
+  onCreated,
+  children,
+  ...band
+}: Props): ReactElement {
   const { t } = useTranslation('locations', { keyPrefix: 'create' });
   const createLocation = useCreateLocation();
   const form = useSchemaForm(locationFormSchema, draftFromDevice(suggestedName));
@@ -38,6 +45,7 @@ export function NewLocationForm({ suggestedName = '', onCreated, ...band }: Prop
   );
   return (
     <FormPage title={t('title')} footer={footer} {...band}>
+      {children}
       <SubmitContext value={submit}>
         <LocationFields control={control} belowName={<PresetChips control={control} />} />
       </SubmitContext>

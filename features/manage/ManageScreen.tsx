@@ -1,26 +1,31 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import AddLine from 'react-native-remix-icon/src/icons/AddLine';
+import MapPin2Line from 'react-native-remix-icon/src/icons/MapPin2Line';
 import QrCodeLine from 'react-native-remix-icon/src/icons/QrCodeLine';
 import Settings3Line from 'react-native-remix-icon/src/icons/Settings3Line';
 import Store2Line from 'react-native-remix-icon/src/icons/Store2Line';
+import TeamLine from 'react-native-remix-icon/src/icons/TeamLine';
+import UserLine from 'react-native-remix-icon/src/icons/UserLine';
 import { Page } from '@/components/layout/Page';
 import { ScrollColumn } from '@/components/layout/ScrollColumn';
 import { AppVersion } from '@/components/ui/AppVersion';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { MenuSection } from '@/components/ui/MenuSection';
+import { SignOutButton } from '@/features/auth/SignOutButton';
 import { useCan } from '@/features/auth/useCan';
 import { CheckInSheet } from '@/features/checkin/CheckInSheet';
 import { StartKioskCard } from '@/features/kiosk/StartKioskCard';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
-import { ProfileCard } from './ProfileCard';
+import { useSession } from '@/features/session/useSession';
 
 export function ManageScreen(): ReactElement {
-  const { t } = useTranslation(['manage', 'checkin', 'locations', 'settings']);
+  const { t } = useTranslation(['manage', 'checkin', 'locations', 'profile', 'settings']);
   const location = useCurrentLocation();
   const mayEdit = useCan('editSettings');
-  const mayAdd = useCan('addLocations');
+  const mayManageTeam = useCan('manageTeam');
+  const mayArchive = useCan('archiveLocations');
+  const { profile } = useSession();
   const [showingLink, setShowingLink] = useState(false);
   return (
     <Page title={t('title')} subtitle={location.name}>
@@ -50,16 +55,34 @@ export function ManageScreen(): ReactElement {
             />
           )}
         </MenuSection>
-        <MenuSection title={t('account')}>
-          {mayAdd && (
-            <MenuCard
-              icon={AddLine}
-              label={t('locations:add')}
-              detail={t('addDetail')}
-              onPress={() => router.push('/locations/new')}
-            />
-          )}
-          <ProfileCard />
+        {(mayManageTeam || mayArchive) && (
+          <MenuSection title={t('business')}>
+            {mayManageTeam && (
+              <MenuCard
+                icon={TeamLine}
+                label={t('team')}
+                detail={t('teamDetail')}
+                onPress={() => router.push('/team')}
+              />
+            )}
+            {mayArchive && (
+              <MenuCard
+                icon={MapPin2Line}
+                label={t('locations:title')}
+                detail={t('locationsDetail')}
+                onPress={() => router.push('/locations')}
+              />
+            )}
+          </MenuSection>
+        )}
+        <MenuSection title={t('you')}>
+          <MenuCard
+            icon={UserLine}
+            label={t('profile:title')}
+            detail={profile?.member.email}
+            onPress={() => router.push('/profile')}
+          />
+          <SignOutButton />
         </MenuSection>
         <AppVersion />
       </ScrollColumn>
