@@ -1,159 +1,242 @@
 import { routes, type RouteName } from '@turnlark/rules/routes/table';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
-  addMember,
+  connectStaff,
   createApi,
   LOCATION,
-  newBusiness,
+  PASSWORD as password,
   startTestServer,
+  uniqueEmail,
   uniquePhone,
-  waitUntil,
-  type Business,
+  type CallOptions,
   type TestServer,
 } from '../support';
-
-type Needs = 'nothing' | 'host' | 'manager' | 'owner' | 'kiosk';
+import { CALLERS, GUEST_NAME, newWorld, PIN, type Caller, type World } from './accessWorld';
 
 interface Expectation {
-  needs: Needs;
+  /** Everyone else must be refused. */
+  admits: readonly Caller[];
   input?: object;
-  /** Readies the business, and gives the input. */
-  prepare?: (business: Business) => Promise<object>;
+  /** Makes what the call is about. Its `id` is otherwise the location's. */
+  about?: (world: World, caller: Caller) => CallOptions | Promise<CallOptions>;
+  /** What those who are let in get, if not the route's own status. */
+  status?: number;
+  /** It would spoil the shared business for other calls. */
+  alone?: true;
 }
 
-async function setPin({ api, locationId }: Business) {
-  const input = { pin: '0482' };
-  await api.call('setKioskPin', { id: locationId, input });
-  return input;
+// At the location that the call is about.
+const OWNER = ['owner'] as const;
+const MANAGERS = [...OWNER, 'manager'] as const;
+const STAFF = [...MANAGERS, 'host'] as const;
+// For calls that are about the caller's own account.
+const ANY_OWNER = [...OWNER, 'otherAccount'] as const;
+const ANY_MEMBER = [...STAFF, 'managerElsewhere', 'otherAccount'] as const;
+/** Anyone gets as far as being told that an empty body will not do. */
+const PUBLIC = { admits: CALLERS, input: {}, status: 400 };
+
+async function entry(world: World) {
+  return { id: (await world.addGuest()).id };
+}
+
+async function message(world: World) {
+  const { messages } = await (await world.asOwner()).call('getEntry', await entry(world));
+  return { id: messages[0]!.id };
+}
+
+async function person(world: World) {
+  return { input: { phone: (await world.addGuest()).phone, country: 'US' } };
+}
+
+async function member(world: World) {
+  return { id: await world.addHost() };
+}
+
+function invitee() {
+  return { input: { email: uniqueEmail(), role: 'owner' } };
+}
+
+async function invite(world: World) {
+  return { id: (await (await world.asOwner()).call('inviteMember', invitee())).id };
+}
+
+async function retention({ asOwner, locationId: id }: World) {
+  await (await asOwner()).call('updateLocation', { id, input: { retentionDays: 90 } });
+  return { id };
+}
+
+function bulk(action: string) {
+  return async (world: World) => ({ input: { action, entryIds: [(await entry(world)).id] } });
 }
 
 /** Spelled out apart from the route table, so that a new route needs a decision here too. */
 const EXPECTED: Record<RouteName, Expectation> = {
-  signUp: { needs: 'nothing' },
-  signIn: { needs: 'nothing' },
-  signOut: { needs: 'host' },
-  getProfile: { needs: 'host' },
-  listLocations: { needs: 'host' },
-  createLocation: { needs: 'owner', input: LOCATION },
-  updateLocation: { needs: 'manager', input: { name: 'Renamed' } },
-  listEntries: { needs: 'host' },
-  addEntry: { needs: 'host', input: { name: 'Ben', phone: uniquePhone(), partySize: 1 } },
-  getEntry: { needs: 'host' },
-  editEntry: { needs: 'host', input: { name: 'Renamed' } },
-  actOnEntry: { needs: 'host', input: { action: 'cancel' } },
-  moveEntry: { needs: 'host', input: { afterId: null } },
-  actInBulk: { needs: 'host', input: { action: 'serve', entryIds: [] } },
-  endDay: { needs: 'host' },
-  draw: { needs: 'host', input: { count: 1, seed: 'seed' } },
-  listDraws: { needs: 'host' },
-  getPrefill: { needs: 'host', input: { phone: uniquePhone() } },
-  listAppointments: { needs: 'host', input: { day: '2027-03-01' } },
-  setCheckInState: { needs: 'host', input: { checkInState: 'paused' } },
-  retryMessage: { needs: 'host' },
-  retryLastMessage: { needs: 'host' },
-  getWaiver: { needs: 'host' },
-  replaceDisplayLink: { needs: 'manager' },
-  copySettings: {
-    needs: 'manager',
-    prepare: async ({ api }) => ({
-      fromLocationId: (await api.call('createLocation', { input: LOCATION })).id,
-    }),
+  signUp: PUBLIC,
+  signIn: PUBLIC,
+  requestSignInLink: PUBLIC,
+  requestPasswordReset: PUBLIC,
+  checkMailedLink: PUBLIC,
+  signInWithLink: PUBLIC,
+  signInWithCode: PUBLIC,
+  resetPassword: PUBLIC,
+  previewInvite: PUBLIC,
+  acceptInvite: PUBLIC,
+
+  signOut: { admits: [...ANY_MEMBER, 'kiosk'] },
+  signOutEverywhere: { admits: ANY_MEMBER },
+  changePassword: { admits: ANY_MEMBER, input: { currentPassword: password, password } },
+  getProfile: { admits: ANY_MEMBER },
+  listMemberships: { admits: ANY_MEMBER },
+  switchBusiness: {
+    admits: ANY_MEMBER,
+    about: ({ memberIds }, caller) => ({ input: { memberId: memberIds[caller], password } }),
   },
-  setKioskPin: { needs: 'manager', input: { pin: '0482' } },
-  startKiosk: { needs: 'host', prepare: setPin },
-  leaveKiosk: { needs: 'host', prepare: setPin },
-  getKiosk: { needs: 'kiosk' },
-  checkInAtKiosk: { needs: 'kiosk', input: { phone: uniquePhone() } },
+  updateAccount: { admits: ANY_OWNER, input: { name: 'Renamed' } },
+  deleteAccount: { admits: ANY_OWNER, input: { confirmation: 'Juniper', password }, alone: true },
+
+  listTeam: { admits: ANY_OWNER },
+  inviteMember: { admits: ANY_OWNER, about: invitee },
+  resendInvite: { admits: OWNER, about: invite },
+  createInviteLink: { admits: OWNER, about: invite },
+  updateMember: { admits: OWNER, about: member, input: { role: 'manager' } },
+  removeMember: { admits: OWNER, about: member },
+
+  listLocations: { admits: ANY_MEMBER },
+  summarizeLocations: { admits: ANY_MEMBER },
+  createLocation: { admits: ANY_OWNER, input: LOCATION },
+  updateLocation: { admits: MANAGERS, input: { name: 'Renamed' } },
+  archiveLocation: { admits: OWNER, alone: true },
+  unarchiveLocation: { admits: OWNER },
+  copySettings: {
+    admits: MANAGERS,
+    about: ({ locationId }) => ({ input: { fromLocationId: locationId } }),
+  },
+  replaceDisplayLink: { admits: MANAGERS },
+  setCheckInState: { admits: STAFF, input: { checkInState: 'paused' }, alone: true },
+
+  listEntries: { admits: STAFF },
+  listAppointments: { admits: STAFF, input: { day: '2027-03-01' } },
+  addEntry: { admits: STAFF, input: { name: 'Ben', noPhone: true, partySize: 1 } },
+  getPrefill: { admits: STAFF, about: person },
+  getEntry: { admits: STAFF, about: entry },
+  getWaiver: { admits: STAFF, about: entry },
+  editEntry: { admits: STAFF, about: entry, input: { name: 'Renamed' } },
+  actOnEntry: { admits: STAFF, about: entry, input: { action: 'cancel' } },
+  moveEntry: { admits: STAFF, about: entry, input: { afterId: null } },
+  actInBulk: { admits: STAFF, about: bulk('serve') },
+  draw: { admits: STAFF, input: { count: 1, seed: 'seed' } },
+  listDraws: { admits: STAFF },
+  endDay: { admits: STAFF },
+  // The text has not failed.
+  retryMessage: { admits: STAFF, about: message, status: 409 },
+  retryLastMessage: { admits: STAFF, about: entry, status: 409 },
+
+  setKioskPin: { admits: MANAGERS, input: PIN },
+  startKiosk: { admits: [...STAFF, 'kiosk'], input: {} },
+  leaveKiosk: { admits: [...STAFF, 'kiosk'], input: PIN },
+  getKiosk: { admits: ['kiosk'] },
+  checkInAtKiosk: { admits: ['kiosk'], input: { phone: uniquePhone() } },
+
+  countPurgeable: { admits: OWNER, input: { days: 30 } },
+  purge: { admits: OWNER, about: retention },
+  findPerson: { admits: ANY_OWNER, about: person },
+  erasePerson: { admits: ANY_OWNER, about: person },
 };
 
-const RANKS = ['host', 'manager', 'owner'] as const;
-const guarded = (Object.keys(routes) as RouteName[]).filter(
-  (name) => EXPECTED[name]?.needs !== 'nothing',
-);
-const withId = guarded.filter((name) => routes[name].path.includes(':id'));
+/** Inputs that need more than their route does. */
+const STRICTER: [label: string, RouteName, Expectation][] = [
+  ['anonymizing', 'actOnEntry', { admits: MANAGERS, about: entry, input: { action: 'anonymize' } }],
+  ['anonymizing in bulk', 'actInBulk', { admits: MANAGERS, about: bulk('anonymize') }],
+  ['setting retention', 'updateLocation', { admits: OWNER, input: { retentionDays: 30 } }],
+  [
+    'clearing retention',
+    'updateLocation',
+    { admits: OWNER, about: retention, input: { retentionDays: null } },
+  ],
+  [
+    'copying from another location',
+    'copySettings',
+    { admits: OWNER, about: ({ elsewhereId }) => ({ input: { fromLocationId: elsewhereId } }) },
+  ],
+];
+
+function refusalOf(caller: Caller) {
+  return caller === 'nobody' ? 401 : caller === 'otherAccount' ? 404 : 403;
+}
 
 let server: TestServer;
-let stranger: Business;
+let shared: World;
 beforeAll(async () => {
   server = await startTestServer();
-  stranger = await newBusiness(server);
+  shared = await newWorld(server);
 });
 afterAll(() => server.close());
 
-/** A business with one texted guest, and a valid call of the route about it. */
-async function setUp(name: RouteName) {
-  const business = await newBusiness(server);
-  const entry = await business.addGuest();
-  const message = await waitUntil(async () =>
-    (await business.readEntry(entry.id)).messages.find(({ status }) => status !== 'queued'),
-  );
-  const ids: Record<string, string> = {
-    locations: business.locationId,
-    entries: entry.id,
-    messages: message.id,
-  };
-  const input = (await EXPECTED[name].prepare?.(business)) ?? EXPECTED[name].input;
-  return {
-    business,
-    options: { id: ids[routes[name].path.split('/')[2]!], input },
-    snapshot: () => Promise.all([business.readEntry(entry.id), business.api.call('listLocations')]),
-  };
-}
-
-test('every route has an expectation', () => {
-  expect(Object.keys(EXPECTED).sort()).toEqual(Object.keys(routes).sort());
-});
-
-test.each(guarded)('%s admits only the roles it should', async (name) => {
-  const { business, options } = await setUp(name);
-  expect((await server.api.send(name, options)).status).toBe(401);
-  expect((await createApi(server.url, 'made-up').send(name, options)).status).toBe(401);
-
-  const lowest = RANKS.findIndex((role) => role === EXPECTED[name].needs);
-  const reach = (await business.api.call('listLocations')).locations.map(({ id }) => id);
-  for (const [rank, role] of RANKS.entries()) {
-    const { status } = await (
-      await addMember(server, business, role, reach)
-    ).api.send(name, options);
-    expect(lowest < 0 || rank < lowest ? [403] : [routes[name].answer.status, 409], role).toContain(
-      status,
-    );
-  }
-});
-
-test.each(withId)('%s shows and changes nothing for outsiders', async (name) => {
-  const { business, options, snapshot } = await setUp(name);
-  const elsewhere = await business.api.call('createLocation', { input: LOCATION });
-  const colleague = await addMember(server, business, 'manager', [elsewhere.id]);
-  const planted = await addMember(server, stranger, 'manager', [business.locationId]);
-  const before = await snapshot();
-
-  const foreign = await stranger.api.send(name, options);
-  expect(foreign.status).toBe(404);
-  for (const id of [randomUUID(), 'not-an-id', '%00']) {
-    expect((await stranger.api.send(name, { ...options, id })).body).toEqual(foreign.body);
-  }
-  expect((await planted.api.send(name, options)).status).toBe(404);
-  expect((await colleague.api.send(name, options)).status).toBe(403);
-  expect(await snapshot()).toEqual(before);
-});
-
-describe('another account', () => {
-  test('lists only its own locations', async () => {
-    await newBusiness(server);
-    expect(await stranger.api.call('listLocations')).toEqual({ locations: [stranger.location] });
+test.each([
+  ...(Object.keys(routes) as RouteName[]).map((name) => [name, name, EXPECTED[name]] as const),
+  ...STRICTER,
+])('%s admits only who it should', async (_label, name, expected) => {
+  expect(expected, 'an expectation for this route').toBeDefined();
+  const { admits, input, about, alone, status = routes[name].answer.status } = expected;
+  const world = alone ? await newWorld(server) : shared;
+  const apiOf = async (caller: Caller) => createApi(server.url, await world.signIn(caller));
+  const prepare = async (caller: Caller) => ({
+    id: world.locationId,
+    input,
+    ...(await about?.(world, caller)),
   });
 
-  test("neither sees nor replaces an entry by adding one with that entry's id", async () => {
-    const business = await newBusiness(server);
-    const { id } = await business.addGuest({ name: 'Zenobia' });
-    const { status, body } = await stranger.api.send('addEntry', {
-      id: stranger.locationId,
-      input: { ...EXPECTED.addEntry.input, id },
-    });
-    expect([400, 409]).toContain(status);
-    expect(JSON.stringify(body)).not.toContain('Zenobia');
-    expect(await business.readEntry(id)).toMatchObject({ name: 'Zenobia', position: 1 });
+  const call = await prepare('otherAccount');
+  const before = await world.readState();
+  for (const caller of CALLERS.filter((candidate) => !admits.includes(candidate)))
+    expect((await (await apiOf(caller)).send(name, call)).status, caller).toBe(refusalOf(caller));
+  if (!admits.includes('nobody'))
+    expect((await createApi(server.url, 'made-up').send(name, call)).status).toBe(401);
+
+  const outsider = await apiOf('otherAccount');
+  const seen = await outsider.send(name, call);
+  for (const secret of [GUEST_NAME, world.accountId, world.elsewhereId, world.memberIds.owner])
+    expect(JSON.stringify([seen.body])).not.toContain(secret);
+  if (admits.includes('otherAccount')) expect(seen.status, 'otherAccount').toBe(status);
+  else
+    for (const id of [randomUUID(), 'not-an-id', '%00'])
+      expect((await outsider.send(name, { ...call, id })).body, id).toEqual(seen.body);
+  expect(await world.readState()).toEqual(before);
+
+  for (const caller of admits.filter((candidate) => candidate !== 'otherAccount')) {
+    const answer = await (await apiOf(caller)).send(name, await prepare(caller));
+    expect(answer.status, `${caller} ${JSON.stringify(answer.body)}`).toBe(status);
+  }
+});
+
+test.each(CALLERS)('the staff socket admits %s only if it should', async (caller) => {
+  const admits: readonly Caller[] = STAFF;
+  const auth = { token: await shared.signIn(caller), locationId: shared.locationId };
+  const refusal = await connectStaff(server, auth).then(
+    (device) => device.close(),
+    (error) => error.data.status,
+  );
+  expect(refusal).toBe(admits.includes(caller) ? undefined : refusalOf(caller));
+});
+
+test.each(['listLocations', 'summarizeLocations'] as const)(
+  '%s keeps to the locations of the caller',
+  async (name) => {
+    const api = createApi(server.url, await shared.signIn('managerElsewhere'));
+    expect((await api.call(name)).locations).toMatchObject([{ id: shared.elsewhereId }]);
+  },
+);
+
+test('another account neither sees nor replaces an entry by adding one with its id', async () => {
+  const { id } = await shared.addGuest();
+  const outsider = createApi(server.url, await shared.signIn('otherAccount'));
+  const own = await outsider.call('createLocation', { input: LOCATION });
+  const input = { ...EXPECTED.addEntry.input, id };
+  const { status, body } = await outsider.send('addEntry', { id: own.id, input });
+  expect(status).toBe(409);
+  expect(JSON.stringify(body)).not.toContain(GUEST_NAME);
+  expect(await (await shared.asOwner()).call('getEntry', { id })).toMatchObject({
+    name: GUEST_NAME,
   });
 });

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
-import { signInSchema } from './auth';
+import { password } from './auth';
 import { problem, singleLine } from './parts';
 
 const businessName = singleLine(LIMITS.nameLength).required(problem('required'));
@@ -8,6 +8,4 @@ const businessName = singleLine(LIMITS.nameLength).required(problem('required'))
 export const accountEditSchema = yup.object({ name: businessName });
 
 /** `confirmation` is the business's name, typed out. */
-export const deleteAccountSchema = signInSchema
-  .pick(['password'])
-  .shape({ confirmation: businessName });
+export const deleteAccountSchema = yup.object({ confirmation: businessName, password });

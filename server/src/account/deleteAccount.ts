@@ -3,24 +3,31 @@ import { fieldRefusal, Refusal } from '@turnlark/rules/refusal';
 import type { Routes } from '@turnlark/rules/routes/table';
 import type { Transaction } from 'sequelize';
 import { NIL } from 'uuid';
-import { passwordMatches } from '../auth/passwords';
+import { checkPassword } from '../auth/checkPassword';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { HandlerRequest } from '../http/handlers';
-import { countGuess } from '../limits/guesses';
 
 type Request = HandlerRequest<Routes['deleteAccount']>;
 
-async function confirm(context: ServerContext, { member, input }: Request): Promise<void> {
+async function confirm(
+  context: ServerContext,
+  { member, input, tokenHash }: Request,
+): Promise<void> {
   const account = await context.db.Account.findByPk(member.accountId);
   if (!account) throw new Refusal('signedOut', 'signedOut');
   if (foldName(input.confirmation) !== foldName(account.name))
     throw fieldRefusal('confirmation', 'notBusinessName');
-  const forgive = await countGuess(context, 'signIn', member.id);
-  const user = await context.db.User.findOne({ where: { email: member.email } });
-  if (!(await passwordMatches(user?.passwordHash, input.password)))
-    throw fieldRefusal('password', 'wrongCredentials');
-  await forgive();
+  const attempt = { email: member.email, password: input.password, address: tokenHash };
+  await checkPassword(context, attempt, fieldRefusal('password', 'currentPasswordWrong'));
+}
+
+/** Takes former staff too. Someone who also works for another business keeps their sign-in. */
+async function deleteUsersWithNoTeam(db: Database, transaction: Transaction): Promise<void> {
+  const teamless = 'FROM users WHERE NOT EXISTS (SELECT FROM members WHERE user_id = users.id)';
+  // Locked first, so that the delete sees an invite that was being accepted.
+  await db.rows(`SELECT ${teamless} ORDER BY id FOR UPDATE`, undefined, transaction);
+  await db.rows(`DELETE ${teamless}`, undefined, transaction);
 }
 
 /** Gives the ids of its locations. Foreign keys take whatever is not named here. */
@@ -39,18 +46,17 @@ async function deleteRows(
   await db.Account.findByPk(accountId, { transaction, lock: true });
   const members = await db.Member.findAll({ where: { accountId }, transaction });
   await db.Account.destroy({ where: { id: accountId }, transaction });
+  await deleteUsersWithNoTeam(db, transaction);
 
-  // Someone who also works for another business keeps their sign-in.
-  await db.rows(
-    `DELETE FROM users WHERE id = ANY($1)
-       AND NOT EXISTS (SELECT FROM members WHERE user_id = users.id)`,
-    [members.map(({ userId }) => userId)],
-    transaction,
-  );
   const locationIds = locations.map(({ id }) => id);
   await db.rows(
     `DELETE FROM receipts WHERE scope = ANY($1) OR (scope = $2 AND outcome->>'memberId' = ANY($3))`,
     [[accountId, ...locationIds], NIL, members.map(({ id }) => id)],
+    transaction,
+  );
+  await db.rows(
+    `SELECT graphile_worker.remove_job('purge ' || id) FROM unnest($1::uuid[]) id`,
+    [locationIds],
     transaction,
   );
   return locationIds;

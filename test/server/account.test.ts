@@ -1,0 +1,117 @@
+import { io } from 'socket.io-client';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { DISPLAY_NAMESPACE } from '../../server/guest/display/protocol';
+import {
+  addMember,
+  connectStaff,
+  createApi,
+  newBusiness,
+  PASSWORD as password,
+  startTestServer,
+  uniqueEmail,
+  waitUntil,
+  type TestServer,
+} from '../support';
+import { openPage, openRoom, tokenOf } from './guestSupport';
+
+const CONFIRMED = { confirmation: ' juniper  kitchen ', password };
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+async function tablesWithRows({ context: { db } }: TestServer) {
+  const tables = await db.rows<{ name: string }>(
+    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`,
+  );
+  const filled = await db.rows<{ name: string }>(
+    tables.map(({ name }) => `SELECT '${name}' AS name FROM "${name}"`).join(' UNION '),
+  );
+  // Counters are kept under a keyed hash, and lapse by themselves.
+  return filled
+    .map(({ name }) => name)
+    .filter((name) => name !== 'rate_limits')
+    .sort();
+}
+
+test('a deleted account leaves no row, and its sockets and pages close', async ({
+  onTestFinished,
+}) => {
+  const fresh = await startTestServer();
+  onTestFinished(() => fresh.close());
+  const atFirst = await tablesWithRows(fresh);
+
+  const business = await newBusiness(fresh, { preset: 'restaurant' });
+  const { api, location } = business;
+  const guest = await business.addGuest();
+  await api.call('actOnEntry', { id: guest.id, input: { action: 'notify' }, idempotencyKey: 'a' });
+  await api.call('inviteMember', {
+    input: { email: uniqueEmail(), role: 'owner' },
+    idempotencyKey: 'b',
+  });
+  await api.call('removeMember', { id: (await addMember(fresh, business, 'host')).id });
+  const host = await addMember(fresh, business, 'host');
+  await fresh.api.call('requestSignInLink', { input: { email: host.email } });
+  await waitUntil(async () =>
+    (await business.readEntry(guest.id)).messages.every(({ status }) => status !== 'queued'),
+  );
+
+  const staff = await connectStaff(fresh, { token: host.token, locationId: location.id });
+  const room = await openRoom(fresh, tokenOf(guest));
+  const display = io(fresh.url + DISPLAY_NAMESPACE, {
+    auth: { token: location.displayUrl.split('/').at(-1) },
+    transports: ['websocket'],
+    reconnection: false,
+  });
+  await waitUntil(() => display.connected);
+
+  await api.call('deleteAccount', { input: CONFIRMED, idempotencyKey: 'c' });
+  await waitUntil(() =>
+    [staff.socket, room.socket, display].every((socket) => socket.disconnected),
+  );
+  for (const url of [location.joinUrl, location.displayUrl, guest.guestUrl])
+    expect((await openPage(url)).status).toBe(404);
+  expect((await host.api.send('getProfile')).status).toBe(401);
+
+  // Its owner can start again, and that sign-up's retry receipt goes too.
+  const { token } = await fresh.api.call('signUp', {
+    input: { email: business.email, password, businessName: 'Juniper Kitchen' },
+    idempotencyKey: 'd',
+  });
+  await createApi(fresh.url, token).call('deleteAccount', { input: CONFIRMED });
+  expect(await tablesWithRows(fresh)).toEqual(atFirst);
+});
+
+test.each(['confirmation', 'password'])('a wrong %s deletes nothing', async (field) => {
+  const { api } = await newBusiness(server);
+  const { status, body } = await api.send('deleteAccount', {
+    input: { ...CONFIRMED, [field]: 'Juniper' },
+  });
+  expect([status, Object.keys(body.error.fields ?? {})]).toEqual([400, [field]]);
+  expect((await api.call('listLocations')).locations).toHaveLength(1);
+});
+
+test('someone who also works elsewhere can still sign in there', async () => {
+  const [closing, staying] = [await newBusiness(server), await newBusiness(server)];
+  const { email } = closing;
+  const { inviteUrl } = await staying.api.call('inviteMember', { input: { email, role: 'owner' } });
+  await server.api.call('acceptInvite', {
+    input: { token: inviteUrl.split('/').at(-1), password },
+  });
+
+  await closing.api.call('deleteAccount', { input: CONFIRMED });
+  const { token } = await server.api.call('signIn', { input: { email, password } });
+  expect(await createApi(server.url, token).call('listLocations')).toEqual({
+    locations: [staying.location],
+  });
+});
+
+test('open devices hear that the business was renamed', async () => {
+  const business = await newBusiness(server);
+  const device = await connectStaff(server, business);
+  await business.api.call('updateAccount', { input: { name: ' Juniper & Co ' } });
+  await waitUntil(() => device.payloads('location.updated').length > 0);
+  expect((await business.api.call('getProfile')).account.name).toBe('Juniper & Co');
+});
