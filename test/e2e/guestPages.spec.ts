@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import type { Page, Response, WebSocketRoute } from '@playwright/test';
+import type { Response, WebSocketRoute } from '@playwright/test';
 import { button, expectLive, heading, join } from './guest';
 import { expect, test } from './support';
 
