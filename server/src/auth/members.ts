@@ -22,13 +22,6 @@ export async function createMember(
   transaction?: Transaction,
 ): Promise<string> {
   await lockEmail(db, member.email, transaction);
-  // Someone who is on no team any more may start a business of their own.
-  await db.rows(
-    `DELETE FROM users WHERE email = $1
-     AND NOT EXISTS (SELECT FROM members WHERE user_id = users.id)`,
-    [member.email],
-    transaction,
-  );
   try {
     const user = await db.User.create({ email: member.email, passwordHash }, { transaction });
     const { id } = await db.Member.create(
@@ -40,6 +33,18 @@ export async function createMember(
     if (!(error instanceof UniqueConstraintError)) throw error;
     throw new Refusal('conflict', 'emailTaken', { fields: { email: { code: 'emailTaken' } } });
   }
+}
+
+/** Ends their sign-ins. Someone who leaves their last team is forgotten, which frees the address. */
+export async function deleteMember(
+  db: Database,
+  { id, email }: Pick<Member, 'id' | 'email'>,
+  transaction: Transaction,
+): Promise<void> {
+  const user = await db.User.findOne({ where: { email }, lock: true, transaction });
+  await db.Member.destroy({ where: { id }, transaction });
+  if (user && (await db.Member.count({ where: { userId: user.id }, transaction })) === 0)
+    await user.destroy({ transaction });
 }
 
 /** A person's businesses, starting with the one that they last joined or switched to. */
@@ -65,6 +70,6 @@ export async function chooseMembership(
   transaction?: Transaction,
 ): Promise<string> {
   const [latest] = await listMemberships(db, userId, transaction);
-  if (!latest) throw new Refusal('signedOut', 'noBusiness');
+  if (!latest) throw new Refusal('signedOut', 'wrongCredentials');
   return latest.memberId;
 }

@@ -6,6 +6,7 @@ import { accessSchema } from '@turnlark/rules/schemas/team';
 import { isLastOwner, type MemberAccess } from '@turnlark/rules/team';
 import type { TeamMember } from '@turnlark/rules/types/team';
 import type { Transaction } from 'sequelize';
+import { deleteMember } from '../auth/members';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { HandlerRequest } from '../http/handlers';
@@ -47,15 +48,15 @@ export async function updateMember(
   return memberOf(await readTeam(context, accountId), id);
 }
 
-/** Their sign-ins go with them. What they did stays in each guest's history. */
+/** What they did stays in each guest's history. */
 export async function removeMember(
   context: ServerContext,
   request: HandlerRequest<Routes['removeMember']>,
 ): Promise<void> {
   const { id } = request;
   await writeTeam(context, request, ['removeMember', id], async (team, transaction) => {
-    if (isLastOwner(memberOf(team, id).id, team)) throw new Refusal('conflict', 'lastOwner');
-    await context.db.Member.destroy({ where: { id }, transaction });
+    if (isLastOwner(id, team)) throw new Refusal('conflict', 'lastOwner');
+    await deleteMember(context.db, memberOf(team, id), transaction);
     await expireLinksMadeBy(context, id, transaction);
     return { id };
   });
