@@ -43,6 +43,10 @@ export const editsSlice = createSlice({
     editSettled: (state, { payload }: PayloadAction<string>): void => {
       state.pending = current(state).pending.filter(({ id }) => id !== payload);
     },
+    /** Drops these edits, whether pending or refused. */
+    editsForgotten: (state, { payload }: PayloadAction<string[]>): void => {
+      state.pending = current(state).pending.filter(({ id }) => !payload.includes(id));
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(memberChanged, (state) => {
@@ -51,4 +55,4 @@ export const editsSlice = createSlice({
   },
 });
 
-export const { editsMade, editSettled } = editsSlice.actions;
+export const { editsMade, editSettled, editsForgotten } = editsSlice.actions;

@@ -1,6 +1,6 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { Problem } from '@turnlark/rules/refusal';
-import type { PendingEdit } from './editsSlice';
+import { editsForgotten, type PendingEdit } from './editsSlice';
 
 /** An edit that the server would not take, kept until the host has seen it. */
 export interface RefusedEdit extends PendingEdit {
@@ -13,6 +13,10 @@ export interface RefusedState {
 
 const initialState: RefusedState = { unseen: [] };
 
+function dismiss(state: RefusedState, { payload }: PayloadAction<string[]>): void {
+  state.unseen = current(state).unseen.filter(({ id }) => !payload.includes(id));
+}
+
 export const refusedSlice = createSlice({
   name: 'refused',
   initialState,
@@ -20,9 +24,10 @@ export const refusedSlice = createSlice({
     refusalKept: (state, { payload }: PayloadAction<RefusedEdit>): void => {
       state.unseen = [...current(state).unseen.filter(({ id }) => id !== payload.id), payload];
     },
-    refusalsDismissed: (state, { payload }: PayloadAction<string[]>): void => {
-      state.unseen = current(state).unseen.filter(({ id }) => !payload.includes(id));
-    },
+    refusalsDismissed: dismiss,
+  },
+  extraReducers: (builder) => {
+    builder.addCase(editsForgotten, dismiss);
   },
 });
 

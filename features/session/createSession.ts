@@ -9,6 +9,7 @@ import { selectOwnRefusals } from '@/store/selectors';
 import { kioskEntered, memberChanged } from '@/store/sessionSlice';
 import { locationsQuery, profileQuery, refreshAccount } from './accountQueries';
 import { createKioskSwitch, type KioskSwitch } from './kioskSwitch';
+import { createLeftovers } from './leftovers';
 import { createSavedCache } from './savedCache';
 import type { SignIn } from './types';
 
@@ -32,6 +33,7 @@ export function createSession(
   const { api, secrets, cacheStorage, tabs } = services;
   const kiosk = createKioskSwitch(services, store, { read: () => current, save, adopt });
   const cache = createSavedCache(queryClient, cacheStorage);
+  const leftovers = createLeftovers(services, store, queryClient);
   let current: SignIn | null = null;
 
   function become(signIn: SignIn | null): void {
@@ -52,6 +54,7 @@ export function createSession(
     if (current?.token !== signIn.token) await Promise.all([restored, cache.open(signIn.memberId)]);
     fillCache?.();
     become(signIn);
+    leftovers.expire(signIn.memberId);
     if (store.getState().session.status === 'kiosk') await cache.wipeGuests();
   }
 
@@ -69,6 +72,8 @@ export function createSession(
     // A keychain that was restored to another phone cannot be read.
     const saved = await secrets.getItem(SECRET_KEY).catch(() => null);
     await (saved ? enter(JSON.parse(saved) as SignIn) : leave());
+    await restored;
+    if (!current) leftovers.expire(null);
   }
 
   async function begin(token: string): Promise<void> {
@@ -112,6 +117,7 @@ export function createSession(
     const stops = [
       api.watch((request) => (status) => onAnswer(request, status)),
       tabs.listen<SignIn | null>(TOPIC, (signIn) => void (signIn ? enter(signIn) : leave())),
+      leftovers.start(),
       cache.close,
     ];
     void resume();

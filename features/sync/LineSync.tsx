@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { useCan } from '@/features/auth/useCan';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useAppSelector } from '@/store/hooks';
@@ -12,10 +12,14 @@ export function LineSync(): null {
   const memberId = useAppSelector(selectMemberId);
   const locationId = useCurrentLocation().id;
   const canRaiseLimit = useCan('editSettings');
-  const onJoinLimited = useEffectEvent(() => warnOfJoinLimit(canRaiseLimit));
-  useEffect(
-    () => (memberId ? engine.follow(locationId, () => onJoinLimited()) : undefined),
-    [engine, memberId, locationId],
-  );
+  // In a ref, so that a change of role does not reconnect the line.
+  const canRaise = useRef(canRaiseLimit);
+  useEffect(() => {
+    canRaise.current = canRaiseLimit;
+  }, [canRaiseLimit]);
+  useEffect(() => {
+    if (!memberId) return undefined;
+    return engine.follow(locationId, () => warnOfJoinLimit(canRaise.current));
+  }, [engine, memberId, locationId]);
   return null;
 }

@@ -1,4 +1,4 @@
-import { firstPasswordSchema, ownPasswordSchema } from '@turnlark/rules/schemas/team';
+import { invitePasswordSchema } from '@turnlark/rules/schemas/team';
 import type { InviteView } from '@turnlark/rules/types/team';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -25,14 +25,12 @@ interface Props {
 }
 
 export function AcceptInviteForm({ token, invite }: Props): ReactElement {
-  const { t } = useTranslation(['team', 'auth']);
+  const { t } = useTranslation('team');
   const { api } = useServices();
   const { profile } = useSession();
   const enterBusiness = useEnterBusiness();
-  const { businessName, email, hasPassword } = invite;
-  const form = useSchemaForm(hasPassword ? ownPasswordSchema : firstPasswordSchema, {
-    password: '',
-  });
+  const { businessName, email } = invite;
+  const form = useSchemaForm(invitePasswordSchema, { password: '' });
   const { control } = form;
   const { isSubmitting } = useFormState({ control });
   const submit = submitWith(form, ({ password }) =>
@@ -49,7 +47,7 @@ export function AcceptInviteForm({ token, invite }: Props): ReactElement {
     <FormPage title={t('accept.title', { business: businessName })} footer={footer}>
       <InviteSummary invite={invite} />
       <SwitchNotice email={email} />
-      {hasPassword && profile?.member.email === email && (
+      {profile?.member.email === email && (
         <Notice
           tone="info"
           message={t('accept.otherBusiness', { business: profile.account.name })}
@@ -59,13 +57,13 @@ export function AcceptInviteForm({ token, invite }: Props): ReactElement {
         <FormPassword
           control={control}
           name="password"
-          label={t(hasPassword ? 'accept.ownPassword' : 'accept.newPassword')}
-          help={t(hasPassword ? 'accept.ownPasswordHelp' : 'auth:passwordHelp')}
-          autoComplete={hasPassword ? 'current-password' : 'new-password'}
+          label={t('accept.password')}
+          help={t('accept.passwordHelp')}
+          autoComplete="current-password"
           enterKeyHint="go"
         />
       </SubmitContext>
-      {hasPassword && <AuthLink href="/forgot-password">{t('accept.forgot')}</AuthLink>}
+      <AuthLink href="/forgot-password">{t('accept.forgot')}</AuthLink>
       <OpenInApp path={`/invite/${token}`} />
     </FormPage>
   );

@@ -15,11 +15,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EMAIL_INPUT } from '@/features/auth/emailInput';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
-import { OnlineButton } from '@/features/settings/OnlineButton';
 import { RequirePermission } from '@/features/shell/RequirePermission';
 import { useServices } from '@/services/ServicesContext';
 import { AccessFields } from './AccessFields';
 import { InviteOutcome } from './InviteOutcome';
+import { TeamSubmitButton } from './TeamSubmitButton';
 import { useRefreshTeam } from './useTeam';
 
 interface Invited {
@@ -63,7 +63,7 @@ function InviteForm({ onInvited }: { onInvited: (invited: Invited) => void }): R
   const footer = (
     <>
       <FormError control={control} />
-      <OnlineButton label={t('submit')} busy={isSubmitting} onPress={submit} />
+      <TeamSubmitButton label={t('submit')} busy={isSubmitting} onPress={submit} />
     </>
   );
   return (

@@ -14,11 +14,11 @@ import { FormPage } from '@/components/layout/FormPage';
 import { showToast } from '@/components/ui/showToast';
 import { refreshAccount } from '@/features/session/accountQueries';
 import { useSession } from '@/features/session/useSession';
-import { OnlineButton } from '@/features/settings/OnlineButton';
 import { useServices } from '@/services/ServicesContext';
 import { AccessFields } from './AccessFields';
 import { PendingInviteCard } from './PendingInviteCard';
 import { RemoveButton } from './RemoveButton';
+import { TeamSubmitButton } from './TeamSubmitButton';
 import { useRefreshTeam } from './useTeam';
 
 export function MemberForm({ member }: { member: TeamMember }): ReactElement {
@@ -55,7 +55,7 @@ export function MemberForm({ member }: { member: TeamMember }): ReactElement {
   const footer = (
     <>
       <FormError control={control} />
-      <OnlineButton label={t('common:save')} busy={isSubmitting} onPress={submit} />
+      <TeamSubmitButton label={t('common:save')} busy={isSubmitting} onPress={submit} />
     </>
   );
   return (

@@ -40,7 +40,7 @@ test('a host is invited by email, joins, is promoted and is removed', async ({
   await host.goto(link);
   await expect(host.getByRole('heading', { name: 'Join Juniper Kitchen' })).toBeVisible();
   await host.reload();
-  await host.getByLabel('Choose a password').fill(PASSWORD);
+  await host.getByLabel('Your password').fill(PASSWORD);
   await expectAccessible(host);
   await press(host, 'Accept invite');
   await expect(host.getByText('No one waiting')).toBeVisible();

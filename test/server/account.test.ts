@@ -1,6 +1,7 @@
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { DISPLAY_NAMESPACE } from '../../server/guest/display/protocol';
+import { openUserSession } from '../../server/src/auth/sessions';
 import {
   addMember,
   connectStaff,
@@ -114,4 +115,26 @@ test('open devices hear that the business was renamed', async () => {
   await business.api.call('updateAccount', { input: { name: ' Juniper & Co ' } });
   await waitUntil(() => device.payloads('location.updated').length > 0);
   expect((await business.api.call('getProfile')).account.name).toBe('Juniper & Co');
+});
+
+test('two businesses deleted during a sign-in leave no user without a team', async () => {
+  const { db } = server.context;
+  const [first, second] = [await newBusiness(server), await newBusiness(server)];
+  const { email } = await addMember(server, first, 'host');
+  const { inviteUrl } = await second.api.call('inviteMember', { input: { email, role: 'owner' } });
+  await server.api.call('acceptInvite', {
+    input: { token: inviteUrl.split('/').at(-1), password },
+  });
+
+  const deletions = await db.sequelize.transaction(async (transaction) => {
+    const user = await db.User.findOne({ where: { email }, lock: true, transaction });
+    const sent = [first, second].map(({ api }) => api.send('deleteAccount', { input: CONFIRMED }));
+    const waiting = `SELECT pid FROM pg_stat_activity
+      WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+    await waitUntil(async () => (await db.rows(waiting)).length >= 2);
+    await openUserSession(server.context, user!.id, transaction);
+    return sent;
+  });
+  expect((await Promise.all(deletions)).map(({ status }) => status)).toEqual([204, 204]);
+  expect(await db.User.count({ where: { email } })).toBe(0);
 });

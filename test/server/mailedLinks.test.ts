@@ -173,3 +173,18 @@ test("mail crosses SMTP as text and HTML, and users' text stays text", async () 
   expect(smtp.received[0].html).toContain('&lt;b>Café');
   expect(smtp.received[0].html).not.toContain('<b>');
 });
+
+test.each(REQUESTS)(
+  "past a network's quota, %s still mails accounts, and only them",
+  async (route) => {
+    const [owner, nobody] = [(await newOwner(server)).email, uniqueEmail()];
+    for (let turn = 0; turn < MAIL_QUOTA.perAddress; turn++)
+      await outcome(route, { email: uniqueEmail() });
+    for (const email of [nobody, owner])
+      for (const answer of ['ok', 'ok', 'ok', 'tooManyMails'])
+        expect(await outcome(route, { email })).toBe(answer);
+    const mailsTo = (email: string) => server.mailer.sent.filter(({ to }) => to === email);
+    await expect.poll(() => mailsTo(owner)).toHaveLength(MAIL_QUOTA.perInboxAndAddress);
+    expect(mailsTo(nobody)).toEqual([]);
+  },
+);

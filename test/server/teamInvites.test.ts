@@ -1,6 +1,7 @@
 import { LIMITS } from '@turnlark/rules/limits';
-import { INVITE_DAYS } from '@turnlark/rules/team';
+import { INVITE_DAYS, INVITE_MAILS_PER_DAY } from '@turnlark/rules/team';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { keyedHash } from '../../server/src/hashing';
 import {
   addMember,
   createApi,
@@ -42,7 +43,6 @@ test('an invite is mailed, can be looked at freely, and is accepted on a closed 
     email,
     role: 'manager',
     locationNames: ['Main Street'],
-    hasPassword: false,
   });
   expect((await accept(sent, 'short')).body.error.fields).toHaveProperty('password');
 
@@ -211,4 +211,38 @@ test('someone removed from their only team cannot sign in, but can be invited ba
   await business.api.call('removeMember', { id: again.id });
   const input = { email, password: PASSWORD, businessName: 'Own Place' };
   expect((await server.api.send('signUp', { input })).status).toBe(201);
+});
+
+test('neither a preview nor a short password tells who has a login', async () => {
+  const [own, other] = await Promise.all([newBusiness(server), newBusiness(server)]);
+  const [known, unknown] = [await invite(other, { email: own.email }), await invite(other)];
+  expect((await preview(known)).body).toEqual({
+    ...(await preview(unknown)).body,
+    email: own.email,
+  });
+  expect((await accept(known, 'short')).body).toEqual((await accept(unknown, 'short')).body);
+});
+
+test('only sent invites count, a repeat sends none, and past the quota the link still works', async () => {
+  const business = await newBusiness(server);
+  const { api, location } = business;
+  const { db, settings } = server.context;
+  await invite(business);
+  await db.rows('UPDATE rate_limits SET points = $1 WHERE key = $2', [
+    INVITE_MAILS_PER_DAY - 2,
+    `invites:${keyedHash(settings, location.accountId)}`,
+  ]);
+  const input = { email: uniqueEmail(), role: 'owner' };
+  const create = () => api.call('inviteMember', { input, idempotencyKey: 'a' });
+  const { id } = await create();
+  expect(await create()).toMatchObject({ id, mail: 'repeated' });
+  expect((await api.send('inviteMember', { input })).status).toBe(409);
+  for (const mail of ['sent', 'repeated'])
+    expect(await api.call('resendInvite', { id, idempotencyKey: 'b' })).toMatchObject({ mail });
+  expect(server.mailer.sent.filter(({ to }) => to === input.email)).toHaveLength(2);
+
+  const over = await invite(business);
+  expect(over.mail).toBe('overQuota');
+  expect(server.mailer.sent.map(({ to }) => to)).not.toContain(over.email);
+  expect((await accept(over)).status).toBe(200);
 });

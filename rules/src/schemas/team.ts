@@ -20,15 +20,16 @@ export const accessEditSchema = yup.object({ role, locationIds });
 
 export const inviteSchema = accessSchema.shape({ email });
 
-export const ownPasswordSchema = yup.object({ password });
-export const firstPasswordSchema = yup.object({ password: newPassword });
+/** One rule for a new password and an existing one, so that a refusal does not tell which is due. */
+export const invitePasswordSchema = yup.object({ password: newPassword });
 
 export const inviteTokenSchema = yup.object({
   token: singleLine(200).required(problem('required')),
 });
 
-export const acceptInviteSchema = inviteTokenSchema.concat(ownPasswordSchema);
+export const acceptInviteSchema = inviteTokenSchema.concat(invitePasswordSchema);
 
-export const switchBusinessSchema = ownPasswordSchema.shape({
+export const switchBusinessSchema = yup.object({
+  password,
   memberId: uuid().required(problem('required')),
 });

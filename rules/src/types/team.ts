@@ -12,7 +12,8 @@ export interface InviteLink {
 }
 
 export interface SentInvite extends InviteLink {
-  mail: 'sent' | 'notSetUp' | 'failed';
+  /** `repeated` answers a retry, which mails nothing. */
+  mail: 'sent' | 'notSetUp' | 'failed' | 'overQuota' | 'repeated';
 }
 
 /** What the holder of an invite's link is shown before accepting. */
@@ -22,8 +23,6 @@ export interface InviteView {
   role: Role;
   /** Empty for an owner, who reaches them all. */
   locationNames: string[];
-  /** They accept with the password they have, instead of choosing one. */
-  hasPassword: boolean;
 }
 
 /** One of the businesses that a person belongs to. */

@@ -22,12 +22,26 @@ async function confirm(
   await checkPassword(context, attempt, fieldRefusal('password', 'currentPasswordWrong'));
 }
 
-/** Takes former staff too. Someone who also works for another business keeps their sign-in. */
-async function deleteUsersWithNoTeam(db: Database, transaction: Transaction): Promise<void> {
-  const teamless = 'FROM users WHERE NOT EXISTS (SELECT FROM members WHERE user_id = users.id)';
-  // Locked first, so that the delete sees an invite that was being accepted.
-  await db.rows(`SELECT ${teamless} ORDER BY id FOR UPDATE`, undefined, transaction);
-  await db.rows(`DELETE ${teamless}`, undefined, transaction);
+/** Someone who also works for another business keeps their sign-in. */
+async function deleteWithUsers(
+  db: Database,
+  transaction: Transaction,
+  accountId: string,
+): Promise<void> {
+  // Users before their members, as in a sign-in. Deletions that share a user take turns here.
+  const users = await db.rows<{ id: string }>(
+    `SELECT id FROM users WHERE id IN (SELECT user_id FROM members WHERE account_id = $1)
+     ORDER BY id FOR UPDATE`,
+    [accountId],
+    transaction,
+  );
+  await db.Account.destroy({ where: { id: accountId }, transaction });
+  await db.rows(
+    `DELETE FROM users
+     WHERE id = ANY($1) AND NOT EXISTS (SELECT FROM members WHERE user_id = users.id)`,
+    [users.map(({ id }) => id)],
+    transaction,
+  );
 }
 
 /** Gives the ids of its locations. Foreign keys take whatever is not named here. */
@@ -45,8 +59,7 @@ async function deleteRows(
   // No one can join the team from here on.
   await db.Account.findByPk(accountId, { transaction, lock: true });
   const members = await db.Member.findAll({ where: { accountId }, transaction });
-  await db.Account.destroy({ where: { id: accountId }, transaction });
-  await deleteUsersWithNoTeam(db, transaction);
+  await deleteWithUsers(db, transaction, accountId);
 
   const locationIds = locations.map(({ id }) => id);
   await db.rows(

@@ -70,8 +70,6 @@ export function redeemLink(
     );
     if (spent.length === 0) throw new Refusal('invalid', 'mailedLinkUsed');
     await beforeSignIn?.(transaction);
-    const token = await openUserSession(context, userId, transaction);
-    if (!token) throw new Refusal('invalid', 'mailedLinkExpired');
-    return { token };
+    return { token: await openUserSession(context, userId, transaction) };
   });
 }

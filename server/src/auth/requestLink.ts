@@ -8,7 +8,7 @@ import { Refusal } from '@turnlark/rules/refusal';
 import { customAlphabet } from 'nanoid';
 import type { ServerContext } from '../context';
 import { keyedHash } from '../hashing';
-import { countMail } from '../limits/mailQuota';
+import { countInboxMail, countNetworkMail } from '../limits/mailQuota';
 import { sendMail } from '../mail/sendMail';
 import type { Letter } from '../mail/types';
 import { randomToken } from '../randomToken';
@@ -38,13 +38,32 @@ async function issueLink(
   return code ? signInLetter(email, url, code) : resetLetter(email, url);
 }
 
-/** Every address is mailed, account or not, so that only its inbox can tell the difference. */
+async function mailIfMember(
+  context: ServerContext,
+  purpose: LinkPurpose,
+  email: string,
+): Promise<void> {
+  if (await context.db.Member.findOne({ where: { email, status: 'active' } }))
+    await sendMail(context, await issueLink(context, purpose, email));
+}
+
+/**
+ * Every address is mailed, account or not, so that only its inbox can tell the difference. Past a
+ * network's quota only accounts are, and the answer does not wait, so its timing tells nothing.
+ */
 export async function requestLink(
   context: ServerContext,
   purpose: LinkPurpose,
   { input: { email }, address }: { input: { email: string }; address: string },
 ): Promise<void> {
-  const uncount = await countMail(context, { purpose, email, address });
+  const uncount = await countInboxMail(context, { purpose, email, address });
+  if (context.parts.mailer && !(await countNetworkMail(context, address))) {
+    // A failure stays counted, or the inbox's quota would tell who has an account.
+    void mailIfMember(context, purpose, email).catch((error: Error) =>
+      context.log.error({ type: error.name }, 'A link could not be issued'),
+    );
+    return;
+  }
   const outcome = await sendMail(context, await issueLink(context, purpose, email));
   if (outcome === 'sent') return;
   await uncount();

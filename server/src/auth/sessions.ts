@@ -3,6 +3,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { keyedHash } from '../hashing';
 import { randomToken } from '../randomToken';
+import { chooseMembership } from './members';
 
 const TOKEN_LENGTH = 43;
 const IDLE_DAYS = 30;
@@ -26,19 +27,13 @@ export async function openSession(
   return token;
 }
 
-/** Signs in to the business that the user joined last. Null if they belong to none. */
+/** Signs in to the business that the user last joined or switched to. */
 export async function openUserSession(
   context: ServerContext,
   userId: string,
   transaction: Transaction,
-): Promise<string | null> {
-  const [member] = await context.db.rows<{ id: string }>(
-    `SELECT id FROM members WHERE user_id = $1 AND status = 'active'
-     ORDER BY created_at DESC LIMIT 1`,
-    [userId],
-    transaction,
-  );
-  return member ? openSession(context, member.id, transaction) : null;
+): Promise<string> {
+  return openSession(context, await chooseMembership(context.db, userId, transaction), transaction);
 }
 
 export async function renewSession(db: Database, tokenHash: string): Promise<void> {

@@ -1,7 +1,5 @@
 import { Refusal } from '@turnlark/rules/refusal';
 import type { Routes } from '@turnlark/rules/routes/table';
-import { parseInput } from '@turnlark/rules/schemas/parse';
-import { firstPasswordSchema } from '@turnlark/rules/schemas/team';
 import type { Transaction } from 'sequelize';
 import { checkPassword } from '../auth/checkPassword';
 import { lockEmail } from '../auth/members';
@@ -26,7 +24,7 @@ async function createUser(
 ): Promise<ProvenUser> {
   // The address may have signed up since the invite was read.
   if (await db.User.findOne({ where: { email }, transaction })) throw wrongPassword();
-  const passwordHash = await hashPassword(parseInput(firstPasswordSchema, { password }).password);
+  const passwordHash = await hashPassword(password);
   return db.User.create({ email, passwordHash }, { transaction });
 }
 
@@ -43,7 +41,10 @@ export async function acceptInvite(
   const prove = (email: string): Promise<ProvenUser> =>
     checkPassword(context, { email, password, address }, wrongPassword());
   const invite = await readInvite(context, token);
-  let user = !invite.whyOver && invite.view.hasPassword ? await prove(invite.view.email) : null;
+  const known = invite.whyOver
+    ? null
+    : await db.User.findOne({ where: { email: invite.view.email } });
+  let user = known && (await prove(known.email));
 
   const attempt = { scope: invite.accountId, actor: token, idempotencyKey, request: 'accept' };
   const { outcome } = await writeOnce(context, attempt, async (transaction) => {

@@ -7,24 +7,37 @@ import type { ServerContext } from '../context';
 import type { HandlerRequest } from '../http/handlers';
 import { sharedLimiter } from '../limits/limiter';
 import { sendMail } from '../mail/sendMail';
+import type { Letter } from '../mail/types';
 import { checkAccess } from './changeMember';
 import { makeInviteLink } from './inviteLinks';
+import { memberOf } from './queries';
 import { writeTeam } from './writeTeam';
 
 const ROLE_WORDS = { owner: 'an owner', manager: 'a manager', host: 'a host' };
 
 /** Invites go out under the operator's name, to any address. */
-async function countMail(context: ServerContext, { accountId }: Member): Promise<void> {
+async function sendWithinQuota(
+  context: ServerContext,
+  { accountId }: Member,
+  letter: Letter,
+): Promise<SentInvite['mail']> {
   const max = INVITE_MAILS_PER_DAY;
   const mails = sharedLimiter(context, { name: 'invites', max, windowMin: 24 * 60 });
   const { allowed } = await mails.take(accountId);
-  if (!allowed) throw new Refusal('throttled', 'tooManyInvites', { values: { max } });
+  const mail = allowed ? await sendMail(context, letter) : 'overQuota';
+  if (mail !== 'sent') await mails.giveBack(accountId);
+  return mail;
 }
 
-async function mailInvite(context: ServerContext, owner: Member, id: string): Promise<SentInvite> {
+async function mailInvite(
+  context: ServerContext,
+  owner: Member,
+  { outcome: { id }, repeated }: { outcome: { id: string }; repeated: boolean },
+): Promise<SentInvite> {
   const { invited, inviteUrl } = await makeInviteLink(context, owner, id);
+  if (repeated) return { id, inviteUrl, mail: 'repeated' };
   const { name } = await context.db.Account.findByPk(owner.accountId, { rejectOnEmpty: true });
-  const mail = await sendMail(context, {
+  const mail = await sendWithinQuota(context, owner, {
     to: invited.email,
     subject: `Join ${name} on Turnlark`,
     heading: `Join ${name}`,
@@ -44,27 +57,34 @@ export async function inviteMember(
   const { db } = context;
   const { member: owner, input } = request;
   const { accountId } = owner;
-  await countMail(context, owner);
-  const { id } = await writeTeam(context, request, ['invite', input], async (team, transaction) => {
-    const known = team.find(({ email }) => email === input.email);
-    if (known) {
-      const code = known.invite ? 'alreadyInvited' : 'alreadyMember';
-      throw new Refusal('conflict', code, { fields: { email: { code } } });
-    }
-    const access = await checkAccess(db, accountId, input, transaction);
-    const invited = await db.Member.create(
-      { ...access, accountId, email: input.email, userId: null, status: 'invited' },
-      { transaction },
-    );
-    return { id: invited.id };
-  });
-  return mailInvite(context, owner, id);
+  const written = await writeTeam(
+    context,
+    request,
+    ['invite', input],
+    async (team, transaction) => {
+      const known = team.find(({ email }) => email === input.email);
+      if (known) {
+        const code = known.invite ? 'alreadyInvited' : 'alreadyMember';
+        throw new Refusal('conflict', code, { fields: { email: { code } } });
+      }
+      const access = await checkAccess(db, accountId, input, transaction);
+      const invited = await db.Member.create(
+        { ...access, accountId, email: input.email, userId: null, status: 'invited' },
+        { transaction },
+      );
+      return { id: invited.id };
+    },
+  );
+  return mailInvite(context, owner, written);
 }
 
 export async function resendInvite(
   context: ServerContext,
-  { member: owner, id }: HandlerRequest<Routes['resendInvite']>,
+  request: HandlerRequest<Routes['resendInvite']>,
 ): Promise<SentInvite> {
-  await countMail(context, owner);
-  return mailInvite(context, owner, id);
+  const { member: owner, id } = request;
+  const written = await writeTeam(context, request, ['resendInvite', id], (team) =>
+    Promise.resolve({ id: memberOf(team, id).id }),
+  );
+  return mailInvite(context, owner, written);
 }

@@ -12,26 +12,32 @@ import { writeTeam } from './writeTeam';
 const TOKEN_LENGTH = 32;
 
 /** Only a link's hash is kept, so each copy or resend is a new link. Earlier ones stay good. */
-export function makeInviteLink(
+export async function makeInviteLink(
   context: ServerContext,
   owner: Member,
   id: string,
 ): Promise<{ invited: Member; inviteUrl: string }> {
   const { db, settings, parts } = context;
   // Without an idempotency key, so that no receipt holds the link.
-  return writeTeam(context, { member: owner }, null, async (team, transaction) => {
-    const invited = memberOf(team, id);
-    if (!invited.invite) throw new Refusal('conflict', 'inviteAccepted');
-    const token = randomToken(TOKEN_LENGTH);
-    const expiresAt = new Date(parts.clock() + INVITE_DAYS * DAY_MS);
-    await db.rows(
-      `INSERT INTO invite_links (token_hash, account_id, member_id, expires_at, made_by)
+  const { outcome } = await writeTeam(
+    context,
+    { member: owner },
+    null,
+    async (team, transaction) => {
+      const invited = memberOf(team, id);
+      if (!invited.invite) throw new Refusal('conflict', 'inviteAccepted');
+      const token = randomToken(TOKEN_LENGTH);
+      const expiresAt = new Date(parts.clock() + INVITE_DAYS * DAY_MS);
+      await db.rows(
+        `INSERT INTO invite_links (token_hash, account_id, member_id, expires_at, made_by)
        VALUES ($1, $2, $3, $4, $5)`,
-      [keyedHash(settings, token), owner.accountId, id, expiresAt, owner.id],
-      transaction,
-    );
-    return { invited, inviteUrl: `${settings.publicUrl}/invite/${token}` };
-  });
+        [keyedHash(settings, token), owner.accountId, id, expiresAt, owner.id],
+        transaction,
+      );
+      return { invited, inviteUrl: `${settings.publicUrl}/invite/${token}` };
+    },
+  );
+  return outcome;
 }
 
 /** A former owner must not get back in through a link that they made for someone else. */

@@ -54,8 +54,7 @@ export async function readInvite(
     `SELECT accounts.id AS "accountId", member_id AS "memberId", status, expires_at AS "expiresAt",
        accounts.name AS "businessName", email, role,
        ARRAY(SELECT name FROM locations WHERE id = ANY(location_ids) AND archived_at IS NULL
-             ORDER BY name) AS "locationNames",
-       EXISTS (SELECT FROM users WHERE email = members.email) AS "hasPassword"
+             ORDER BY name) AS "locationNames"
      FROM invite_links
      JOIN accounts ON accounts.id = invite_links.account_id
      LEFT JOIN members ON members.id = member_id

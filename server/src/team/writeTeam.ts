@@ -22,14 +22,14 @@ export async function lockTeam(
   await db.Account.findByPk(accountId, { transaction, lock: transaction.LOCK.NO_KEY_UPDATE });
 }
 
-export async function writeTeam<Outcome extends object>(
+export function writeTeam<Outcome extends object>(
   context: ServerContext,
   { member: { id, accountId }, idempotencyKey }: OwnerRequest,
   request: unknown,
   write: (team: TeamMember[], transaction: Transaction) => Promise<Outcome>,
-): Promise<Outcome> {
+): Promise<{ outcome: Outcome; repeated: boolean }> {
   const attempt = { scope: accountId, actor: id, idempotencyKey, request };
-  const { outcome } = await writeOnce(context, attempt, async (transaction) => {
+  return writeOnce(context, attempt, async (transaction) => {
     await lockTeam(context.db, accountId, transaction);
     const team = await readTeam(context, accountId, transaction);
     // The caller may have lost the right while waiting for their turn.
@@ -37,5 +37,4 @@ export async function writeTeam<Outcome extends object>(
       throw new Refusal('forbidden', 'forbidden');
     return write(team, transaction);
   });
-  return outcome;
 }
