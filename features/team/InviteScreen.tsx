@@ -19,7 +19,7 @@ import { RequirePermission } from '@/features/shell/RequirePermission';
 import { useServices } from '@/services/ServicesContext';
 import { AccessFields } from './AccessFields';
 import { InviteOutcome } from './InviteOutcome';
-import { TeamSubmitButton } from './TeamSubmitButton';
+import { OnlineButton } from '@/features/settings/OnlineButton';
 import { useRefreshTeam } from './useTeam';
 
 interface Invited {
@@ -63,7 +63,7 @@ function InviteForm({ onInvited }: { onInvited: (invited: Invited) => void }): R
   const footer = (
     <>
       <FormError control={control} />
-      <TeamSubmitButton label={t('submit')} busy={isSubmitting} onPress={submit} />
+      <OnlineButton label={t('submit')} busy={isSubmitting} onPress={submit} />
     </>
   );
   return (

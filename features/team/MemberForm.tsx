@@ -18,7 +18,7 @@ import { useServices } from '@/services/ServicesContext';
 import { AccessFields } from './AccessFields';
 import { PendingInviteCard } from './PendingInviteCard';
 import { RemoveButton } from './RemoveButton';
-import { TeamSubmitButton } from './TeamSubmitButton';
+import { OnlineButton } from '@/features/settings/OnlineButton';
 import { useRefreshTeam } from './useTeam';
 
 export function MemberForm({ member }: { member: TeamMember }): ReactElement {
@@ -55,7 +55,7 @@ export function MemberForm({ member }: { member: TeamMember }): ReactElement {
   const footer = (
     <>
       <FormError control={control} />
-      <TeamSubmitButton label={t('common:save')} busy={isSubmitting} onPress={submit} />
+      <OnlineButton label={t('common:save')} busy={isSubmitting} onPress={submit} />
     </>
   );
   return (

@@ -40,13 +40,13 @@ test('a time zone is found by a city in it, with the keyboard alone', async ({
 }) => {
   await openFromManage(page, 'Edit location');
   await page.getByLabel('Time zone').press('Enter');
-  await expect(page.getByLabel('Search')).toBeFocused();
+  await expect(page.getByLabel('Search', { exact: true })).toBeFocused();
   await page.keyboard.type('houston');
   await expect(page.getByText('Central Time (Chicago)')).toBeVisible();
   await expectAccessible(page);
   await page.keyboard.press('Tab');
   await page.keyboard.press('Enter');
-  await expect(page.getByLabel('Search')).toBeHidden();
+  await expect(page.getByLabel('Search', { exact: true })).toBeHidden();
   await page.getByLabel('Minutes between guests').fill('2,5');
   await page.getByRole('switch', { name: 'Long-term waitlist' }).press('Space');
   await page.getByRole('button', { name: 'Save' }).press('Enter');

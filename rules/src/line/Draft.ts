@@ -71,6 +71,7 @@ export class Draft {
 
   /** Call before making an entry live. */
   requireRoom(): void {
+    if (this.location.archivedAt) throw new Refusal('conflict', 'locationArchived');
     const max = LIMITS.liveEntries;
     if (this.tally.live >= max) throw new Refusal('overLimit', 'lineAtLimit', { values: { max } });
   }
