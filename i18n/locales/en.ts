@@ -1,12 +1,15 @@
 import { englishProblems } from '@turnlark/rules/locales/en';
+import analytics from './en/analytics.json';
 import appointments from './en/appointments.json';
 import auth from './en/auth.json';
 import checkin from './en/checkin.json';
 import common from './en/common.json';
 import display from './en/display.json';
 import draws from './en/draws.json';
+import exporting from './en/exporting.json';
 import fields from './en/fields.json';
 import guest from './en/guest.json';
+import importing from './en/importing.json';
 import kiosk from './en/kiosk.json';
 import lineTools from './en/lineTools.json';
 import locations from './en/locations.json';
@@ -22,14 +25,17 @@ import waitlist from './en/waitlist.json';
 
 /** One namespace per area of the app. */
 export const english = {
+  analytics,
   appointments,
   auth,
   checkin,
   common,
   display,
   draws,
+  exporting,
   fields,
   guest,
+  importing,
   kiosk,
   lineTools,
   locations,

@@ -15,6 +15,7 @@ const ROLES_BY_PERMISSION = {
   runLine: EVERYONE,
   editSettings: MANAGERS,
   anonymize: MANAGERS,
+  useReports: MANAGERS,
   addLocations: OWNERS,
   archiveLocations: OWNERS,
   manageTeam: OWNERS,

@@ -9,6 +9,9 @@ import { kioskRoutes } from './kiosk';
 import { teamRoutes } from './team';
 import { accountRoutes } from './account';
 import { privacyRoutes } from './privacy';
+import { analyticsRoutes } from './analytics';
+import { exportsRoutes } from './exports';
+import { importsRoutes } from './imports';
 import { shiftRoutes } from './shift';
 import { textRoutes } from './texts';
 
@@ -18,6 +21,9 @@ export const routes = {
   ...locationRoutes,
   ...lineRoutes,
   ...shiftRoutes,
+  ...importsRoutes,
+  ...exportsRoutes,
+  ...analyticsRoutes,
   ...privacyRoutes,
   ...accountRoutes,
   ...teamRoutes,

@@ -8,6 +8,9 @@ import { kioskHandlers } from '../kiosk/routes';
 import { teamHandlers } from '../team/routes';
 import { accountHandlers } from '../account/routes';
 import { privacyHandlers } from '../privacy/routes';
+import { analyticsHandlers } from '../analytics/routes';
+import { exportsHandlers } from '../exports/routes';
+import { importsHandlers } from '../imports/routes';
 import { shiftHandlers } from '../shift/routes';
 import { textHandlers } from '../texts/routes';
 import type { Handlers } from './handlers';
@@ -17,6 +20,9 @@ export const allHandlers: Handlers<Routes> = {
   ...locationHandlers,
   ...lineHandlers,
   ...shiftHandlers,
+  ...importsHandlers,
+  ...exportsHandlers,
+  ...analyticsHandlers,
   ...privacyHandlers,
   ...accountHandlers,
   ...teamHandlers,

@@ -9,6 +9,8 @@ import { signInLinks } from './008-sign-in-links';
 import { invites } from './009-invites';
 import { archive } from './010-archive';
 import { privacy } from './011-privacy';
+import { analytics } from './012-analytics';
+import { imports } from './013-imports';
 
 /** In the order they run. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -23,4 +25,6 @@ export const MIGRATIONS: Record<string, string> = {
   '009-invites': invites,
   '010-archive': archive,
   '011-privacy': privacy,
+  '012-analytics': analytics,
+  '013-imports': imports,
 };

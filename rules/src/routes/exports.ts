@@ -1,0 +1,3 @@
+import type { RouteGroup } from './define';
+
+export const exportsRoutes = {} as const satisfies RouteGroup;

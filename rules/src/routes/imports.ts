@@ -1,0 +1,3 @@
+import type { RouteGroup } from './define';
+
+export const importsRoutes = {} as const satisfies RouteGroup;
