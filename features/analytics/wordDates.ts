@@ -1,0 +1,43 @@
+import { HOUR_MS } from '@turnlark/rules/time';
+import type { DayRange } from '@turnlark/rules/types/analytics';
+import { i18n } from '@/i18n';
+
+function formatter(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  // Days and hours arrive as the location's calendar shows them, so no zone may shift them.
+  return new Intl.DateTimeFormat(i18n.language, { ...options, timeZone: 'UTC' });
+}
+
+const STYLES = {
+  hour: { hour: 'numeric' },
+  day: { month: 'short', day: 'numeric' },
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+  namedDay: { weekday: 'short', month: 'short', day: 'numeric' },
+  weekday: { weekday: 'short' },
+  fullWeekday: { weekday: 'long' },
+  month: { year: 'numeric', month: 'short' },
+  year: { year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type Style = keyof typeof STYLES;
+
+const formatters: Partial<Record<Style, Intl.DateTimeFormat>> = {};
+
+function word(epochMs: number, style: Style): string {
+  formatters[style] ??= formatter(STYLES[style]);
+  return formatters[style].format(epochMs);
+}
+
+export function wordDay(day: string, style: Exclude<Style, 'hour'>): string {
+  return word(Date.parse(day), style);
+}
+
+export function wordHour(hour: number): string {
+  return word(hour * HOUR_MS, 'hour');
+}
+
+/** "Jan 1 – Jan 7", with the years unless it lies within the year of `today`. */
+export function wordRange({ from, to }: DayRange, today?: string): string {
+  const isThisYear = today && [from, to].every((day) => day.startsWith(today.slice(0, 4)));
+  const style = isThisYear ? 'day' : 'date';
+  if (from === to) return wordDay(from, style);
+  return i18n.t('analytics:range.span', { from: wordDay(from, style), to: wordDay(to, style) });
+}
