@@ -6,6 +6,7 @@ import { LINK_PATHS } from '@turnlark/rules/mailedLinks';
 import { MINUTE_MS } from '@turnlark/rules/time';
 import cors from 'cors';
 import { Router } from 'express';
+import { buildTemporaryTasks } from '../scripts/serverBundle';
 import { buildGuestAssets } from '../server/guest/build';
 import { startServer } from '../server/src/app';
 import type { ServerContext } from '../server/src/context';
@@ -91,7 +92,11 @@ export async function startDevServer(
   const builtDir = await mkdtemp(join(tmpdir(), 'turnlark-dev-'));
   const guestAssetsDir = join(builtDir, 'guest');
   const phoneDir = join(builtDir, 'phone');
-  await Promise.all([buildGuestAssets(guestAssetsDir), buildPhonePage(phoneDir)]);
+  const [tasksDir] = await Promise.all([
+    buildTemporaryTasks(),
+    buildGuestAssets(guestAssetsDir),
+    buildPhonePage(phoneDir),
+  ]);
 
   // In production the app and the API share an origin. Here Expo serves the app.
   const appOrigins = [
@@ -100,11 +105,11 @@ export async function startDevServer(
   ];
   const { context, close } = await startServer(
     settings,
-    { ...standIns(settings, handset), clock: Date.now, guestAssetsDir },
+    { ...standIns(settings, handset), clock: Date.now, guestAssetsDir, tasksDir },
     {
       before: (server) =>
         Router()
-          .use(cors({ origin: appOrigins, maxAge: 600 }))
+          .use(cors({ origin: appOrigins, maxAge: 600, exposedHeaders: 'Content-Disposition' }))
           .use(PHONE_PATH, phoneRoutes(server, handset, phoneDir))
           .get(APP_PATHS, (request, response) =>
             response.redirect(addresses.appUrl + request.path),
@@ -120,7 +125,7 @@ export async function startDevServer(
     async close() {
       await stopRefreshing();
       await close();
-      await rm(builtDir, { recursive: true });
+      for (const folder of [builtDir, tasksDir]) await rm(folder, { recursive: true, force: true });
     },
   };
 }

@@ -5,6 +5,7 @@ import { v4 as uuid } from 'uuid';
 import { createApi } from './api/createApi';
 import { createHttpTransport } from './api/httpTransport';
 import { createDeviceConnectivity } from './connectivity/deviceConnectivity';
+import { createFiles } from './files/createFiles';
 import { createSocketRealtime } from './realtime/socketRealtime';
 import { cacheStorage } from './storage/cacheStorage';
 import { hashSecret, secrets } from './storage/secrets';
@@ -28,6 +29,7 @@ export function createServices(serverUrl = configuredServerUrl()): Services {
     realtime: createSocketRealtime(serverUrl),
     connectivity: createDeviceConnectivity(),
     tabs: createTabs(),
+    files: createFiles(),
     secrets,
     hashSecret,
     storage: AsyncStorage,

@@ -1,5 +1,6 @@
 import type { Api } from './api/types';
 import type { Connectivity } from './connectivity/types';
+import type { Files } from './files/types';
 import type { Realtime } from './realtime/types';
 import type { HashSecret, KeyValueStorage, ListableStorage } from './storage/types';
 import type { Tabs } from './tabs/types';
@@ -10,6 +11,7 @@ export interface Services {
   realtime: Realtime;
   connectivity: Connectivity;
   tabs: Tabs;
+  files: Files;
   secrets: KeyValueStorage;
   /** Absent where `secrets` is no keychain: the hash of a short PIN is safe only in one. */
   hashSecret?: HashSecret;

@@ -29,6 +29,7 @@ async function serve(): Promise<void> {
     mailer: settings.smtp && createSmtpMailer(settings.smtp),
     clock: Date.now,
     guestAssetsDir: builtFolder('guest'),
+    tasksDir: builtFolder('server/tasks'),
     webAppDir: builtFolder('web'),
   });
   const { log } = server.context;

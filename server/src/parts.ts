@@ -41,6 +41,8 @@ export interface Parts {
   clock: () => number;
   /** Where the built guest scripts and styles are. */
   guestAssetsDir: string;
+  /** Where the built tasks for worker threads are. */
+  tasksDir: string;
   /** Where the built staff web app is, if this server serves it. */
   webAppDir?: string;
 }

@@ -26,9 +26,9 @@ export function createApi(transport: Transport, newId: () => string): Api {
 
   async function call<Name extends RouteName>(
     route: Name,
-    { id, input, idempotencyKey, token }: CallOptions<Name> = {},
+    { idempotencyKey, token, ...sent }: CallOptions<Name> = {},
   ): Promise<RouteAnswer<Name>> {
-    const request: ApiRequest = { route, id, input, token: token ?? sessionToken };
+    const request: ApiRequest = { route, ...sent, token: token ?? sessionToken };
     if (prepareToken && !token) await prepareToken();
     // The key is what makes the second attempt safe.
     if (routes[route].method !== 'GET') request.idempotencyKey = idempotencyKey ?? newId();

@@ -1,6 +1,14 @@
+import type { FileContent } from '@turnlark/rules/routes/define';
 import type { RouteAnswer, RouteInput, RouteName } from '@turnlark/rules/routes/table';
 
-export interface CallOptions<Name extends RouteName> {
+interface FileOptions {
+  /** The body of an upload. */
+  file?: FileContent;
+  /** Told how many bytes of the answer have arrived. */
+  onProgress?: (bytes: number) => void;
+}
+
+export interface CallOptions<Name extends RouteName> extends FileOptions {
   /** Fills the route's `:id`. */
   id?: string;
   input?: RouteInput<Name>;
@@ -10,7 +18,7 @@ export interface CallOptions<Name extends RouteName> {
   token?: string;
 }
 
-export interface ApiRequest {
+export interface ApiRequest extends FileOptions {
   route: RouteName;
   id?: string;
   input?: unknown;

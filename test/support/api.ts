@@ -1,3 +1,4 @@
+import { takesQuery, type FileContent } from '@turnlark/rules/routes/define';
 import { routes, type RouteAnswer, type RouteName } from '@turnlark/rules/routes/table';
 import type { ErrorBody } from '@turnlark/rules/types/error';
 
@@ -5,6 +6,8 @@ export interface CallOptions {
   id?: string;
   /** Untyped, so that tests can send bad input. */
   input?: unknown;
+  /** The body of an upload. */
+  file?: FileContent;
   idempotencyKey?: string;
   headers?: Record<string, string>;
 }
@@ -16,31 +19,41 @@ export interface Reply<Body> {
   body: Body & ErrorBody;
 }
 
+async function readBody(response: Response) {
+  if (response.headers.has('Content-Disposition')) {
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    return { bytes, contentType: response.headers.get('Content-Type') };
+  }
+  const text = await response.text();
+  return text ? JSON.parse(text) : undefined;
+}
+
 /** Calls routes by their name in the route table. */
 export function createApi(url: string, token?: string) {
   /** Gives whatever the server answers. */
   async function send<Name extends RouteName>(
     name: Name,
-    { id = '', input, idempotencyKey, headers }: CallOptions = {},
+    { id = '', input, file, idempotencyKey, headers }: CallOptions = {},
   ): Promise<Reply<RouteAnswer<Name>>> {
     const { method, path } = routes[name];
     const query =
-      method === 'GET' && input ? `?${new URLSearchParams(input as Record<string, string>)}` : '';
+      takesQuery(routes[name]) && input
+        ? `?${new URLSearchParams(input as Record<string, string>)}`
+        : '';
     const response = await fetch(`${url}${path.replace(':id', id)}${query}`, {
       method,
       headers: {
-        'Content-Type': 'application/json',
+        'Content-Type': file?.contentType ?? 'application/json',
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
         ...headers,
       },
-      body: method === 'GET' ? undefined : JSON.stringify(input),
+      body: takesQuery(routes[name]) ? file && new Uint8Array(file.bytes) : JSON.stringify(input),
     });
-    const text = await response.text();
     return {
       status: response.status,
       headers: response.headers,
-      body: text ? JSON.parse(text) : undefined,
+      body: await readBody(response),
     };
   }
 

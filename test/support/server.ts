@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres';
 import { createRecordingGateway } from '../../dev/standIns/gateway';
 import { createRecordingMailer, type RecordingMailer } from '../../dev/standIns/mailer';
+import { buildTemporaryTasks } from '../../scripts/serverBundle';
 import { buildGuestAssets } from '../../server/guest/build';
 import { startServer, type RunningServer } from '../../server/src/app';
 import type { Additions } from '../../server/src/http/site';
@@ -30,6 +31,7 @@ interface Installation {
   databaseName: string;
   databaseUrl: string;
   guestAssetsDir: string;
+  tasksDir: string;
   clock: TestClock;
   gateway: ReturnType<typeof createRecordingGateway>;
   mailer: RecordingMailer;
@@ -55,6 +57,7 @@ async function install(): Promise<Installation> {
     databaseName,
     databaseUrl,
     guestAssetsDir,
+    tasksDir: await buildTemporaryTasks(),
     clock: createClock(),
     gateway: createRecordingGateway(),
     mailer: createRecordingMailer(),
@@ -66,6 +69,7 @@ async function leave(installation: Installation) {
   if (--installation.servers > 0) return;
   await dropDatabase(installation.databaseName);
   await rm(installation.guestAssetsDir, { recursive: true });
+  await rm(installation.tasksDir, { recursive: true });
 }
 
 /** Links need the port before the server listens, and another test may take it in between. */
@@ -84,7 +88,7 @@ async function onFreePort(start: (port: number) => Promise<RunningServer>): Prom
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const { beside, settings, parts, webAppDir, ...additions } = options;
   const installation = beside?.installation ?? (await install());
-  const { clock, gateway, mailer, guestAssetsDir } = installation;
+  const { clock, gateway, mailer, guestAssetsDir, tasksDir } = installation;
   installation.servers++;
 
   const logs: string[] = [];
@@ -106,7 +110,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     });
     return startServer(
       { ...defaults, ...settings },
-      { gateway, mailer, clock: clock.now, guestAssetsDir, webAppDir, ...parts },
+      { gateway, mailer, clock: clock.now, guestAssetsDir, tasksDir, webAppDir, ...parts },
       { ...additions, logTo: { write } },
     );
   }).catch(async (error) => {

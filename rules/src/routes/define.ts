@@ -1,10 +1,17 @@
 import type { AnySchema } from 'yup';
 import type { Permission } from '../permissions';
+import type { Problem } from '../refusal';
 
-/** Carries an answer's type and nothing else. */
 export interface Answer<Body> {
   status: number;
+  isFile?: boolean;
+  /** Carries the answer's type, and is never set. */
   body?: Body;
+}
+
+export interface FileContent {
+  bytes: Uint8Array;
+  contentType: string;
 }
 
 export interface RouteDefinition {
@@ -18,7 +25,9 @@ export interface RouteDefinition {
    * must look `:id` up within the caller's account.
    */
   scope?: 'location' | 'entry' | 'message';
-  /** The query of a GET, otherwise the JSON body. */
+  /** The body is a file's bytes. */
+  upload?: { maxBytes: number };
+  /** The query of a GET or an upload, otherwise the JSON body. */
   input?: AnySchema;
   answer: Answer<unknown>;
 }
@@ -27,4 +36,16 @@ export type RouteGroup = Record<string, RouteDefinition>;
 
 export function answers<Body>(status = 200): Answer<Body> {
   return { status };
+}
+
+export function answersFile(): Answer<FileContent> & { isFile: true } {
+  return { status: 200, isFile: true };
+}
+
+export function takesQuery({ method, upload }: RouteDefinition): boolean {
+  return method === 'GET' || upload !== undefined;
+}
+
+export function fileTooLarge(maxBytes: number): Problem {
+  return { code: 'uploadTooLarge', values: { maxMb: Math.floor(maxBytes / 1_000_000) } };
 }

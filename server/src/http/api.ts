@@ -1,6 +1,6 @@
 import { LIMITS } from '@turnlark/rules/limits';
 import { Refusal } from '@turnlark/rules/refusal';
-import type { RouteDefinition } from '@turnlark/rules/routes/define';
+import { takesQuery, type RouteDefinition } from '@turnlark/rules/routes/define';
 import { routes, type RouteName, type Routes } from '@turnlark/rules/routes/table';
 import { parseInput } from '@turnlark/rules/schemas/parse';
 import { promisify } from 'node:util';
@@ -9,6 +9,7 @@ import { authorize, type Access } from '../auth/access';
 import type { ServerContext } from '../context';
 import { localLimiter } from '../limits/limiter';
 import { bearerToken } from './bearerToken';
+import { readUpload, sendDownload, type Download } from './files';
 import type { Handlers } from './handlers';
 
 /** `Handlers` has already matched each handler to its route. */
@@ -21,7 +22,7 @@ async function readSent(
   request: Request,
   response: Response,
 ): Promise<unknown> {
-  if (route.method === 'GET') return request.query;
+  if (takesQuery(route)) return request.query;
   await parseJson(request, response);
   // A body in another format must not pass for an empty edit.
   if (request.body === undefined) throw new Refusal('invalid', 'badBody');
@@ -55,13 +56,16 @@ export function apiRouter(context: ServerContext, handlers: Handlers<Routes>): R
         parseInput(route.input, await readSent(route, request, response), {
           country: access?.location?.country,
         });
+      const upload = route.upload && (await readUpload(request, response, route.upload.maxBytes));
       const answer = await handler(context, {
         ...(access ?? { address: request.ip ?? '' }),
+        ...upload,
         id,
         input,
         idempotencyKey: request.get('Idempotency-Key') || undefined,
       });
-      response.status(route.answer.status).json(answer);
+      if (route.answer.isFile) await sendDownload(response, answer as Download);
+      else response.status(route.answer.status).json(answer);
     };
   }
 

@@ -2,6 +2,7 @@ import type { Answer, RouteDefinition, RouteGroup } from '@turnlark/rules/routes
 import type { AnySchema, InferType } from 'yup';
 import type { Caller, ScopedLocation } from '../auth/access';
 import type { ServerContext } from '../context';
+import type { Download, Upload } from './files';
 
 /** What a handler is given, once the caller is allowed and the input is clean. */
 export type HandlerRequest<Route extends RouteDefinition> = {
@@ -9,11 +10,18 @@ export type HandlerRequest<Route extends RouteDefinition> = {
   idempotencyKey?: string;
 } & (Route['access'] extends 'public' ? { address: string } : Caller) &
   (Route['path'] extends `${string}:id${string}` ? { id: string } : unknown) &
+  (Route extends { upload: object } ? Upload : unknown) &
   (Route extends { scope: string } ? { location: ScopedLocation } : unknown);
+
+type HandlerAnswer<Given> = Given extends { isFile: true }
+  ? Download
+  : Given extends Answer<infer Body>
+    ? Body
+    : never;
 
 export type Handler<Route extends RouteDefinition> = (
   context: ServerContext,
   request: HandlerRequest<Route>,
-) => Promise<Route['answer'] extends Answer<infer Body> ? Body : never>;
+) => Promise<HandlerAnswer<Route['answer']>>;
 
 export type Handlers<Group extends RouteGroup> = { [Name in keyof Group]: Handler<Group[Name]> };
