@@ -11,6 +11,7 @@ import {
   type TestServer,
 } from '../support';
 import { problemsOf } from './checkInSupport';
+import { openRoom, tokenOf } from './guestSupport';
 import { tablesHolding } from './privacySupport';
 import { startOwnServer } from './texting';
 
@@ -55,8 +56,10 @@ test('at 30 days, 270 days on a long-term list and a future booking are untouche
     await countAt(business, 30),
     await countAt(business, 31),
   ]).toEqual([2, 1, 0]);
+  const room = await openRoom(server, tokenOf(old));
   await keepFor(business, 30);
   expect(await api.call('purge', { id })).toEqual({ count: 1 });
+  await waitUntil(() => room.socket.disconnected);
   await expect.poll(() => readEntry(old.id)).toMatchObject({ name: 'Guest', status: 'no_show' });
   expect((await readEntry(old.id)).history.at(-1)).toMatchObject({
     action: 'anonymize',

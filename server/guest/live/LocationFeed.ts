@@ -112,6 +112,7 @@ export class LocationFeed {
   /** Returns whether every page had to be told. */
   private announce(commits: Commit[]): boolean {
     for (const { payload } of commits.flatMap((commit) => commit.events)) {
+      if ('purgedThrough' in payload) this.audience.markAllStale();
       if ('entries' in payload)
         for (const entry of payload.entries) this.audience.sendOwnChange(entry, payload.revision);
     }
