@@ -51,11 +51,19 @@ try {
   const owner = { email: 'owner@example.com', password: 'a long password', businessName: 'Cafe' };
   const { token } = await post<{ token: string }>('/api/auth/sign-up', owner);
   const location = { name: 'Cafe', tz: 'America/New_York', country: 'US' };
-  const { joinUrl } = await post<{ joinUrl: string }>('/api/locations', location, token);
+  const { id, joinUrl } = await post<{ id: string; joinUrl: string }>(
+    '/api/locations',
+    location,
+    token,
+  );
   const guest = new URLSearchParams({ name: 'Ana', phone: '(202) 555-0123', partySize: '2' });
 
   await loadPage('/sign-in');
   await loadPage(joinUrl, { method: 'POST', body: guest });
+  // A workbook is made by a task, which is built apart from the server.
+  await load(`/api/locations/${id}/export?from=2027-03-01&to=2027-03-01&format=xlsx`, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
 } finally {
   server.kill('SIGTERM');
   await exited;

@@ -2,11 +2,12 @@ import { MINUTE_MS } from '@turnlark/rules/time';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { checkSize } from './checkSize';
 import type { Files } from './types';
 
 /** Android's sheet closes before the chosen app has read the file. */
-const KEPT_MS = 5 * MINUTE_MS;
+const KEPT_MS = Platform.OS === 'android' ? 5 * MINUTE_MS : 0;
 
 function discard(copy: File | Directory): void {
   if (copy.exists) copy.delete();
@@ -19,7 +20,9 @@ export function createFiles(): Files {
 
   return {
     pick: async ({ types, maxBytes }) => {
-      const { assets } = await getDocumentAsync({ type: types.filter((t) => t.includes('/')) });
+      const { assets } = await getDocumentAsync({
+        type: types.filter((type) => type.includes('/')),
+      });
       if (!assets?.[0]) return null;
       const { uri, name, mimeType = '' } = assets[0];
       const copy = new File(uri);

@@ -1,5 +1,4 @@
-import { afterAll, beforeAll, expect, test } from '@jest/globals';
-import { timeoutManager } from '@tanstack/react-query';
+import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
 import {
   act,
   configure,
@@ -9,19 +8,22 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
+import { File } from 'expo-file-system';
+import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
 import { createServices } from '@/services/createServices';
 import { ServicesContext } from '@/services/ServicesContext';
 import { startServerProcess } from './serverProcess';
 
 configure({ asyncUtilTimeout: 20_000 });
-// The cache's five-minute clean-up timers would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
+// Clean-up timers of several minutes, the cache's and a shared file's, would keep Jest from exiting.
+const { setTimeout: startTimer } = globalThis;
+Object.assign(globalThis, {
+  setTimeout: (callback: () => void, delay = 0, ...args: []) => {
+    const timer = startTimer(callback, delay, ...args);
+    return delay > 60_000 ? timer.unref() : timer;
+  },
 });
 
 const user = userEvent.setup();
@@ -40,7 +42,7 @@ async function fill(label: string, text: string) {
   await user.paste(await screen.findByLabelText(label), text);
 }
 
-test('an owner signs up, opens a line, and notifies and serves a guest who replies Y', async () => {
+test('an owner signs up, opens a line, serves a guest who replies Y, and shares an export', async () => {
   // renderRouter would switch to fake timers, which a real server cannot follow.
   render(
     <ServicesContext value={createServices(server.url)}>
@@ -81,4 +83,19 @@ test('an owner signs up, opens a line, and notifies and serves a guest who repli
     nativeEvent: { actionName: 'restore' },
   });
   await screen.findByRole('tab', { name: 'Waiting 1' });
+
+  const write = jest.spyOn(File.prototype, 'write');
+  act(() => router.push('/export'));
+  await user.press(await screen.findByRole('radio', { name: /^CSV/ }));
+  await press('Export');
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/^file:.*\/cache\/.*juniper-kitchen-guests-.*\.csv$/),
+      expect.objectContaining({ mimeType: 'text/csv' }),
+    ),
+  );
+  const [bytes] = write.mock.calls.find(([content]) => typeof content !== 'string')!;
+  expect(Buffer.from(bytes).toString()).toMatch(
+    /^\ufeffName,Phone,.*\r\nAna,'\+12025550123,.*\r\n$/,
+  );
 });

@@ -44,3 +44,5 @@ Object.assign(NativeModules, {
 });
 
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
