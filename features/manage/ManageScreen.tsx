@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import Download2Line from 'react-native-remix-icon/src/icons/Download2Line';
 import MapPin2Line from 'react-native-remix-icon/src/icons/MapPin2Line';
 import QrCodeLine from 'react-native-remix-icon/src/icons/QrCodeLine';
 import Settings3Line from 'react-native-remix-icon/src/icons/Settings3Line';
 import Store2Line from 'react-native-remix-icon/src/icons/Store2Line';
 import TeamLine from 'react-native-remix-icon/src/icons/TeamLine';
+import Upload2Line from 'react-native-remix-icon/src/icons/Upload2Line';
 import UserLine from 'react-native-remix-icon/src/icons/UserLine';
 import { Page } from '@/components/layout/Page';
 import { ScrollColumn } from '@/components/layout/ScrollColumn';
@@ -23,6 +25,7 @@ export function ManageScreen(): ReactElement {
   const { t } = useTranslation(['manage', 'checkin', 'locations', 'profile', 'settings']);
   const location = useCurrentLocation();
   const mayEdit = useCan('editSettings');
+  const mayUseReports = useCan('useReports');
   const mayManageTeam = useCan('manageTeam');
   const mayArchive = useCan('archiveLocations');
   const { profile } = useSession();
@@ -55,6 +58,22 @@ export function ManageScreen(): ReactElement {
             />
           )}
         </MenuSection>
+        {mayUseReports && (
+          <MenuSection title={t('spreadsheets')}>
+            <MenuCard
+              icon={Upload2Line}
+              label={t('import')}
+              detail={t('importDetail')}
+              onPress={() => router.push('/import')}
+            />
+            <MenuCard
+              icon={Download2Line}
+              label={t('export')}
+              detail={t('exportDetail')}
+              onPress={() => router.push('/export')}
+            />
+          </MenuSection>
+        )}
         {(mayManageTeam || mayArchive) && (
           <MenuSection title={t('business')}>
             {mayManageTeam && (
