@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isLive } from '@turnlark/rules/line/order';
 import { HOUR_MS } from '@turnlark/rules/time';
 import type { ServerContext } from '../../server/src/context';
+import { topUpHistory } from './history/topUpHistory';
 import { createLedger, deleteUntouched, listDemoEntries, type DemoEntry } from './ledger';
 import { DEMO_LOCATIONS } from './locations';
 import { playVisits } from './playVisits';
@@ -9,6 +10,8 @@ import { DEMO_VISITS } from './visits';
 
 /** A demo guest whom a person served or cancelled comes back for a new visit after this long. */
 const RETURNS_AFTER_MS = 8 * HOUR_MS;
+/** Enough to compare the last 30 days with the 30 before. */
+const HISTORY_DAYS = 63;
 
 async function remove({ db, line }: ServerContext, entry: DemoEntry): Promise<void> {
   await line.write({
@@ -23,7 +26,10 @@ async function remove({ db, line }: ServerContext, entry: DemoEntry): Promise<vo
 }
 
 /** Plays the demo's visits again, as of now. Whatever a person made or touched stays as it is. */
-export async function refreshDemo(context: ServerContext): Promise<void> {
+export async function refreshDemo(
+  context: ServerContext,
+  historyDays = HISTORY_DAYS,
+): Promise<void> {
   const { db, parts } = context;
   await createLedger(db);
   const entries = await listDemoEntries(db);
@@ -43,6 +49,7 @@ export async function refreshDemo(context: ServerContext): Promise<void> {
       return { ...visit, entryId: untouched.find(isTheirs)?.id ?? randomUUID() };
     }),
   );
+  await topUpHistory(context, historyDays);
 
   // No event tells of rows deleted or moved into the past. A gap in revisions makes devices refetch.
   await db.Location.increment('revision', { where: { id: DEMO_LOCATIONS.map(({ id }) => id) } });

@@ -10,13 +10,13 @@ import { DEMO_VISITS } from '../../dev/demo/visits';
 import { callBack } from '../../dev/standIns/callbacks';
 import { createApi, startTestServer } from '../support';
 
-async function startDemo(at?: string) {
+async function startDemo(at?: string, historyDays = 0) {
   const server = await startTestServer();
   onTestFinished(server.close);
   const { context, clock } = server;
   if (at) clock.set(at);
   await loadBusiness(context.db);
-  await refreshDemo(context);
+  await refreshDemo(context, historyDays);
 
   async function signIn(email: string) {
     const { token } = await server.api.call('signIn', {
@@ -36,7 +36,7 @@ async function startDemo(at?: string) {
     tally: async () => (await context.db.Location.findByPk(DINING_ROOM.id))!.tally!,
     async refreshAfter(minutes: number) {
       clock.advanceMinutes(minutes);
-      await refreshDemo(context);
+      await refreshDemo(context, historyDays);
     },
   };
 }
@@ -147,4 +147,33 @@ test('a guest who is touched in the middle of a refresh is not deleted', async (
     'touched',
   );
   expect((await find('Tom Lindqvist')).partySize).toBe(9);
+});
+
+test('the history has rushes, busy Fridays and failed texts, and keeps up without repeating', async () => {
+  const demo = await startDemo('2027-03-02T12:00:00Z', 17);
+  const figures = async (from, to) =>
+    (await demo.signIn(DEMO_LOGINS[0]!.email)).call('getAnalytics', {
+      id: DINING_ROOM.id,
+      input: { from, to },
+    });
+
+  const past = await figures('2027-02-22', '2027-02-28');
+  const weekdays = past.heatmap.map((hours) => hours.reduce((sum, count) => sum + count));
+  expect(weekdays.indexOf(Math.max(...weekdays))).toBe(4);
+  expect(Math.min(past.hours[12]!, past.hours[19]!)).toBeGreaterThan(3 * past.hours[16]!);
+  expect(past.hours[4]).toBe(0);
+  for (const count of [
+    past.cancelled,
+    past.noShow,
+    past.texts.failed,
+    past.texts.replied,
+    past.previous.served,
+  ])
+    expect(count).toBeGreaterThan(0);
+
+  await demo.refreshAfter(4 * 24 * 60);
+  expect(await figures('2027-02-22', '2027-02-28')).toEqual(past);
+  expect((await figures('2027-03-04', '2027-03-04')).served).toBeGreaterThan(30);
+  expect(await demo.tally()).toMatchObject({ live: 12, ranked: 7, pace: { minutesPerGuest: 5 } });
+  expect(demo.gateway.sent).toEqual([]);
 });
