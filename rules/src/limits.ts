@@ -9,7 +9,7 @@ export const LIMITS = {
   jsonBytes: 1_000_000,
   signatureBytes: 200_000,
   importBytes: 5_000_000,
-  importUnpackedBytes: 50_000_000,
+  importUnpackedBytes: 30_000_000,
   importRows: 20_000,
   importColumns: 100,
   fields: 20,

@@ -173,9 +173,11 @@ export class Batch {
     return events;
   }
 
+  /** Imported guests were quoted nothing, and their waits would distort the learned range. */
   private newWalkIns(): Entry[] {
     return [...this.changes.entries.values()].filter(
-      (entry) => entry.kind === 'walkin' && !this.storedEntries.has(entry.id),
+      (entry) =>
+        entry.kind === 'walkin' && entry.source !== 'import' && !this.storedEntries.has(entry.id),
     );
   }
 

@@ -2,7 +2,7 @@ import { checkAnswers, tightenedSince } from '../fields';
 import { Refusal } from '../refusal';
 import type { NewEntry } from '../schemas/entry';
 import { queueWelcome } from '../texts/outbox';
-import type { Entry, EntrySource } from '../types/entry';
+import type { Entry, EntrySource, Instant } from '../types/entry';
 import { admitIfDue, bookingSlot } from './bookings';
 import type { Draft } from './Draft';
 import { SORT_STEP } from './order';
@@ -32,14 +32,41 @@ const UNTOUCHED = {
   anonymized: false,
 } satisfies Partial<Entry>;
 
-function walkInPlace(draft: Draft): Pick<Entry, 'kind' | 'sortKey' | 'joinedAt' | 'ticket'> {
+type Place = Pick<Entry, 'kind' | 'sortKey'> & Partial<Entry>;
+type Guest = Pick<Entry, 'id' | 'name' | 'phone' | 'partySize' | 'channel' | 'fields' | 'notes'>;
+
+export function walkInAt(draft: Draft, joinedAt: Instant, sortKey: number): Place {
+  draft.tally.lastJoinKey = Math.max(draft.tally.lastJoinKey, sortKey);
+  return { kind: 'walkin', sortKey, joinedAt, ticket: issueTicket(draft) };
+}
+
+function walkInPlace(draft: Draft): Place {
   const { tally, at, occasion } = draft;
   const joinedKey = Date.parse(at) / 1000;
   // Guests who join in the same millisecond, or through a server whose clock lags, keep their turn.
   const sortKey =
     at < occasion.now ? joinedKey : Math.max(joinedKey, tally.lastJoinKey + SORT_STEP);
-  tally.lastJoinKey = Math.max(tally.lastJoinKey, sortKey);
-  return { kind: 'walkin', sortKey, joinedAt: at, ticket: issueTicket(draft) };
+  return walkInAt(draft, at, sortKey);
+}
+
+export function putNewEntry(draft: Draft, guest: Guest, place: Place, source: EntrySource): void {
+  const { id, name, phone, partySize, channel, fields, notes } = guest;
+  draft.put({
+    ...UNTOUCHED,
+    ...place,
+    id,
+    locationId: draft.location.id,
+    source,
+    name,
+    phone,
+    partySize,
+    channel,
+    fields,
+    waiverPending: draft.location.waiverText !== '',
+    notes,
+    guestToken: draft.occasion.newSecret(),
+  });
+  draft.audit(id, place.kind === 'appointment' ? 'book' : 'add');
 }
 
 /** Returns the entry's id. Adding an id that the line already has changes nothing. */
@@ -53,23 +80,11 @@ export function add(draft: Draft, input: NewEntry, source: EntrySource): string 
   const olderForm = tightenedSince(draft.location, input.formAt ?? draft.at);
   const fields = checkAnswers(draft.location.fields, input.fields, { olderForm });
 
-  draft.put({
-    ...UNTOUCHED,
-    ...(input.appointmentAt ? bookingSlot(draft, input.appointmentAt) : walkInPlace(draft)),
-    id,
-    locationId: draft.location.id,
-    source,
-    name: input.name,
-    phone: (!input.noPhone && input.phone) || null,
-    partySize: input.partySize,
-    channel: input.channel ?? 'sms',
-    fields,
-    waiverPending: draft.location.waiverText !== '',
-    notes: input.notes ?? '',
-    guestToken: draft.occasion.newSecret(),
-  });
+  const { name, partySize, channel = 'sms', notes = '', appointmentAt } = input;
+  const phone = (!input.noPhone && input.phone) || null;
+  const place = appointmentAt ? bookingSlot(draft, appointmentAt) : walkInPlace(draft);
+  putNewEntry(draft, { id, name, phone, partySize, channel, fields, notes }, place, source);
   sign(draft, id, input.signature);
-  draft.audit(id, input.appointmentAt ? 'book' : 'add');
   admitIfDue(draft, id);
   queueWelcome(draft, id);
   return id;

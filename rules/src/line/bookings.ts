@@ -9,12 +9,15 @@ const DUE_BEFORE_MIN = 15;
 
 type Slot = Pick<Entry, 'kind' | 'priority' | 'sortKey' | 'dueAt'> & { appointmentAt: Instant };
 
+/** Times are picked by the minute, so the current minute has not passed. */
+export function hasPassed(appointmentAt: Instant, now: Instant): boolean {
+  return plusMinutes(appointmentAt, 1) <= now;
+}
+
 export function bookingSlot(draft: Draft, isoTime: string): Slot {
   const appointmentAt = resolveTime(isoTime, draft.location.tz);
   if (appointmentAt === null) throw fieldRefusal('appointmentAt', 'timeDoesNotExist');
-  // Times are picked by the minute, so the current minute has not passed.
-  if (plusMinutes(appointmentAt, 1) <= draft.at)
-    throw fieldRefusal('appointmentAt', 'bookingInPast');
+  if (hasPassed(appointmentAt, draft.at)) throw fieldRefusal('appointmentAt', 'bookingInPast');
   const dueAt = plusMinutes(appointmentAt, -DUE_BEFORE_MIN);
   return {
     kind: 'appointment',

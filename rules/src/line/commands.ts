@@ -1,8 +1,9 @@
 import type { ActionRequest, EntryEdit, NewEntry, SelfJoin } from '../schemas/entry';
 import type { BulkRequest, DrawRequest, MoveRequest } from '../schemas/shift';
-import type { EntrySource } from '../types/entry';
+import type { EntrySource, Instant } from '../types/entry';
 import type { Skip } from '../types/line';
 import type { MessageFailure } from '../types/message';
+import type { ImportedGuest } from './importing';
 
 export interface DeliveryReport {
   messageId: string;
@@ -15,6 +16,8 @@ export interface DeliveryReport {
 export type Command =
   | { type: 'add'; input: NewEntry; source: EntrySource }
   | { type: 'selfJoin'; input: SelfJoin; source: EntrySource }
+  /** Some of a file's guests. `readAt` is when the file was checked. */
+  | { type: 'import'; guests: ImportedGuest[]; readAt: Instant; sendTexts: boolean }
   | { type: 'edit'; entryId: string; input: EntryEdit }
   | { type: 'act'; entryId: string; input: ActionRequest }
   | { type: 'move'; entryId: string; input: MoveRequest }
@@ -43,7 +46,7 @@ export interface Outcome {
   entryIds: string[];
   /** A self-join that matched a place already held. Its link must not be shown. */
   repeated?: boolean;
-  /** Of a bulk action, a purge or an erasure. */
+  /** Of a bulk action, an import, a purge or an erasure. */
   done?: number;
   skips?: Skip[];
   /** Of a draw. */

@@ -9,6 +9,7 @@ import type { Command, Outcome } from './commands';
 import { Draft } from './Draft';
 import { draw } from './draw';
 import { edit } from './edit';
+import { importGuests } from './importing';
 import { compareRank } from './order';
 import { erasePhone, purge } from './purge';
 import { reorder } from './reorder';
@@ -30,6 +31,8 @@ function run(draft: Draft, command: Command): Outcome | void {
       return { entryIds: [add(draft, command.input, command.source)] };
     case 'selfJoin':
       return selfJoin(draft, command.input, command.source);
+    case 'import':
+      return importGuests(draft, command);
     case 'edit':
       return edit(draft, command.entryId, command.input);
     case 'act':

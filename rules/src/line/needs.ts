@@ -1,3 +1,4 @@
+import type { Entry } from '../types/entry';
 import type { Command } from './commands';
 
 /** The part of a line that a command reads. */
@@ -7,6 +8,8 @@ export interface Needs {
   messageIds?: string[];
   /** Every live entry with one of these numbers. */
   phones?: string[];
+  /** Every live entry with the name and number of one of these. */
+  people?: Pick<Entry, 'name' | 'phone'>[];
   /** Every entry with something due. */
   due?: boolean;
   /** Every live entry. */
@@ -18,8 +21,8 @@ export interface Needs {
   /** The entry ranked next after this one (the first, for null), and the positions of `entryIds`. */
   behind?: { id: string | null };
   /**
-   * No other command may share its batch. One would make a move's positions stale, or store and
-   * broadcast the very details that are being anonymized.
+   * No other command may share its batch. One would make a move's positions stale, store and
+   * broadcast the very details that are being anonymized, or make an import's step too long.
    */
   alone?: boolean;
 }
@@ -30,6 +33,8 @@ export function needsOf(command: Command): Needs {
       return { entryIds: command.input.id ? [command.input.id] : [] };
     case 'selfJoin':
       return { phones: command.input.phone ? [command.input.phone] : [] };
+    case 'import':
+      return { entryIds: command.guests.map(({ id }) => id), people: command.guests, alone: true };
     case 'move': {
       const { afterId } = command.input;
       return {

@@ -77,7 +77,11 @@ function searchesOf(
 ): string[] {
   const { retentionDays } = batch.location;
   const phones = needs.flatMap((need) => need.phones ?? []);
+  const people = needs.flatMap((need) => need.people ?? []);
   return [
+    people.length > 0 &&
+      `phone = ANY(${sql.bind(people.map(({ phone }) => phone))}) AND name = ANY(${sql.bind(people.map(({ name }) => name))})
+       AND served_at IS NULL AND cancelled_at IS NULL`,
     phones.length > 0 &&
       `phone = ANY(${sql.bind(phones)}) AND served_at IS NULL AND cancelled_at IS NULL`,
     needs.some((need) => need.due) &&

@@ -1,0 +1,7 @@
+import type { Instant } from '../types/entry';
+import type { Location } from '../types/location';
+
+/** Where and when a file is read. `fields` are the live ones. */
+export interface ImportSetting extends Pick<Location, 'tz' | 'country' | 'fields'> {
+  now: Instant;
+}

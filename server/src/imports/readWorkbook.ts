@@ -1,0 +1,60 @@
+import { toSheetRow, type SheetRow } from '@turnlark/rules/imports/table';
+import { spellSheetTime } from '@turnlark/rules/imports/writtenTime';
+import { LIMITS } from '@turnlark/rules/limits';
+import { Refusal } from '@turnlark/rules/refusal';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
+
+/** Deflate expands at most a thousandfold, so the limit is passed by at most 8 MB. */
+const CHUNK_BYTES = 8_192;
+
+export interface NamedSheet {
+  name: string;
+  rows: SheetRow[];
+}
+
+/**
+ * The same archive without compression. The sizes an archive declares can be false, so its bytes
+ * are counted as they come out, and the reader is handed only those.
+ */
+function unpackWithinLimit(file: Uint8Array): Uint8Array {
+  const parts = new Map<string, Uint8Array>();
+  let unpacked = 0;
+  const archive = new Unzip((part) => {
+    const chunks: Uint8Array[] = [];
+    part.ondata = (error, chunk, isLast): void => {
+      if (error) throw error;
+      unpacked += chunk.length;
+      if (unpacked > LIMITS.importUnpackedBytes) {
+        const max = LIMITS.importUnpackedBytes / 1_000_000;
+        throw new Refusal('tooLarge', 'importUnpacksTooLarge', { values: { max } });
+      }
+      chunks.push(chunk);
+      if (isLast) parts.set(part.name, Buffer.concat(chunks));
+    };
+    part.start();
+  });
+  archive.register(UnzipInflate);
+  for (let start = 0; start < file.length; start += CHUNK_BYTES)
+    archive.push(file.subarray(start, start + CHUNK_BYTES), start + CHUNK_BYTES >= file.length);
+  return zipSync(Object.fromEntries(parts), { level: 0 });
+}
+
+function cellText(value: CellValue | null): string {
+  return value instanceof Date ? spellSheetTime(value.getTime()) : String(value ?? '');
+}
+
+/** The sheets that hold anything. */
+export async function readWorkbook(file: Uint8Array): Promise<NamedSheet[]> {
+  try {
+    const sheets = await readXlsxFile(unpackWithinLimit(file));
+    return sheets
+      .map(({ sheet, data }) => ({
+        name: sheet,
+        rows: data.flatMap((cells, index) => toSheetRow(index + 1, cells.map(cellText)) ?? []),
+      }))
+      .filter(({ rows }) => rows.length > 0);
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('invalid', 'importBrokenWorkbook');
+  }
+}
