@@ -18,6 +18,7 @@ export const lightColors = {
   inputBorder: '#8A8A8A',
   placeholder: '#707070',
   switchThumb: '#FFFFFF',
+  chartBar: '#5E93C2',
   scrim: 'rgba(0, 0, 0, 0.45)',
   // Cameras read a dark code on a light ground, so these two never follow the scheme.
   codeInk: '#121212',
@@ -41,6 +42,7 @@ export const darkColors: Colors = {
   divider: '#424242',
   inputBorder: '#757575',
   placeholder: '#AAAAAA',
+  chartBar: '#1B857B',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 

@@ -20,6 +20,7 @@ export const size = {
   rail: 104,
   dialog: 440,
   readable: 640,
+  dashboard: 1400,
   /** From this window width the app has a side rail, two panes and dialogs. */
   wide: 900,
 } as const;

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@turnlark/rules/time';
+import { HOUR_MS, plusDays } from '@turnlark/rules/time';
 import type { DayRange } from '@turnlark/rules/types/analytics';
 import { i18n } from '@/i18n';
 
@@ -13,7 +13,6 @@ const STYLES = {
   date: { year: 'numeric', month: 'short', day: 'numeric' },
   namedDay: { weekday: 'short', month: 'short', day: 'numeric' },
   weekday: { weekday: 'short' },
-  fullWeekday: { weekday: 'long' },
   month: { year: 'numeric', month: 'short' },
   year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -34,10 +33,22 @@ export function wordHour(hour: number): string {
   return word(hour * HOUR_MS, 'hour');
 }
 
+export function wordHourSpan(hour: number): string {
+  return i18n.t('analytics:range.span', { from: wordHour(hour), to: wordHour(hour + 1) });
+}
+
 /** "Jan 1 – Jan 7", with the years unless it lies within the year of `today`. */
 export function wordRange({ from, to }: DayRange, today?: string): string {
   const isThisYear = today && [from, to].every((day) => day.startsWith(today.slice(0, 4)));
   const style = isThisYear ? 'day' : 'date';
   if (from === to) return wordDay(from, style);
   return i18n.t('analytics:range.span', { from: wordDay(from, style), to: wordDay(to, style) });
+}
+
+/** From Monday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const A_MONDAY = '2024-01-01';
+
+export function wordWeekday(weekday: number): string {
+  return wordDay(plusDays(A_MONDAY, weekday), 'weekday');
 }

@@ -46,6 +46,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                 styles.tab,
                 isWide ? styles.railTab : styles.barTab,
                 isWide && focused && styles.active,
+                options?.tabBarItemStyle,
               ]}
             >
               <View aria-hidden>
