@@ -18,7 +18,8 @@ export type ReadRow = Omit<ImportRow, 'skip'> & RowTimes;
 
 const ENDED = /^(served|cancell?ed|noshow|seated|done|completed?|removed)$/;
 const TOTAL = /^((grand|sub) ?)?totals?\b|^(sum|count|average):?$/i;
-const REMARK = /^[#*]|:|\d{4}|\d (rows|records|guests)|^(\S+ ){6}/i;
+const REMARK = /^[^\p{L}\p{N}]+$|^[#*]|:|\d{4}|\d (rows|records|guests)|^(\S+ ){6}/iu;
+const SCIENTIFIC = /^\d([.,]\d+)?e\+?\d+$/i;
 
 const nameRule = singleLine(LIMITS.nameLength);
 const notesRule = multiLine(LIMITS.notesLength);
@@ -35,8 +36,7 @@ function checkLength(cells: RowCells, text: string, max: number, ...targets: Col
 function readPhone(cells: RowCells, country: Country): string | null {
   const text = cells.value('phone').replace(/^(\d{7,})[.,]00?$/, '$1');
   if (!text) return null;
-  if (/^\d[.,]\d+e\+?\d+$/i.test(text))
-    return cells.refuse({ code: 'importPhoneRounded' }, 'phone');
+  if (SCIENTIFIC.test(text)) return cells.refuse({ code: 'importPhoneRounded' }, 'phone');
   return (
     normalizePhone(text, country) ??
     cells.refuse({ code: 'phoneInvalid', values: { example: examplePhone(country) } }, 'phone')
@@ -45,7 +45,8 @@ function readPhone(cells: RowCells, country: Country): string | null {
 
 function readPartySize(cells: RowCells): number | null {
   const text = cells.value('partySize').replace(/^'|^party of|(people|persons?|guests?|pax)$/i, '');
-  const size = text ? partyRule.cast(text, { assert: false }) : 1;
+  const written = SCIENTIFIC.test(text) ? Number(text.replace(',', '.')) : text;
+  const size = text ? partyRule.cast(written, { assert: false }) : 1;
   const values = { min: 1, max: LIMITS.partySize };
   return size && Number.isInteger(size) && size >= values.min && size <= values.max
     ? size

@@ -1,0 +1,99 @@
+import { readFileSync } from 'node:fs';
+import { LIMITS } from '@turnlark/rules/limits';
+import { wallTime } from '@turnlark/rules/time';
+import { zipSync } from 'fflate';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { LOCATION, newBusiness, startTestServer, type Business, type TestServer } from '../support';
+import { csv, importFile, preview, refusalOf, workbook, XLSX_TYPE } from './importSupport';
+
+let server: TestServer;
+let business: Business;
+beforeAll(async () => {
+  server = await startTestServer();
+  server.clock.set('2027-03-01T15:00:00Z');
+  business = await newBusiness(server);
+});
+afterAll(() => server.close());
+
+const sample = (name) => readFileSync(new URL(`importFiles/${name}`, import.meta.url));
+
+test.each(['clean.csv', 'excel-semicolons.csv', 'title-and-gaps.csv'])('reads %s', async (name) => {
+  const { rows, problems } = await preview(business, {
+    bytes: sample(name),
+    contentType: 'text/csv',
+  });
+  expect(problems).toEqual([]);
+  expect(
+    rows.map((row) => ({ ...row, joinedAt: wallTime(row.joinedAt, LOCATION.tz) })),
+  ).toMatchObject(
+    JSON.parse(sample('expected.json').toString()).map(({ joinedOn, ...guest }) => ({
+      ...guest,
+      joinedAt: `${joinedOn}T12:00`,
+    })),
+  );
+  expect((await business.readLine()).entries).toEqual([]);
+});
+
+test("reads a workbook's real dates and numbers, and names the sheets it did not read", async () => {
+  const own = await newBusiness(server);
+  const file = workbook({
+    About: [['Kept by the front desk']],
+    Blank: [],
+    Toddlers: [
+      ['Waiting list'],
+      [],
+      ['Name', 'Phone', 'Guests', 'Joined'],
+      ['李', 2025550114, 3, { t: 'n', v: 46114, z: 'd/m/yy' }],
+    ],
+    Infants: [
+      ['Name', 'Joined'],
+      ['Müller', { t: 'n', v: 46114.8125, z: 'm/d/yy h:mm' }],
+    ],
+  });
+  expect(await preview(own, { ...file, contentType: 'application/octet-stream' })).toMatchObject({
+    sheets: [{ name: 'About' }, { name: 'Toddlers' }, { name: 'Infants' }],
+    sheet: 1,
+    titleRows: [{ row: 1, text: 'Waiting list' }],
+    dateQuestion: null,
+    rows: [
+      {
+        row: 4,
+        name: '李',
+        phone: '+12025550114',
+        partySize: 3,
+        joinedAt: '2026-04-02T16:00:00.000Z',
+      },
+    ],
+  });
+  expect(await importFile(own, file, { sheet: 2 })).toMatchObject({
+    added: 1,
+    otherSheets: ['About', 'Toddlers'],
+  });
+  expect((await own.readLine()).entries).toMatchObject([
+    { name: 'Müller', phone: null, joinedAt: '2026-04-02T23:30:00.000Z' },
+  ]);
+});
+
+const asWorkbook = (bytes) => ({ bytes, contentType: XLSX_TYPE });
+
+test.each([
+  ['400 importNotUtf8', () => ({ ...csv(), bytes: Buffer.from('Name\nMüller', 'latin1') })],
+  ['400 importEmpty', () => csv()],
+  ['400 importBrokenQuotes', () => csv('Name,Phone', '"Ana,2025550111', 'Ben,2025550112')],
+  [
+    '400 importBrokenWorkbook',
+    () => asWorkbook(workbook({ A: [['Name']] }).bytes.subarray(0, 900)),
+  ],
+  [
+    '413 importUnpacksTooLarge',
+    () =>
+      asWorkbook(
+        zipSync({ 'xl/a.xml': new Uint8Array(LIMITS.importUnpackedBytes + 1) }, { level: 1 }),
+      ),
+  ],
+  ['413 importTooManyRows', () => csv('Name', 'Ana\n'.repeat(LIMITS.importRows + 1))],
+  ['413 importTooManyColumns', () => csv('a,'.repeat(LIMITS.importColumns + 1))],
+  ['413 uploadTooLarge', () => csv('a'.repeat(LIMITS.importBytes + 1))],
+])('refuses a bad file with %s', async (refusal, makeFile) => {
+  expect(await refusalOf(business, makeFile())).toBe(refusal);
+});
