@@ -4,7 +4,7 @@ import { workbookProblem, type ExportChoice } from '@turnlark/rules/schemas/expo
 import { exportFileName } from '@turnlark/rules/sheets/fileName';
 import { guestColumns, guestRows } from '@turnlark/rules/sheets/guestSheet';
 import { reportSheets } from '@turnlark/rules/sheets/reportSheets';
-import type { Cell } from '@turnlark/rules/sheets/types';
+import type { Cell, Sheet } from '@turnlark/rules/sheets/types';
 import type { Location } from '@turnlark/rules/types/location';
 import { readAnalytics } from '../analytics/queries';
 import type { Database } from '../db/database';
@@ -32,6 +32,10 @@ async function guestSheet(
   return { name: 'Guests', columns: guestColumns(fields), rows: rows() };
 }
 
+function inOneBatch(sheet: Sheet): StreamedSheet {
+  return { ...sheet, rows: [sheet.rows] };
+}
+
 export const exportsHandlers: Handlers<typeof exportsRoutes> = {
   countExportable: async ({ db }, { location, input }) => ({
     count: await countEntries(db, location, input),
@@ -42,7 +46,7 @@ export const exportsHandlers: Handlers<typeof exportsRoutes> = {
     const sheets =
       input.type === 'guests'
         ? [await guestSheet(context.db, location, input)]
-        : reportSheets(await readAnalytics(context, [location], input));
+        : reportSheets(await readAnalytics(context, [location], input)).map(inOneBatch);
     return {
       name: exportFileName(location.name, input),
       content: input.format === 'csv' ? streamCsv(sheets) : await buildWorkbook(context, sheets),

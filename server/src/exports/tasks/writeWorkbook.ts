@@ -7,7 +7,8 @@ import type { PackedSheet } from '../types';
 const DAY_ZERO_MS = Date.parse('1899-12-30');
 /** Excel has no days before 1900, and miscounts that year's first two months. */
 const FIRST_DAY = '1900-03-01';
-const DATE_FORMATS = { date: 'yyyy-mm-dd', time: 'yyyy-mm-dd hh:mm' };
+/** These two are built in, and Excel shows them in the reader's own order of day and month. */
+const DATE_FORMATS = { date: 'm/d/yy', time: 'm/d/yy h:mm' };
 const WIDTHS: Record<CellKind, number> = { text: 12, number: 8, date: 12, time: 17 };
 const FILTER_BUTTON_WIDTH = 3;
 
