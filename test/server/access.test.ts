@@ -1,4 +1,5 @@
 import { routes, type RouteName } from '@turnlark/rules/routes/table';
+import { DAY_MS } from '@turnlark/rules/time';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
@@ -32,9 +33,19 @@ const MANAGERS = [...OWNER, 'manager'] as const;
 const STAFF = [...MANAGERS, 'host'] as const;
 // For calls that are about the caller's own account.
 const ANY_OWNER = [...OWNER, 'otherAccount'] as const;
+const ANY_MANAGER = [...MANAGERS, 'managerElsewhere', 'otherAccount'] as const;
 const ANY_MEMBER = [...STAFF, 'managerElsewhere', 'otherAccount'] as const;
 /** Anyone gets as far as being told that an empty body will not do. */
 const PUBLIC = { admits: CALLERS, input: {}, status: 400 };
+
+const dayFromNow = (days: number) =>
+  new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
+const AROUND_TODAY = { from: dayFromNow(-2), to: dayFromNow(2) };
+
+function spreadsheet() {
+  const bytes = Buffer.from(`Name,Phone\nBen,${uniquePhone()}`);
+  return { file: { bytes, contentType: 'text/csv' } };
+}
 
 async function entry(world: World) {
   return { id: (await world.addGuest()).id };
@@ -142,6 +153,13 @@ const EXPECTED: Record<RouteName, Expectation> = {
   purge: { admits: OWNER, about: retention },
   findPerson: { admits: ANY_OWNER, about: person },
   erasePerson: { admits: ANY_OWNER, about: person },
+
+  getAnalytics: { admits: MANAGERS, input: AROUND_TODAY },
+  getAllAnalytics: { admits: ANY_MANAGER, input: AROUND_TODAY },
+  exportFile: { admits: MANAGERS, input: AROUND_TODAY },
+  countExportable: { admits: MANAGERS, input: AROUND_TODAY },
+  previewImport: { admits: MANAGERS, about: spreadsheet },
+  importGuests: { admits: MANAGERS, about: spreadsheet },
 };
 
 /** Inputs that need more than their route does. */
@@ -227,6 +245,17 @@ test.each(['listLocations', 'summarizeLocations'] as const)(
     expect((await api.call(name)).locations).toMatchObject([{ id: shared.elsewhereId }]);
   },
 );
+
+test('figures for all locations keep to those of the caller', async () => {
+  await shared.addGuest();
+  const joinedFor = async (caller: Caller) => {
+    const api = createApi(server.url, await shared.signIn(caller));
+    return (await api.call('getAllAnalytics', { input: AROUND_TODAY })).joined;
+  };
+  expect(await joinedFor('manager')).toBeGreaterThan(0);
+  expect(await joinedFor('managerElsewhere')).toBe(0);
+  expect(await joinedFor('otherAccount')).toBe(0);
+});
 
 test('another account neither sees nor replaces an entry by adding one with its id', async () => {
   const { id } = await shared.addGuest();
