@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { darkColors, darkTones, lightColors, lightTones, type Colors, type Tones } from './colors';
 import * as tokens from './tokens';
 
@@ -7,6 +8,16 @@ export type Theme = typeof tokens & { dark: boolean; colors: Colors; tones: Tone
 export const lightTheme: Theme = { ...tokens, dark: false, colors: lightColors, tones: lightTones };
 export const darkTheme: Theme = { ...tokens, dark: true, colors: darkColors, tones: darkTones };
 
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+function currentTheme(): Theme {
+  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+/** The web's `useColorScheme` subscribes anew on each render, and can miss the change meanwhile. */
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useSyncExternalStore(onSchemeChange, currentTheme);
 }

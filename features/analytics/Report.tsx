@@ -35,6 +35,11 @@ const TILES = [
 const TWO_CARDS = 720;
 const THREE_CARDS = 1080;
 
+/** Rounded first, so that a change agrees with the two figures beside it. */
+function asShown(value: number | null, isWait: boolean): number | null {
+  return value === null ? null : Number(value.toFixed(isWait ? 0 : 1));
+}
+
 interface Props {
   figures: Analytics;
   longTerm: boolean;
@@ -55,8 +60,8 @@ export function Report({ figures, longTerm }: Props): ReactElement {
           <FigureTile
             key={figure}
             label={t(`tiles.${figure}`)}
-            value={figures[figure]}
-            previous={previous[figure]}
+            value={asShown(figures[figure], isWait)}
+            previous={asShown(previous[figure], isWait)}
             word={isWait ? (minutes) => wordWait(minutes, longTerm) : wordNumber}
             {...look}
           />

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/layout/Page';
@@ -14,11 +14,19 @@ interface Props {
 
 export function DeadEnd({ reason, icon }: Props): ReactElement {
   const { t } = useTranslation('shell');
+  const navigation = useNavigation();
+
+  function goHome(): void {
+    // A tab has nothing to dismiss.
+    if (navigation.getState()?.type === 'tab') router.navigate('/');
+    else router.dismissTo('/');
+  }
+
   return (
     <Page title={t(`${reason}.title`)}>
       <ScrollColumn>
         <EmptyState icon={icon} message={t(`${reason}.message`)}>
-          <Button label={t('home')} onPress={() => router.dismissTo('/')} />
+          <Button label={t('home')} onPress={goHome} />
         </EmptyState>
       </ScrollColumn>
     </Page>

@@ -44,6 +44,11 @@ test('11. Anonymize', async ({ staffPage: page, secondDevice, business }) => {
   const traces = /Zelda|555.?0123|window seat/;
   const zelda = await business.addGuest({ name: 'Zelda', phone: PHONE, notes: 'window seat' });
   const { joinedAt, servedAt } = await business.act(zelda.id, 'serve');
+  const servedCount = row(page, 'Served').getByText('1', { exact: true });
+  await showTab(page, 'Analytics');
+  await expect(servedCount).toBeVisible();
+  await showTab(page, 'Waitlist');
+  await expect(page).toHaveURL('/');
   for (const device of [page, secondDevice]) {
     await device.reload();
     await showTab(device, 'Served/Cancelled');
@@ -66,6 +71,8 @@ test('11. Anonymize', async ({ staffPage: page, secondDevice, business }) => {
   expect((await business.readLine('done')).entries).toMatchObject([
     { name: 'Guest', phone: null, status: 'served', joinedAt, servedAt },
   ]);
+  await page.goto('/analytics');
+  await expect(servedCount).toBeVisible();
 });
 
 test('an owner sets retention, purges now and erases a person', async ({
