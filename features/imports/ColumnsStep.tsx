@@ -1,3 +1,4 @@
+import { liveFields } from '@turnlark/rules/fields';
 import { GUEST_COLUMNS, type ColumnTarget } from '@turnlark/rules/types/imports';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,15 +18,13 @@ import type { StepProps } from './useImport';
 /** Corrections stay on the device until Continue, since each reading uploads the file again. */
 export function ColumnsStep({ flow, draft }: StepProps): ReactElement {
   const { t } = useTranslation('importing');
-  const { fields } = useCurrentLocation();
+  const location = useCurrentLocation();
   const { columns } = draft.preview;
   const [targets, setTargets] = useState(() => columns.map(({ target }) => target));
   const isChanged = columns.some(({ target }, index) => target !== targets[index]);
   const options: Option<ColumnTarget>[] = [
     ...GUEST_COLUMNS.map((value) => ({ value, label: t(`target.${value}`) })),
-    ...fields
-      .filter(({ archived }) => !archived)
-      .map(({ id, label }) => ({ value: `field:${id}` as const, label })),
+    ...liveFields(location).map(({ id, label }) => ({ value: `field:${id}` as const, label })),
     { value: 'ignore', label: t('target.ignore') },
   ];
 

@@ -26,7 +26,7 @@ export function RowList<Row extends { row: number; name: string }>({
   const { t } = useTranslation(['importing', 'common']);
   const [limit, setLimit] = useState(FIRST_ROWS);
   const [typed, setTyped] = useState('');
-  const wanted = foldName(typed);
+  const wanted = foldName(typed.trim());
   const found = rows.filter(
     ({ row, name }) => !wanted || String(row) === wanted || foldName(name).includes(wanted),
   );

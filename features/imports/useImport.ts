@@ -98,7 +98,8 @@ export function useImport(locationId: string): ImportFlow {
     isBusy,
     chooseFile: () => void pickAndRead().catch(calls.onError),
     chooseSheet: (sheet) => {
-      if (draft) reading.mutate({ ...draft, options: { ...FIRST_OPTIONS, sheet }, from: 'file' });
+      if (!draft || isBusy || sheet === draft.preview.sheet) return;
+      reading.mutate({ file: draft.file, options: { ...FIRST_OPTIONS, sheet }, from: 'file' });
     },
     answer: (changes) => {
       if (!draft || isBusy) return;
