@@ -9,6 +9,7 @@ export async function readStoredTexts(db: Database): Promise<PhoneText[]> {
             messages.created_at AS at
        FROM messages JOIN entries ON entries.id = entry_id
       WHERE phone IS NOT NULL AND messages.status IN ('sent', 'delivered', 'received')
+        AND (ended_at IS NULL OR provider_id IS NOT NULL OR messages.created_at > now() - interval '2 hours')
       ORDER BY messages.created_at DESC, seq DESC LIMIT $1`,
     [KEPT_MESSAGES],
   );
