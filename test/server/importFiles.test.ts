@@ -74,6 +74,18 @@ test("reads a workbook's real dates and numbers, and names the sheets it did not
   ]);
 });
 
+test("a workbook's 1904 calendar is followed, and an error cell is not taken for a blank", async () => {
+  const rows = [
+    ['Name', 'Party', 'Joined'],
+    ['Ana', 2, { t: 'n', v: 44652, z: 'yyyy-mm-dd' }],
+    ['Ben', { t: 'e', v: 0x17 }],
+  ];
+  expect(await preview(business, workbook({ rows }, { date1904: true }))).toMatchObject({
+    rows: [{ joinedAt: '2026-04-02T16:00:00.000Z' }],
+    problems: [{ row: 3, value: '#REF!' }],
+  });
+});
+
 const asWorkbook = (bytes) => ({ bytes, contentType: XLSX_TYPE });
 
 test.each([

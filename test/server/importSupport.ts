@@ -7,8 +7,8 @@ export function csv(...lines: string[]) {
   return { bytes: Buffer.from(lines.join('\r\n')), contentType: 'text/csv' };
 }
 
-export function workbook(sheets: Record<string, unknown[][]>) {
-  const book = utils.book_new();
+export function workbook(sheets: Record<string, unknown[][]>, WBProps = {}) {
+  const book = { ...utils.book_new(), Workbook: { WBProps } };
   for (const [name, rows] of Object.entries(sheets))
     utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
   return { bytes: write(book, { type: 'buffer', compression: true }), contentType: XLSX_TYPE };

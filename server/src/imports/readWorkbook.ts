@@ -4,6 +4,7 @@ import { LIMITS } from '@turnlark/rules/limits';
 import { Refusal } from '@turnlark/rules/refusal';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
+import { respell } from './respell';
 
 /** Deflate expands at most a thousandfold, so the limit is passed by at most 8 MB. */
 const CHUNK_BYTES = 8_192;
@@ -30,7 +31,7 @@ function unpackWithinLimit(file: Uint8Array): Uint8Array {
         throw new Refusal('tooLarge', 'importUnpacksTooLarge', { values: { max } });
       }
       chunks.push(chunk);
-      if (isLast) parts.set(part.name, Buffer.concat(chunks));
+      if (isLast) parts.set(part.name, respell(part.name, Buffer.concat(chunks)));
     };
     part.start();
   });
