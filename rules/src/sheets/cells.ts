@@ -1,24 +1,25 @@
 import { MINUTE_MS, toInstant, wallTime } from '../time';
 import type { Instant } from '../types/entry';
 
-/** Clocks change only on a quarter of an hour. */
+/** Zones differ, and clocks change, only by whole quarters of an hour. */
 const QUARTER_MS = 15 * MINUTE_MS;
 
-/** Remembers the zone's offsets, since looking one up costs more than the rest of a row. */
+/** Remembers each quarter's local start, since working one out costs more than the rest of a row. */
 export function timeCellsIn(tz: string): (instant: Instant | null) => string | null {
-  const offsets = new Map<number, number>();
+  const starts = new Map<number, { dayAndHour: string; minute: number }>();
   return (instant) => {
     if (instant === null) return null;
     const epochMs = Date.parse(instant);
     const quarter = Math.floor(epochMs / QUARTER_MS);
-    let offset = offsets.get(quarter);
-    if (offset === undefined) {
-      const startMs = quarter * QUARTER_MS;
-      offset = Date.parse(`${wallTime(toInstant(startMs), tz)}Z`) - startMs;
-      offsets.set(quarter, offset);
+    const startMs = quarter * QUARTER_MS;
+    let start = starts.get(quarter);
+    if (!start) {
+      const wall = wallTime(toInstant(startMs), tz);
+      start = { dayAndHour: wall.slice(0, 13).replace('T', ' '), minute: Number(wall.slice(14)) };
+      starts.set(quarter, start);
     }
-    const local = toInstant(epochMs + offset);
-    return `${local.slice(0, 10)} ${local.slice(11, 19)}`;
+    const minute = start.minute + Math.floor((epochMs - startMs) / MINUTE_MS);
+    return `${start.dayAndHour}:${String(minute).padStart(2, '0')}${instant.slice(16, 19)}`;
   };
 }
 

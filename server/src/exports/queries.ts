@@ -67,9 +67,14 @@ export async function* readEntries(
 
   const exported = new Set<string>(EXPORTED_ATTRIBUTES);
   const unwanted = Object.keys(db.Entry.getAttributes()).filter((name) => !exported.has(name));
-  const sql = `SELECT ${db.raw.entries.columnsWithout(unwanted)}
-    FROM unnest($1::uuid[]) WITH ORDINALITY AS batch(id, place) JOIN entries USING (id) ORDER BY place`;
-  yield* Readable.from(batchesOf(found.ids)).map((ids: string[]) => db.rows(sql, [ids]), {
-    concurrency: 2,
-  });
+  // One JSON value is read much faster than a row for each entry.
+  const sql = `SELECT json_agg(entry) AS entries FROM (
+    SELECT ${db.raw.entries.columnsWithout(unwanted)}
+    FROM unnest($1::uuid[]) WITH ORDINALITY AS batch(id, place) JOIN entries USING (id) ORDER BY place
+  ) entry`;
+  async function readBatch(ids: string[]): Promise<ExportedEntry[]> {
+    const [batch] = await db.rows<{ entries: ExportedEntry[] | null }>(sql, [ids]);
+    return batch?.entries ?? [];
+  }
+  yield* Readable.from(batchesOf(found.ids)).map(readBatch, { concurrency: 2 });
 }
