@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { localDay, plusDays, resolveTime, toInstant } from '@turnlark/rules/time';
 import { LOCATION } from '../support/business';
 import { addMember } from '../support/members';
@@ -7,6 +7,12 @@ import { expect, expectAccessible, signIn, test } from './support';
 
 const chip = (page: Page, name: string) => page.getByRole('radio', { name });
 const chart = (page: Page, name: string) => page.getByRole('slider', { name });
+
+/** Scrolls there first: a scroll during a press cancels it. */
+async function tap(drawing: Locator, position: { x: number; y: number }) {
+  await drawing.hover({ position });
+  await drawing.click({ position });
+}
 
 async function chooseDays(page: Page, from: string, to: string) {
   await page.getByLabel('First day').fill(from);
@@ -46,12 +52,13 @@ test('a manager reads the figures, and a chart by tap, keys and table', async ({
 
   const hours = chart(page, 'Guests per hour');
   await expect(row(page, 'Guests per hour')).toContainText(/Peak: 6\sPM – 7\sPM3 guests/);
-  // The axis label lies under the surface that takes the taps.
-  await hours.getByText(/12\sPM/).click({ force: true });
+  await expect(hours.getByText(/12\sPM/)).toBeVisible();
+  const aboveFirstBar = { x: 40, y: 40 };
+  await tap(hours, aboveFirstBar);
   await expect(row(page, 'Guests per hour')).toContainText(/12\sPM – 1\sPM1 guest/);
   await hours.press('ArrowRight');
   await expect(hours).toHaveAttribute('aria-valuetext', /^1\sPM – 2\sPM: 0 guests$/);
-  await chart(page, 'Peak hours').click({ position: { x: 50, y: 14 } });
+  await tap(chart(page, 'Peak hours'), { x: 50, y: 14 });
   await chart(page, 'Peak hours').press('ArrowDown');
   await expect(row(page, 'Peak hours')).toContainText(/Tue, 12\sPM – 1\sPM/);
   await expectAccessible(page);
