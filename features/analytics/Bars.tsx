@@ -40,7 +40,8 @@ export function Bars({ points, chosen, onChoose, width, height }: BarsProps): Re
   return (
     <View>
       <BarChart
-        data={points.map(({ name, value }) => ({ name, value }))}
+        // A null would get no bar, and so no centre to tap.
+        data={points.map(({ name, value }) => ({ name, value: value ?? 0 }))}
         xKey="name"
         yKey="value"
         width={width}
