@@ -1,6 +1,6 @@
+import { mayRepeat } from '@turnlark/rules/imports/columns';
 import type { ColumnTarget } from '@turnlark/rules/types/imports';
 
-const SHARED: ColumnTarget[] = ['notes', 'ignore'];
 const IDENTIFYING: ColumnTarget[] = ['name', 'firstName', 'lastName', 'phone'];
 
 /** Gives a column its meaning, taking that from any other column that may not share it. */
@@ -11,7 +11,7 @@ export function assignColumn(
 ): ColumnTarget[] {
   return targets.map((current, index) => {
     if (index === column) return target;
-    return current === target && !SHARED.includes(target) ? 'ignore' : current;
+    return current === target && !mayRepeat(target) ? 'ignore' : current;
   });
 }
 

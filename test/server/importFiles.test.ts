@@ -86,10 +86,21 @@ test("a workbook's 1904 calendar is followed, and an error cell is not taken for
   });
 });
 
+test("a workbook's date in a note gains no time", async () => {
+  const rows = [
+    ['Name', 'Notes'],
+    ['Ana', { t: 'n', v: 46095, z: 'yyyy-mm-dd' }],
+  ];
+  expect((await preview(business, workbook({ rows }))).rows).toMatchObject([
+    { notes: '2026-03-14' },
+  ]);
+});
+
 const asWorkbook = (bytes) => ({ bytes, contentType: XLSX_TYPE });
 
 test.each([
   ['400 importNotUtf8', () => ({ ...csv(), bytes: Buffer.from('Name\nMüller', 'latin1') })],
+  ['400 importNotUtf8', () => ({ ...csv(), bytes: Buffer.from('Name\nAna', 'utf16le') })],
   ['400 importEmpty', () => csv()],
   ['400 importBrokenQuotes', () => csv('Name,Phone', '"Ana,2025550111', 'Ben,2025550112')],
   [

@@ -2,6 +2,7 @@ import { readGuests } from '@turnlark/rules/imports/readGuests';
 import { wallTime } from '@turnlark/rules/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { assignColumn } from '../../features/imports/columnChoices';
 import { readCsv } from '../../server/src/imports/readCsv';
 
 const HERE = { tz: 'America/New_York', country: 'US', now: '2027-03-01T15:00:00.000Z' } as const;
@@ -113,6 +114,51 @@ test('columns can be corrected, and custom fields are checked but not required',
   expect(codes(reading)).toEqual(['4 notChoice']);
   expect(() => read(lines, { columns: 'name,phone' })).toThrow('importColumnsInvalid');
   expect(() => read(lines, { columns: 'name,name,phone,ignore' })).toThrow('importColumnRepeated');
+});
+
+test('a header with no known word is reported, since it may be a guest', () => {
+  expect(read(['Ann,,window seat', 'Ben,2025550112,'])).toMatchObject({
+    guests: [{ name: 'Ben' }],
+    problems: [{ row: 1, code: 'importHeaderUnknown', value: 'Ann, window seat' }],
+  });
+});
+
+test('a status is ended, live or a problem', () => {
+  const statuses = ['Maybe', '✓', 'Left', 'Finished', 'Being served', 'Checked in', 'n/a', ''];
+  const reading = read(['Name,Status', ...statuses.map((status) => `Ana,${status}`)]);
+  expect(reading.guests.map(({ ended }) => ended)).toEqual([
+    true,
+    true,
+    false,
+    false,
+    false,
+    false,
+  ]);
+  expect(codes(reading)).toEqual(['2 importStatusUnknown', '3 importStatusUnknown']);
+});
+
+test('a year that could be at either end needs four digits, and settles no other date', () => {
+  expect(codes(readDates(['26-03-04', '26/03/27', '02-04-2026']))).toEqual([
+    '2 importYearUnclear',
+    '3 importYearUnclear',
+    '4 importDateAmbiguous',
+  ]);
+  expect(joinTimes(readDates(['25.04.26', '14.03.26']))).toEqual([
+    '2026-04-25T12:00',
+    '2026-03-14T12:00',
+  ]);
+});
+
+test('midnight is taken off dates only', () => {
+  const reading = read(['Name,Joined,Notes', 'Ana,3/14/2026 12:00 AM,leaves at 12:00 AM']);
+  expect(joinTimes(reading)).toEqual(['2026-03-14T12:00']);
+  expect(reading.guests[0].notes).toBe('leaves at 12:00 AM');
+});
+
+test('the app and the server both let notes repeat, but not a name', () => {
+  const columns = assignColumn(['name', 'notes', 'ignore'], 2, 'notes').join();
+  expect(read(['Name,A,B', 'Ana,one,two'], { columns }).guests[0].notes).toBe('one\ntwo');
+  expect(assignColumn(['name', 'notes'], 1, 'name')).toEqual(['ignore', 'name']);
 });
 
 test('every row that holds anything is a title, the header, a guest or a problem', () => {

@@ -85,6 +85,20 @@ test('the same file adds nobody twice: at once, or after guests were served or a
   expect(await importFile(business, nextList)).toMatchObject({ added: 1 });
 });
 
+test('namesakes without a phone are told apart by a time alone', async () => {
+  const business = await newBusiness(server);
+  const file = csv('Name,Joined', 'John,9:30', 'John,9:45');
+  expect(await importFile(business, file)).toMatchObject({ added: 2 });
+  expect(await importFile(business, file)).toMatchObject({ added: 0, onList: 2 });
+});
+
+test('a guest added in an earlier step does not keep out a namesake from the same file', async () => {
+  const business = await newBusiness(server);
+  const between = Array.from({ length: 250 }, (_, index) => `Guest ${index},9:40`);
+  const file = csv('Name,Joined', 'John,9:30', ...between, 'John,');
+  expect(await importFile(business, file)).toMatchObject({ added: 252, onList: 0 });
+});
+
 test('two different files sent at once add a guest whom they share only once', async () => {
   const business = await newBusiness(server);
   await Promise.all(

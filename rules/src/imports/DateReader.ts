@@ -17,6 +17,8 @@ export class DateReader {
   question: DateQuestion | null = null;
   private readonly readings = new Map<string, WrittenTime | null>();
   private readonly proven = new Map<string | undefined, DateOrder | null>();
+  /** The separators of dates whose two-digit year is plainly last. */
+  private readonly yearLast = new Set<string | undefined>();
   private readonly answer: DateOrder | undefined;
 
   constructor(everyDate: string[], now: Instant, answer: DateOrder | undefined) {
@@ -24,6 +26,7 @@ export class DateReader {
     for (const text of new Set(everyDate)) {
       const reading = readWrittenTime(text, now);
       this.readings.set(text, reading);
+      if (reading?.shortYear === 'last') this.yearLast.add(reading.separator);
       if (!reading?.proves) continue;
       const { separator, proves } = reading;
       const agrees = !this.proven.has(separator) || this.proven.get(separator) === proves;
@@ -34,7 +37,9 @@ export class DateReader {
   read(text: string, row: number): DayAndClock | Problem {
     const reading = this.readings.get(text);
     if (!reading) return { code: 'importNotDate' };
-    const { days, clock, separator } = reading;
+    const { days, clock, separator, shortYear } = reading;
+    if (shortYear === 'unclear' && !this.yearLast.has(separator))
+      return { code: 'importYearUnclear' };
     if (!days || days.dayFirst === days.monthFirst) return { day: days?.dayFirst ?? null, clock };
 
     const proven = this.proven.get(separator);

@@ -55,6 +55,11 @@ function guessTargets(
   return targets;
 }
 
+/** Whether several columns may be read as this. */
+export function mayRepeat(target: ColumnTarget): boolean {
+  return target === 'notes' || target === 'ignore';
+}
+
 function chosenTargets(sent: string, width: number, { fields }: ImportSetting): ColumnTarget[] {
   const allowed: ColumnTarget[] = [
     'ignore',
@@ -65,7 +70,7 @@ function chosenTargets(sent: string, width: number, { fields }: ImportSetting): 
   const targets = names.flatMap((name) => allowed.find((target) => target === name) ?? []);
   if (names.length !== width || targets.length !== width)
     throw new Refusal('invalid', 'importColumnsInvalid', { values: { width } });
-  const single = targets.filter((target) => target !== 'ignore' && target !== 'notes');
+  const single = targets.filter((target) => !mayRepeat(target));
   if (new Set(single).size < single.length) throw new Refusal('invalid', 'importColumnRepeated');
   return targets;
 }

@@ -12,6 +12,11 @@ export function placeKey({ name, phone, joinedAt, appointmentAt }: Visitor): str
   return `${phone}|${time?.slice(0, 16)}|${foldName(name)}`;
 }
 
+/** Equal for two rows with one name and phone, whatever their times. */
+export function personKey({ name, phone }: Visitor): string {
+  return placeKey({ name, phone, joinedAt: null, appointmentAt: null });
+}
+
 /** The keys of the rows that an entry already stands for. */
 export function placesHeld({ name, phone, joinedAt, appointmentAt }: Visitor): string[] {
   const person = { name, phone, joinedAt: null, appointmentAt: null };

@@ -13,10 +13,10 @@ import { squash } from './headers';
 import type { RowCells } from './RowCells';
 import { readTimes, type RowTimes } from './rowTimes';
 import type { ImportSetting } from './setting';
+import { readEnded } from './status';
 
 export type ReadRow = Omit<ImportRow, 'skip'> & RowTimes;
 
-const ENDED = /^(served|cancell?ed|noshow|seated|done|completed?|removed)$/;
 const TOTAL = /^((grand|sub) ?)?totals?\b|^(sum|count|average):?$/i;
 const REMARK = /^[^\p{L}\p{N}]+$|^[#*]|:|\d{4}|\d (rows|records|guests)|^(\S+ ){6}/iu;
 const SCIENTIFIC = /^\d([.,]\d+)?e\+?\d+$/i;
@@ -100,7 +100,7 @@ export function readRow(
 ): ReadRow | null {
   const name = tidy(nameRule, cells.name);
   const notes = tidy(notesRule, cells.text('notes'));
-  const ended = ENDED.test(squash(cells.text('status')));
+  const ended = readEnded(cells);
   if (!cells.value('phone')) checkPhoneless(cells, name, ended);
   if (cells.problems.length > 0) return null;
 

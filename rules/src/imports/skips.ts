@@ -1,5 +1,5 @@
 import type { ImportCounts, ImportRow, ImportSkip } from '../types/imports';
-import { placeKey, placesHeld, type Visitor } from './places';
+import { personKey, placeKey, placesHeld, type Visitor } from './places';
 import type { ReadRow } from './readRow';
 
 /** A good row, with what is needed to tell whether it is new. */
@@ -20,18 +20,30 @@ export interface KnownGuests {
 }
 
 /**
- * A visit is a person and its date. Without a date it is a person on this very list, so that a
- * regular can come again on next week's.
+ * A visit is a person and its date. Without a date it is a person and a time of day on this very
+ * list, so that a regular can come again on next week's.
  */
 export function identify(guests: ReadRow[], toId: (identity: string) => string): Candidate[] {
-  const people = guests.map((guest) => placeKey({ ...guest, joinedAt: null, appointmentAt: null }));
+  const people = guests.map(personKey);
   const list = toId([...people].sort().join('\n'));
-  return guests.map(({ writtenAt, ...guest }, index) => ({
+  return guests.map(({ writtenAt, writtenClock, ...guest }, index) => ({
     guest,
-    id: toId(`${writtenAt ?? list} ${people[index]}`),
+    id: toId(`${writtenAt ?? `${list} ${writtenClock}`} ${people[index]}`),
     place: placeKey(guest),
     dated: writtenAt !== null,
   }));
+}
+
+/** The ids of each person's rows, by `personKey`. */
+export function idsByPerson(candidates: Candidate[]): Map<string, string[]> {
+  const people = new Map<string, string[]>();
+  for (const { id, guest } of candidates) {
+    const person = personKey(guest);
+    const ids = people.get(person) ?? [];
+    ids.push(id);
+    people.set(person, ids);
+  }
+  return people;
 }
 
 /** Says of each row why it will not be added, if it won't. */

@@ -68,16 +68,16 @@ function findStart(rows: SheetRow[], fields: FieldDef[]): { start: number; heade
   return { start: Math.max(0, first) + Number(headed), headed };
 }
 
-/** A column whose every time is midnight holds dates alone. */
-function withoutMidnights(body: SheetRow[]): SheetRow[] {
-  const timed = new Set<number>();
+/** A column of dates whose every time is midnight holds dates alone. */
+export function withoutMidnights(body: SheetRow[], dateColumns: number[]): SheetRow[] {
+  const untimed = new Set(dateColumns);
   for (const { cells } of body)
     cells.forEach((cell, column) => {
-      if (cell.includes(':') && !MIDNIGHT.test(cell)) timed.add(column);
+      if (cell.includes(':') && !MIDNIGHT.test(cell)) untimed.delete(column);
     });
   return body.map(({ row, cells }) => ({
     row,
-    cells: cells.map((cell, column) => (timed.has(column) ? cell : cell.replace(MIDNIGHT, ''))),
+    cells: cells.map((cell, column) => (untimed.has(column) ? cell.replace(MIDNIGHT, '') : cell)),
   }));
 }
 
@@ -94,7 +94,7 @@ export function findTable(rows: SheetRow[], fields: FieldDef[]): Table {
   return {
     titles,
     header: (headed && rows[start - 1]) || null,
-    body: withoutMidnights(body),
+    body,
     width,
   };
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, toInstant } from '../time';
+import { DAY_MS, isIsoTime, toInstant } from '../time';
 import { readAnswer } from '../typedAnswers';
 import type { Instant } from '../types/entry';
 import type { DateOrder } from '../types/imports';
@@ -12,6 +12,8 @@ export interface WrittenTime {
   /** What parts the numbers of a date like 14.03.2026, and the order that it proves, if any. */
   separator?: string;
   proves?: DateOrder;
+  /** Where a two-digit year stands: last in 14.03.26, but at either end in 26-03-04. */
+  shortYear?: 'last' | 'unclear';
 }
 
 const LONGEST = 80;
@@ -52,6 +54,26 @@ function withFullYear(date: string, now: Instant): string {
   return date.replace(/'?(\d\d)$/, (_, year: string) => (Number(year) > latest ? 19 : 20) + year);
 }
 
+/** Whether the first of three numbers is as likely to be the year as the last. */
+function mayStartWithYear(numbers: string[], separator: string | undefined, now: Instant): boolean {
+  const isNear = (year?: string): boolean =>
+    Math.abs(Number(year) - Number(now.slice(2, 4))) <= YEARS_AHEAD;
+  const [first, , last] = numbers;
+  if (numbers.some(({ length }) => length !== 2) || !isIsoTime(`20${numbers.join('-')}T00:00`))
+    return false;
+  return isNear(first) || (separator === '-' && !isNear(last));
+}
+
+/** What a date in numbers shows of the way its file writes dates. */
+function readSpelling(date: string, now: Instant): Omit<WrittenTime, 'days' | 'clock'> {
+  const [, first = '', separator, second = '', last = ''] =
+    /^(\d\d?) ?(\D) ?(\d\d?)\W+(\d{4}|\d\d)$/.exec(date) ?? [];
+  if (mayStartWithYear([first, second, last], separator, now))
+    return { separator, shortYear: first === last ? undefined : 'unclear' };
+  const proves = Number(first) > 12 ? 'dayFirst' : Number(second) > 12 ? 'monthFirst' : undefined;
+  return { separator, proves, shortYear: last.length === 2 ? 'last' : undefined };
+}
+
 function readDays(date: string): WrittenTime['days'] {
   const reading = readAnswer({ type: 'date', options: [] }, date);
   if (typeof reading === 'string') return { dayFirst: reading, monthFirst: reading };
@@ -76,12 +98,8 @@ export function readWrittenTime(cell: string, now: Instant): WrittenTime | null 
   if (time && !clock) return null;
 
   const beforeClock = time ? text.slice(0, time.index + Number(time[1]?.length === 2)) : text;
-  const date = withFullYear(beforeClock.replace(FILLER, '').replace(/^[ ,.]+|[ ,.-]+$/g, ''), now);
+  const date = beforeClock.replace(FILLER, '').replace(/^[ ,.]+|[ ,.-]+$/g, '');
   if (!beforeClock) return clock ? { days: null, clock } : null;
-  const days = readDays(date);
-  if (!days) return null;
-
-  const [, first, separator, second] = /^(\d\d?) ?(\D) ?(\d\d?)\W+\d{4}$/.exec(date) ?? [];
-  const proves = Number(first) > 12 ? 'dayFirst' : Number(second) > 12 ? 'monthFirst' : undefined;
-  return { days, clock, separator, proves };
+  const days = readDays(withFullYear(date, now));
+  return days && { days, clock, ...readSpelling(date, now) };
 }

@@ -1,5 +1,6 @@
 import { liveFields } from '@turnlark/rules/fields';
-import { countRows, markSkips } from '@turnlark/rules/imports/skips';
+import { personKey } from '@turnlark/rules/imports/places';
+import { countRows, idsByPerson, markSkips } from '@turnlark/rules/imports/skips';
 import { LIMITS } from '@turnlark/rules/limits';
 import type { ImportedGuest } from '@turnlark/rules/line/importing';
 import { Refusal } from '@turnlark/rules/refusal';
@@ -64,10 +65,13 @@ export async function planImport(
   const known = await readKnownGuests(context.db, locationId, ids, now);
   const rows = markSkips(candidates, known, options.skipEnded);
   const room = Math.max(0, LIMITS.liveEntries - known.live.length);
+  const people = idsByPerson(candidates);
   return {
     preview: { rows, ...reading, counts: countRows(rows, reading.problems), room },
     newGuests: candidates.flatMap(({ id, guest }, order) =>
-      rows[order]?.skip ? [] : { ...guest, id, order },
+      rows[order]?.skip
+        ? []
+        : { ...guest, id, order, namesakeIds: people.get(personKey(guest)) ?? [] },
     ),
     readAt: now,
   };

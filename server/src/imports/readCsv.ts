@@ -13,6 +13,8 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const OPENING_LENGTH = 50_000;
 
 function decode(file: Uint8Array): string {
+  // UTF-16 without a byte-order mark can pass for UTF-8, with a NUL beside each letter.
+  if (file.includes(0)) throw new Refusal('invalid', 'importNotUtf8');
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(file);
   } catch {

@@ -2,6 +2,7 @@ import { toSheetRow, type SheetRow } from '@turnlark/rules/imports/table';
 import { spellSheetTime } from '@turnlark/rules/imports/writtenTime';
 import { LIMITS } from '@turnlark/rules/limits';
 import { Refusal } from '@turnlark/rules/refusal';
+import { DAY_MS } from '@turnlark/rules/time';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 import { respell } from './respell';
@@ -41,8 +42,20 @@ function unpackWithinLimit(file: Uint8Array): Uint8Array {
   return zipSync(Object.fromEntries(parts), { level: 0 });
 }
 
-function cellText(value: CellValue | null): string {
-  return value instanceof Date ? spellSheetTime(value.getTime()) : String(value ?? '');
+/** A workbook stores a date alone as its midnight, so only a column with other times shows any. */
+function spellCells(data: (CellValue | null)[][]): string[][] {
+  const timed = new Set<number>();
+  for (const cells of data)
+    cells.forEach((value, column) => {
+      if (value instanceof Date && value.getTime() % DAY_MS !== 0) timed.add(column);
+    });
+  return data.map((cells) =>
+    cells.map((value, column) => {
+      if (!(value instanceof Date)) return String(value ?? '');
+      const text = spellSheetTime(value.getTime());
+      return timed.has(column) ? text : text.replace(/ 00:00$/, '');
+    }),
+  );
 }
 
 /** The sheets that hold anything. */
@@ -52,7 +65,7 @@ export async function readWorkbook(file: Uint8Array): Promise<NamedSheet[]> {
     return sheets
       .map(({ sheet, data }) => ({
         name: sheet,
-        rows: data.flatMap((cells, index) => toSheetRow(index + 1, cells.map(cellText)) ?? []),
+        rows: spellCells(data).flatMap((cells, index) => toSheetRow(index + 1, cells) ?? []),
       }))
       .filter(({ rows }) => rows.length > 0);
   } catch (error) {
