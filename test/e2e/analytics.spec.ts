@@ -69,7 +69,7 @@ test('a manager reads the figures, and a chart by tap, keys and table', async ({
     '1 guest',
     '3 guests',
   ]);
-  await page.keyboard.press('Escape');
+  await button(page, 'Close').last().click();
 
   await chip(page, 'Today').click();
   await expect(row(page, 'Average wait')).toHaveText(/^30 min.*Up 50% from 20 min$/);
