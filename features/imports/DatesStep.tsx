@@ -6,7 +6,7 @@ import CalendarLine from 'react-native-remix-icon/src/icons/CalendarLine';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { OnlineButton } from '@/features/settings/OnlineButton';
-import { ChoiceCard } from '@/features/team/ChoiceCard';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { StepHeading } from './StepHeading';
 import { StepPage } from './StepPage';
 import type { StepProps } from './useImport';

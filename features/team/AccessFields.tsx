@@ -10,7 +10,7 @@ import { Field } from '@/components/ui/Field';
 import { CheckboxAnswer } from '@/features/fields/CheckboxAnswer';
 import { useLocations } from '@/features/session/useLocations';
 import { themedStyles } from '@/theme/themedStyles';
-import { ChoiceCard } from './ChoiceCard';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { ROLE_ICONS } from './roleIcons';
 
 const LEAST_FIRST = [...ROLES].reverse();

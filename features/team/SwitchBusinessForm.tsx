@@ -13,7 +13,7 @@ import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/services/ServicesContext';
 import { themedStyles } from '@/theme/themedStyles';
-import { ChoiceCard } from './ChoiceCard';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { useEnterBusiness } from './useEnterBusiness';
 
 export function SwitchBusinessForm({ others }: { others: Membership[] }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import CheckboxBlankCircleLine from 'react-native-remix-icon/src/icons/CheckboxBlankCircleLine';
 import RadioButtonLine from 'react-native-remix-icon/src/icons/RadioButtonLine';
-import type { Glyph } from '@/components/ui/Icon';
-import { MenuCard } from '@/components/ui/MenuCard';
+import type { Glyph } from './Icon';
+import { MenuCard } from './MenuCard';
 import { themedStyles } from '@/theme/themedStyles';
 
 interface Props {
