@@ -10,6 +10,7 @@ import exporting from './en/exporting.json';
 import fields from './en/fields.json';
 import guest from './en/guest.json';
 import importing from './en/importing.json';
+import integrations from './en/integrations.json';
 import kiosk from './en/kiosk.json';
 import lineTools from './en/lineTools.json';
 import locations from './en/locations.json';
@@ -21,7 +22,9 @@ import settings from './en/settings.json';
 import shell from './en/shell.json';
 import sync from './en/sync.json';
 import team from './en/team.json';
+import texts from './en/texts.json';
 import waitlist from './en/waitlist.json';
+import webhooks from './en/webhooks.json';
 
 /** One namespace per area of the app. */
 export const english = {
@@ -36,6 +39,7 @@ export const english = {
   fields,
   guest,
   importing,
+  integrations,
   kiosk,
   lineTools,
   locations,
@@ -47,6 +51,8 @@ export const english = {
   shell,
   sync,
   team,
+  texts,
   waitlist,
+  webhooks,
   problems: englishProblems,
 };

@@ -19,6 +19,7 @@ const ROLES_BY_PERMISSION = {
   addLocations: OWNERS,
   archiveLocations: OWNERS,
   manageTeam: OWNERS,
+  manageIntegrations: OWNERS,
   managePrivacy: OWNERS,
   manageAccount: OWNERS,
   runKiosk: KIOSKS,

@@ -6,6 +6,8 @@ import team from './en/team.json';
 import analytics from './en/analytics.json';
 import exporting from './en/exporting.json';
 import importing from './en/importing.json';
+import webhooks from './en/webhooks.json';
+import gateway from './en/gateway.json';
 import server from './en/server.json';
 
 /** The wording of each problem code, as i18next resources for the app and the server. */
@@ -18,5 +20,7 @@ export const englishProblems = {
   ...analytics,
   ...exporting,
   ...importing,
+  ...webhooks,
+  ...gateway,
   ...server,
 };

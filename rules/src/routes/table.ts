@@ -12,6 +12,9 @@ import { privacyRoutes } from './privacy';
 import { analyticsRoutes } from './analytics';
 import { exportsRoutes } from './exports';
 import { importsRoutes } from './imports';
+import { gatewayRoutes } from './gateway';
+import { webhooksRoutes } from './webhooks';
+import { apiKeysRoutes } from './apiKeys';
 import { shiftRoutes } from './shift';
 import { textRoutes } from './texts';
 
@@ -21,6 +24,9 @@ export const routes = {
   ...locationRoutes,
   ...lineRoutes,
   ...shiftRoutes,
+  ...apiKeysRoutes,
+  ...webhooksRoutes,
+  ...gatewayRoutes,
   ...importsRoutes,
   ...exportsRoutes,
   ...analyticsRoutes,

@@ -11,6 +11,9 @@ import { privacyHandlers } from '../privacy/routes';
 import { analyticsHandlers } from '../analytics/routes';
 import { exportsHandlers } from '../exports/routes';
 import { importsHandlers } from '../imports/routes';
+import { gatewayHandlers } from '../gateway/routes';
+import { webhooksHandlers } from '../webhooks/routes';
+import { apiKeysHandlers } from '../apiKeys/routes';
 import { shiftHandlers } from '../shift/routes';
 import { textHandlers } from '../texts/routes';
 import type { Handlers } from './handlers';
@@ -20,6 +23,9 @@ export const allHandlers: Handlers<Routes> = {
   ...locationHandlers,
   ...lineHandlers,
   ...shiftHandlers,
+  ...apiKeysHandlers,
+  ...webhooksHandlers,
+  ...gatewayHandlers,
   ...importsHandlers,
   ...exportsHandlers,
   ...analyticsHandlers,

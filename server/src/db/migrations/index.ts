@@ -10,7 +10,10 @@ import { invites } from './009-invites';
 import { archive } from './010-archive';
 import { privacy } from './011-privacy';
 import { analytics } from './012-analytics';
-import { imports } from './013-imports';
+import { gateway } from './013-gateway';
+import { conversation } from './014-conversation';
+import { webhooks } from './015-webhooks';
+import { apiKeys } from './016-api-keys';
 
 /** In the order they run. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -26,5 +29,8 @@ export const MIGRATIONS: Record<string, string> = {
   '010-archive': archive,
   '011-privacy': privacy,
   '012-analytics': analytics,
-  '013-imports': imports,
+  '013-gateway': gateway,
+  '014-conversation': conversation,
+  '015-webhooks': webhooks,
+  '016-api-keys': apiKeys,
 };

@@ -1,0 +1,3 @@
+import type { RouteGroup } from './define';
+
+export const apiKeysRoutes = {} as const satisfies RouteGroup;

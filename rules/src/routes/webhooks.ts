@@ -1,0 +1,3 @@
+import type { RouteGroup } from './define';
+
+export const webhooksRoutes = {} as const satisfies RouteGroup;
