@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import type { LevelWithSilent } from 'pino';
 import * as yup from 'yup';
 
@@ -9,7 +10,11 @@ export interface Settings {
   host: string;
   port: number;
   gatewayUrl?: string;
+  /** The path of a file that describes the gateway of each channel. */
+  gatewayProfile?: string;
   gatewayToken?: string;
+  /** Private IP addresses and CIDR ranges that webhooks may reach. */
+  webhookAllowAddresses: string[];
   smtp?: { url: string; from: string };
   openSignUp: boolean;
   /** How many reverse proxies stand in front, and so may name the client's address. */
@@ -33,12 +38,22 @@ function address(message: string, fits: (url: URL) => boolean): yup.StringSchema
   });
 }
 
-function isWeb(url: URL): boolean {
+export function isWeb(url: URL): boolean {
   return url.protocol === 'http:' || url.protocol === 'https:';
 }
 
 function count(max: number, message: string): yup.NumberSchema {
   return yup.number().typeError(message).integer(message).min(0, message).max(max, message);
+}
+
+function listed(text = ''): string[] {
+  return text.split(/[\s,]+/).filter(Boolean);
+}
+
+function isAddressOrRange(text: string): boolean {
+  const [, ip = '', bits = '0'] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  const version = isIP(ip);
+  return version !== 0 && Number(bits) <= (version === 4 ? 32 : 128);
 }
 
 const environmentSchema = yup.object({
@@ -57,7 +72,12 @@ const environmentSchema = yup.object({
   HOST: yup.string().default('0.0.0.0'),
   PORT: count(65_535, 'must be a port number').default(3000),
   GATEWAY_URL: address('must be an http:// or https:// address', isWeb),
+  GATEWAY_PROFILE: yup.string(),
   GATEWAY_TOKEN: yup.string(),
+  WEBHOOK_ALLOW_ADDRESSES: yup.string().test({
+    message: 'must list IP addresses or ranges, such as 192.168.1.20, 10.0.0.0/24',
+    test: (text) => listed(text).every(isAddressOrRange),
+  }),
   SMTP_URL: address(
     'must look like smtp://user:password@host:587, or start with smtps://',
     (url) => /^smtps?:$/.test(url.protocol) && url.hostname !== '',
@@ -74,7 +94,7 @@ const environmentSchema = yup.object({
     .default('info'),
 });
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 function validate(environment: Environment): yup.InferType<typeof environmentSchema> {
   // A variable that is set to nothing counts as unset.
@@ -101,7 +121,9 @@ export function readSettings(environment: Environment): Settings {
     host: valid.HOST,
     port: valid.PORT,
     gatewayUrl: valid.GATEWAY_URL,
+    gatewayProfile: valid.GATEWAY_PROFILE,
     gatewayToken: valid.GATEWAY_TOKEN,
+    webhookAllowAddresses: listed(valid.WEBHOOK_ALLOW_ADDRESSES),
     smtp:
       valid.SMTP_URL && valid.MAIL_FROM
         ? { url: valid.SMTP_URL, from: valid.MAIL_FROM }

@@ -1,10 +1,12 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
+import { CHANNELS } from '../types/message';
+import { selfJoinSchema } from './entry';
 import { choice, multiLine, problem, singleLine } from './parts';
 
 const ID_LENGTH = 255;
 
-const GATEWAY_STATUSES = ['sent', 'delivered', 'failed'] as const;
+export const GATEWAY_STATUSES = ['sent', 'delivered', 'failed'] as const;
 export type GatewayStatus = (typeof GATEWAY_STATUSES)[number];
 
 const SYNONYMS = new Map<string, GatewayStatus>([
@@ -49,3 +51,9 @@ export type StatusUpdate = yup.InferType<typeof statusUpdateSchema>;
 export const sendAnswerSchema = yup
   .object({ providerId: singleLine(ID_LENGTH).nullable(), status })
   .required();
+
+export const testTextSchema = selfJoinSchema
+  .pick(['phone'])
+  .shape({ channel: choice(CHANNELS).default('sms') })
+  .required();
+export type TestText = yup.InferType<typeof testTextSchema>;
