@@ -1,6 +1,7 @@
 import { liveFields } from './fields';
 import { LIMITS } from './limits';
 import { Refusal, type Problem } from './refusal';
+import { replacingAllTemplates } from './texts/templates';
 import type { Instant } from './types/entry';
 import type { Location, LocationEdit, LocationSettings } from './types/location';
 
@@ -14,6 +15,10 @@ export const LOCATION_DEFAULTS: Omit<Location, 'id' | 'accountId' | 'name' | 'tz
   defaultServiceMin: 5,
   longTerm: false,
   whatsappEnabled: false,
+  gettingClosePosition: 0,
+  followupDelayMin: null,
+  reminderBeforeMin: null,
+  quietHours: null,
   joinsPerAddress: LIMITS.joinsPerAddress,
   onePlacePerPhone: false,
   checkInState: 'open',
@@ -60,6 +65,10 @@ export function copiedSettings(source: Location, target: Fence): LocationEdit {
     defaultServiceMin: source.defaultServiceMin,
     longTerm: source.longTerm,
     whatsappEnabled: source.whatsappEnabled,
+    gettingClosePosition: source.gettingClosePosition,
+    followupDelayMin: source.followupDelayMin,
+    reminderBeforeMin: source.reminderBeforeMin,
+    quietHours: source.quietHours,
     joinsPerAddress: source.joinsPerAddress,
     onePlacePerPhone: source.onePlacePerPhone,
     // Without ids, so that a field the target already asks keeps its own, and its answers.
@@ -69,6 +78,6 @@ export function copiedSettings(source: Location, target: Fence): LocationEdit {
     hours: source.hours,
     cap: source.cap,
     displayTicketsOnly: source.displayTicketsOnly,
-    templates: source.templates,
+    templates: replacingAllTemplates(source.templates),
   };
 }

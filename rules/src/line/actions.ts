@@ -45,6 +45,10 @@ function anonymize(draft: Draft, entry: Entry): void {
 const EFFECTS: Record<EntryAction, (draft: Draft, entry: Entry) => void> = {
   notify,
   notifyAgain: notify,
+  gettingClose: (draft, { id }) => {
+    draft.update(id, { closeSentAt: draft.at });
+    queueText(draft, id, 'close');
+  },
   restore,
   anonymize,
   confirm: (draft, { id }) => draft.update(id, { status: 'confirmed' }),

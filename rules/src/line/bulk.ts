@@ -7,18 +7,22 @@ import type { Draft } from './Draft';
 import { isRanked } from './order';
 
 /** Each entry stands on its own: one that is refused is skipped, with the reason. */
-export function bulk(draft: Draft, { action, entryIds }: BulkRequest): Outcome {
+export function forEachEntry(entryIds: string[], step: (entryId: string) => void): Outcome {
   const ids = new Set(entryIds);
   const skips: Skip[] = [];
   for (const entryId of ids) {
     try {
-      act(draft, entryId, { action });
+      step(entryId);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       skips.push({ entryId, ...error.problem });
     }
   }
   return { entryIds: [], done: ids.size - skips.length, skips };
+}
+
+export function bulk(draft: Draft, { action, entryIds }: BulkRequest): Outcome {
+  return forEachEntry(entryIds, (entryId) => act(draft, entryId, { action }));
 }
 
 export function endDay(draft: Draft): Outcome {

@@ -1,5 +1,6 @@
 import type { ActionRequest, EntryEdit, NewEntry, SelfJoin } from '../schemas/entry';
 import type { BulkRequest, DrawRequest, MoveRequest } from '../schemas/shift';
+import type { MessageGuestsRequest } from '../schemas/texts';
 import type { EntrySource, Instant } from '../types/entry';
 import type { Skip } from '../types/line';
 import type { MessageFailure } from '../types/message';
@@ -28,6 +29,8 @@ export type Command =
   | { type: 'liftWaiver' }
   /** A guest's text, already matched to its entry. `ambiguous`: it could be meant for another. */
   | { type: 'reply'; entryId: string; body: string; ambiguous: boolean }
+  | { type: 'message'; entryId: string; body: string }
+  | { type: 'messageGuests'; input: MessageGuestsRequest }
   | { type: 'textLink'; entryId: string }
   | { type: 'report'; reports: DeliveryReport[] }
   | { type: 'retryText'; messageId: string }

@@ -1,6 +1,7 @@
 import { recordDelivery, retryText } from '../texts/delivery';
 import { receiveReply } from '../texts/inbox';
 import { textLink } from '../texts/outbox';
+import { messageGuest, messageGuests } from '../texts/staffMessages';
 import { act } from './actions';
 import { add } from './add';
 import { admitIfDue, isDue } from './bookings';
@@ -49,6 +50,10 @@ function run(draft: Draft, command: Command): Outcome | void {
       return liftWaiver(draft);
     case 'reply':
       return receiveReply(draft, command);
+    case 'message':
+      return messageGuest(draft, command.entryId, command.body);
+    case 'messageGuests':
+      return messageGuests(draft, command.input);
     case 'textLink':
       return textLink(draft, command.entryId);
     case 'report':

@@ -12,6 +12,7 @@ const AWAITING = ['waiting', 'notified', 'confirmed'] as const;
 const ALLOWED_FROM: Record<EntryAction, readonly EntryStatus[]> = {
   notify: ['waiting'],
   notifyAgain: ['notified', 'confirmed'],
+  gettingClose: ['waiting'],
   confirm: ['notified'],
   moreTime: AWAITING,
   arrive: AWAITING,
@@ -36,7 +37,14 @@ const BLOCKED_BY: Record<EntryStatus, ProblemCode> = {
 
 /** Such an action happens now or not at all: it never waits in a device's queue. */
 export function textsGuest(action: EntryAction): boolean {
-  return action === 'notify' || action === 'notifyAgain';
+  return action === 'notify' || action === 'notifyAgain' || action === 'gettingClose';
+}
+
+/** Why a guest cannot be texted, or null if they can. */
+export function whyNotText(entry: Entry): Problem | null {
+  if (entry.anonymized) return { code: 'anonymized' };
+  if (entry.phone === null) return { code: 'noPhone' };
+  return entry.optedOut ? { code: 'optedOut' } : null;
 }
 
 export function permissionFor(action: EntryAction): Permission {
@@ -49,7 +57,9 @@ export function whyNot(entry: Entry, action: EntryAction, now: Instant): Problem
   if (!ALLOWED_FROM[action].includes(entry.status)) {
     return { code: action === 'restore' ? 'stillInLine' : BLOCKED_BY[entry.status] };
   }
-  if (action === 'notify' && isUpcoming(entry)) return { code: 'notInLineYet' };
+  if (textsGuest(action) && isUpcoming(entry)) return { code: 'notInLineYet' };
+  if (action === 'gettingClose')
+    return entry.closeSentAt ? { code: 'closeAlreadySent' } : whyNotText(entry);
   if (action === 'arrive' && (entry.kind === 'walkin' || entry.arrivedAt))
     return { code: 'notExpected' };
   if ((action === 'serve' || action === 'start') && entry.waiverPending)

@@ -47,6 +47,8 @@ export function needsOf(command: Command): Needs {
       return { entryIds: [command.entryId], alone: command.input.action === 'anonymize' };
     case 'bulk':
       return { entryIds: command.input.entryIds, alone: command.input.action === 'anonymize' };
+    case 'messageGuests':
+      return { entryIds: command.input.entryIds };
     case 'purge':
       return { expired: true, alone: true };
     case 'erasePhone':

@@ -85,6 +85,7 @@ export const entryEditSchema = yup.object({
   partySize,
   channel,
   fields: answers({ edit: true }),
+  followUpOff: flag(),
   ...staffDetails,
 });
 

@@ -13,7 +13,7 @@ function readClockTime(sent: unknown): unknown {
   return `${String(hour).padStart(2, '0')}:${minutes}`;
 }
 
-const clockTime = rawText()
+export const clockTime = rawText()
   .transform(readClockTime)
   .required(problem('required'))
   .matches(/^([01]\d|2[0-3]):[0-5]\d$/, { message: problem('notClockTime') });

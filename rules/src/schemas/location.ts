@@ -15,6 +15,9 @@ import {
   uuid,
   wholeNumber,
 } from './parts';
+import { quietHoursSchema, templatesSchema } from './texts';
+
+const WEEK_MIN = 7 * 24 * 60;
 
 function isTimeZone(timeZone: string | undefined): boolean {
   try {
@@ -46,6 +49,11 @@ export const locationEditSchema = yup.object({
   defaultServiceMin: decimal(0.1, 1_440),
   longTerm: flag(),
   whatsappEnabled: flag(),
+  templates: templatesSchema,
+  gettingClosePosition: wholeNumber(0, 100),
+  followupDelayMin: wholeNumber(1, WEEK_MIN).nullable(),
+  reminderBeforeMin: wholeNumber(1, WEEK_MIN).nullable(),
+  quietHours: quietHoursSchema,
   joinsPerAddress: wholeNumber(1, 1_000_000),
   onePlacePerPhone: flag(),
   fields: fieldDefsSchema,

@@ -13,6 +13,11 @@ export function isPointless(kind: MessageKind, entry: { status: EntryStatus }): 
     case 'join':
     case 'booking':
       return !isAwaitingTurn(entry);
+    case 'close':
+    case 'reminder':
+      return entry.status !== 'waiting';
+    case 'followup':
+      return entry.status !== 'served';
     case 'ready':
       return !isCalled(entry);
     case 'link':

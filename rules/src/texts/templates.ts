@@ -2,19 +2,62 @@ import { waitRange } from '../line/quotes';
 import { formatInZone } from '../time';
 import type { EntryView } from '../types/entry';
 import type { Pace } from '../types/line';
-import type { Location } from '../types/location';
-import type { TemplateKind } from '../types/message';
+import type { Location, TemplateEdit } from '../types/location';
+import { TEMPLATE_KINDS, type TemplateKind } from '../types/message';
 
 const NAME_LENGTH = 24;
 
-/** GSM-7 only. They advertise C and never CANCEL, which carriers take for an opt-out. */
+export const PLACEHOLDERS = [
+  'name',
+  'business',
+  'position',
+  'wait',
+  'ticket',
+  'time',
+  'link',
+] as const;
+export type Placeholder = (typeof PLACEHOLDERS)[number];
+
+const IN_LINE = ['name', 'business', 'position', 'wait', 'ticket', 'link'] as const;
+const BOOKED = ['name', 'business', 'time', 'link'] as const;
+
+/** The placeholders worth offering for each text. The others are allowed, and may come out blank. */
+export const PLACEHOLDERS_BY_KIND: Record<TemplateKind, readonly Placeholder[]> = {
+  join: IN_LINE,
+  ready: ['name', 'business', 'ticket', 'link'],
+  close: IN_LINE,
+  followup: ['name', 'business'],
+  booking: BOOKED,
+  reminder: BOOKED,
+};
+
+/**
+ * GSM-7 only. They advertise C and never CANCEL, which carriers take for an opt-out. A guest's
+ * first text says how to stop them.
+ */
 export const DEFAULT_TEMPLATES: Record<TemplateKind, string> = {
-  join: '{business}: Hi {name}, you are number {position} in line. Follow along: {link} Reply C to leave.',
+  join: '{business}: Hi {name}, you are number {position} in line. Follow along: {link} Reply C to leave, STOP to opt out.',
   ready:
     "{business}: Hi {name}, it's your turn! Reply Y if you are coming, MORE for 10 more minutes or C to leave the line.",
+  close:
+    "{business}: Hi {name}, you're getting close: number {position} in line. Please start heading back. Reply C to leave.",
+  followup: '{business}: Hi {name}, thanks for coming! How was your visit? Reply to let us know.',
   booking:
-    '{business}: Hi {name}, you are booked for {time}. Details: {link} Reply C if you cannot come.',
+    '{business}: Hi {name}, you are booked for {time}. Details: {link} Reply C if you cannot come, STOP to opt out.',
+  reminder: '{business}: Hi {name}, see you on {time}. Details: {link} Reply C if you cannot come.',
 };
+
+/** An edit after which only these texts differ from the defaults. */
+export function replacingAllTemplates(templates: TemplateEdit): TemplateEdit {
+  return Object.fromEntries(TEMPLATE_KINDS.map((kind) => [kind, templates[kind] ?? null]));
+}
+
+/** The first thing in braces that would reach a guest unfilled, as it was typed. */
+export function unknownPlaceholder(template: string): string | undefined {
+  return template
+    .match(/\{+[^{}\n]{0,40}\}+|\{+\w+|\w+\}+/g)
+    ?.find((typed) => !PLACEHOLDERS.some((known) => typed === `{${known}}`));
+}
 
 /** Anyone can type any name beside any number, so a name must not carry a link to a stranger. */
 function nameForText(name: string): string {
@@ -28,7 +71,7 @@ export function placeholderValues(
   entry: EntryView,
   location: Location,
   pace: Pace,
-): Record<string, string> {
+): Record<Placeholder, string> {
   const range = entry.position === null ? null : waitRange(entry.position, pace, location);
   return {
     name: nameForText(entry.name),

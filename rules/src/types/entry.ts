@@ -17,6 +17,7 @@ export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 export const ENTRY_ACTIONS = [
   'notify',
   'notifyAgain',
+  'gettingClose',
   'confirm',
   'moreTime',
   'arrive',
@@ -43,10 +44,14 @@ export interface EntryBookkeeping {
   serviceMin?: number | null;
   lastMessageId?: string | null;
   linkTextedAt?: Instant | null;
-  closeSentAt?: Instant | null;
+  /** Gets no getting-close text unless staff send it. */
+  closeOff?: boolean;
+  /** Imported without texts. Nothing is sent by itself until staff have texted the guest. */
+  silent?: boolean;
   remindAt?: Instant | null;
+  reminded?: boolean;
   followUpAt?: Instant | null;
-  followUpOff?: boolean;
+  /** When the guest sent the check-in form, under its consent line. */
   consentAt?: Instant | null;
   /** The secret in the guest's link. */
   guestToken?: string | null;
@@ -91,6 +96,9 @@ export interface Entry extends EntryBookkeeping {
   waiverSignedAt: Instant | null;
   lastMessageStatus: MessageStatus | null;
   unreadReplies: number;
+  closeSentAt: Instant | null;
+  followUpOff: boolean;
+  /** Replied STOP, and not START since. */
   optedOut: boolean;
   anonymized: boolean;
 }

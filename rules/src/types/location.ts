@@ -35,6 +35,12 @@ export interface OpeningPeriod {
   closes: string;
 }
 
+/** HH:mm, in the location's time zone. `to` is on the next day, unless it is later than `from`. */
+export interface QuietHours {
+  from: string;
+  to: string;
+}
+
 export interface LocationSettings {
   name: string;
   tz: string;
@@ -48,6 +54,14 @@ export interface LocationSettings {
   defaultServiceMin: number;
   longTerm: boolean;
   whatsappEnabled: boolean;
+  /** A waiting guest is told once on reaching this position. 0 is off. */
+  gettingClosePosition: number;
+  /** Minutes from Serve to the follow-up text. Null is off. */
+  followupDelayMin: number | null;
+  /** Minutes from the reminder to its appointment. Null is off. */
+  reminderBeforeMin: number | null;
+  /** Follow-ups and reminders wait until these are over. */
+  quietHours: QuietHours | null;
   joinsPerAddress: number;
   onePlacePerPhone: boolean;
   /** The host's switch for self check-in. */
@@ -78,9 +92,12 @@ export interface Location extends LocationSettings {
   archivedAt: Instant | null;
 }
 
-/** `fields` and `templates` each replace the whole set. */
+/** Changes only the kinds it names. Null goes back to the default. */
+export type TemplateEdit = Partial<Record<TemplateKind, string | null>>;
+
+/** `fields` replaces the whole set. */
 export type LocationEdit = Partial<
-  Omit<LocationSettings, 'fields'> & Pick<Location, 'templates'> & { fields: FieldDraft[] }
+  Omit<LocationSettings, 'fields'> & { fields: FieldDraft[]; templates: TemplateEdit }
 >;
 
 /** A location as the API answers it. */

@@ -1,8 +1,17 @@
 export const CHANNELS = ['sms', 'whatsapp'] as const;
 export type Channel = (typeof CHANNELS)[number];
 
-export type TemplateKind = 'join' | 'ready' | 'booking';
-/** A "notice" answers a guest's reply. */
+export const TEMPLATE_KINDS = [
+  'join',
+  'ready',
+  'close',
+  'followup',
+  'booking',
+  'reminder',
+] as const;
+export type TemplateKind = (typeof TEMPLATE_KINDS)[number];
+
+/** A "notice" answers a guest's reply, and a "custom" text is written by staff. */
 export type MessageKind = TemplateKind | 'link' | 'notice' | 'custom' | 'reply';
 
 /** "skipped" is a text that became pointless before it was sent. */

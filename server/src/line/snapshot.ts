@@ -9,10 +9,11 @@ const NOT_LISTED: (keyof EntryBookkeeping)[] = [
   'serviceMin',
   'lastMessageId',
   'linkTextedAt',
-  'closeSentAt',
+  'closeOff',
+  'silent',
   'remindAt',
+  'reminded',
   'followUpAt',
-  'followUpOff',
   'consentAt',
 ];
 

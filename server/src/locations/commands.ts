@@ -3,8 +3,9 @@ import { checkLocation, LOCATION_DEFAULTS } from '@turnlark/rules/locations';
 import { PRESETS } from '@turnlark/rules/presets';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { RouteInput } from '@turnlark/rules/routes/table';
+import { replacingAllTemplates } from '@turnlark/rules/texts/templates';
 import type { Instant } from '@turnlark/rules/types/entry';
-import type { FieldDraft, Location, LocationEdit } from '@turnlark/rules/types/location';
+import type { FieldDraft, LocationEdit, TemplateEdit } from '@turnlark/rules/types/location';
 import type { Transaction } from 'sequelize';
 import { v7 } from 'uuid';
 import type { Database } from '../db/database';
@@ -52,11 +53,15 @@ async function saveTemplates(
   db: Database,
   transaction: Transaction,
   locationId: string,
-  templates: Location['templates'],
+  templates: TemplateEdit,
 ): Promise<void> {
-  await db.Template.destroy({ where: { locationId }, transaction });
+  const named = Object.entries(templates).filter(([, body]) => body !== undefined);
+  await db.Template.destroy({
+    where: { locationId, kind: named.map(([kind]) => kind) },
+    transaction,
+  });
   await db.Template.bulkCreate(
-    Object.entries(templates).map(([kind, body]) => ({ locationId, kind, body })),
+    named.flatMap(([kind, body]) => (body ? { locationId, kind, body } : [])),
     { transaction },
   );
 }
@@ -95,5 +100,7 @@ export async function addLocation(
   });
   const owned = await db.Location.count({ where: { id, accountId }, transaction });
   if (!owned) throw new Refusal('conflict', 'locationIdTaken');
-  return editLocation(db, transaction, id, { ...(preset && PRESETS[preset]), ...chosen }, null);
+  const filled = preset && PRESETS[preset];
+  const templates = replacingAllTemplates({ ...filled?.templates, ...chosen.templates });
+  return editLocation(db, transaction, id, { ...filled, ...chosen, templates }, null);
 }

@@ -35,7 +35,14 @@ export function findLocationBy(
 }
 
 function presentLocation(settings: Settings, row: LocationRow): LocationView {
-  const { publicSlug, displayToken, revision: _revision, tally: _tally, ...location } = row;
+  const {
+    publicSlug,
+    displayToken,
+    webhookUrl: _webhookUrl,
+    revision: _revision,
+    tally: _tally,
+    ...location
+  } = row;
   return {
     ...location,
     joinUrl: guestPageUrl(settings, 'join', publicSlug),

@@ -1,15 +1,10 @@
 import type { shiftRoutes } from '@turnlark/rules/routes/shift';
-import type { BulkAnswer } from '@turnlark/rules/types/shift';
 import type { Handlers } from '../http/handlers';
+import { presentBulk } from '../line/present';
 import { readAppointments } from '../line/queries';
 import { writeAsStaff, writeEntry } from '../line/staffWrites';
-import type { WriteResult } from '../line/types';
 import { changeLocation } from '../locations/writeLocation';
 import { readDraws, readPrefill } from './queries';
-
-function presentBulk({ revision, done = 0, skips = [] }: WriteResult): BulkAnswer {
-  return { revision, done, skipped: skips.length, skips };
-}
 
 export const shiftHandlers: Handlers<typeof shiftRoutes> = {
   moveEntry: (context, request) =>

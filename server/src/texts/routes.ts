@@ -1,9 +1,22 @@
 import { Refusal } from '@turnlark/rules/refusal';
 import type { textRoutes } from '@turnlark/rules/routes/texts';
 import type { Handlers } from '../http/handlers';
-import { writeEntry } from '../line/staffWrites';
+import { presentBulk } from '../line/present';
+import { writeAsStaff, writeEntry } from '../line/staffWrites';
 
 export const textHandlers: Handlers<typeof textRoutes> = {
+  sendMessage: (context, request) =>
+    writeEntry(context, request, {
+      type: 'message',
+      entryId: request.id,
+      body: request.input.body,
+    }),
+
+  messageGuests: (context, request) =>
+    writeAsStaff(context, request, { type: 'messageGuests', input: request.input }).then(
+      presentBulk,
+    ),
+
   retryMessage: (context, request) =>
     writeEntry(context, request, { type: 'retryText', messageId: request.id }),
 

@@ -8,16 +8,18 @@ const { ARRAY, BOOLEAN, DATE, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 export interface LocationRow extends Location {
   publicSlug: string;
   displayToken: string;
+  /** May hold a receiver's key, so only owners read it. */
+  webhookUrl: string | null;
   /** This and `tally` belong to the line's write path. */
   revision: number;
   tally: Tally | null;
 }
 
-/** The model leaves out the kiosk PIN's hash, so that no read of a location can carry it. */
+/** The model leaves out the PIN's hash and the webhook's secret, so that no read can carry them. */
 export type StoredLocation = Omit<LocationRow, 'fields' | 'templates' | 'hasKioskPin'>;
 
 export interface LocationModels {
-  Location: Table<StoredLocation, 'id' | 'revision' | 'tally'>;
+  Location: Table<StoredLocation, 'id' | 'webhookUrl' | 'revision' | 'tally'>;
   FieldDef: Table<FieldDef & { locationId: string; order: number }>;
   Template: Table<{ locationId: string; kind: string; body: string }>;
 }
@@ -36,6 +38,10 @@ export function defineLocationModels(sequelize: Sequelize): LocationModels {
       defaultServiceMin: DOUBLE,
       longTerm: BOOLEAN,
       whatsappEnabled: BOOLEAN,
+      gettingClosePosition: INTEGER,
+      followupDelayMin: INTEGER,
+      reminderBeforeMin: INTEGER,
+      quietHours: JSONB,
       joinsPerAddress: INTEGER,
       onePlacePerPhone: BOOLEAN,
       checkInState: TEXT,
@@ -49,6 +55,7 @@ export function defineLocationModels(sequelize: Sequelize): LocationModels {
       archivedAt: DATE,
       publicSlug: TEXT,
       displayToken: TEXT,
+      webhookUrl: TEXT,
       revision: INTEGER,
       tally: JSONB,
     }),
