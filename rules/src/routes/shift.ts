@@ -25,6 +25,7 @@ export const shiftRoutes = {
   },
   actInBulk: {
     ...atLocation,
+    access: 'handleGuests',
     method: 'POST',
     path: '/api/locations/:id/bulk',
     summary: 'Take one action on many guests',
@@ -63,6 +64,7 @@ export const shiftRoutes = {
   },
   listAppointments: {
     ...atLocation,
+    access: 'handleGuests',
     method: 'GET',
     path: '/api/locations/:id/appointments',
     summary: "List a local day's bookings, whatever became of them",

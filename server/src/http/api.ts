@@ -5,6 +5,8 @@ import { routes, type RouteName, type Routes } from '@turnlark/rules/routes/tabl
 import { parseInput } from '@turnlark/rules/schemas/parse';
 import { promisify } from 'node:util';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
+import { authorizeKey, type KeyAccess } from '../apiKeys/access';
+import { isApiKey } from '../apiKeys/secret';
 import { authorize, type Access } from '../auth/access';
 import type { ServerContext } from '../context';
 import { localLimiter } from '../limits/limiter';
@@ -36,21 +38,26 @@ export function apiRouter(context: ServerContext, handlers: Handlers<Routes>): R
 
   async function admit(
     { access: permission, scope }: RouteDefinition,
+    response: Response,
     token?: string,
     id?: string,
-  ): Promise<Access | undefined> {
+  ): Promise<Access | KeyAccess | undefined> {
     if (permission === 'public') return undefined;
-    const access = await authorize(context, { token, permission, scope, id });
-    const { allowed } = await calls.take(access.member.id);
-    if (!allowed) throw new Refusal('throttled', 'tooManyCalls', { values: { max } });
-    return access;
+    const access = await (isApiKey(token)
+      ? authorizeKey(context, { token, permission, scope, id })
+      : authorize(context, { token, permission, scope, id }));
+    const caller = 'apiKey' in access ? access.apiKey : access.member;
+    const { allowed, retryInMs } = await calls.take(caller.id);
+    if (allowed) return access;
+    response.setHeader('Retry-After', Math.ceil(retryInMs / 1000));
+    throw new Refusal('throttled', 'tooManyCalls', { values: { max } });
   }
 
   function serve(route: RouteDefinition, handler: AnyHandler): RequestHandler<{ id?: string }> {
     return async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       const id = request.params.id?.toLowerCase();
-      const access = await admit(route, bearerToken(request), id);
+      const access = await admit(route, response, bearerToken(request), id);
       const input: unknown =
         route.input &&
         parseInput(route.input, await readSent(route, request, response), {

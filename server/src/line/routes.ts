@@ -8,7 +8,11 @@ export const lineHandlers: Handlers<typeof lineRoutes> = {
     input.view === 'done' ? readHistory(context, id, input) : readLine(context, id),
   getEntry: (context, { id }) => readEntryDetail(context, id),
   addEntry: (context, request) =>
-    writeEntry(context, request, { type: 'add', input: request.input, source: 'staff' }),
+    writeEntry(context, request, {
+      type: 'add',
+      input: request.input,
+      source: 'apiKey' in request ? 'api' : 'staff',
+    }),
   editEntry: (context, request) =>
     writeEntry(context, request, { type: 'edit', entryId: request.id, input: request.input }),
   actOnEntry: (context, request) =>
