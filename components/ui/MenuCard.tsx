@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import ArrowRightSLine from 'react-native-remix-icon/src/icons/ArrowRightSLine';
 import type { Tone } from '@/theme/colors';
@@ -11,7 +11,11 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface Props extends Omit<TouchableProps, 'children'> {
   icon: Glyph;
   label: string;
+  /** Beside the label. */
+  badge?: ReactNode;
   detail?: string;
+  /** Below the detail. */
+  children?: ReactNode;
   tone?: Tone;
   /** A chevron unless replaced; null for none. */
   trailingIcon?: Glyph | null;
@@ -22,7 +26,9 @@ interface Props extends Omit<TouchableProps, 'children'> {
 export function MenuCard({
   icon,
   label,
+  badge,
   detail,
+  children,
   tone,
   trailingIcon = ArrowRightSLine,
   outlined,
@@ -34,12 +40,18 @@ export function MenuCard({
     <Touchable style={[styles.card, outlined && styles.outlined, style]} {...rest}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.words}>
-        <AppText variant="heading">{label}</AppText>
+        <View style={styles.heading}>
+          <AppText variant="heading" style={styles.label}>
+            {label}
+          </AppText>
+          {badge}
+        </View>
         {detail !== undefined && (
           <AppText variant="caption" color="textMuted">
             {detail}
           </AppText>
         )}
+        {children}
       </View>
       {trailingIcon && <Icon icon={trailingIcon} size={24} color="textMuted" />}
     </Touchable>
@@ -58,4 +70,6 @@ const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
   },
   outlined: { borderWidth: 1, borderColor: colors.divider },
   words: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  label: { flexShrink: 1 },
 }));

@@ -16,17 +16,25 @@ import { useTopics } from './useTopics';
 const SECTIONS = [
   { name: 'location', topics: ['details', 'limits'] },
   { name: 'checkIn', topics: ['fields', 'waiver', 'geofence'] },
+  { name: 'texts', topics: ['notifications', 'templates'] },
   { name: 'screens', topics: ['room', 'display', 'kiosk'] },
 ] as const;
 
-const OWNER_SECTIONS = [...SECTIONS, { name: 'guestData', topics: ['privacy'] }] as const;
+const PRIVACY = { name: 'guestData', topics: ['privacy'] } as const;
+const INTEGRATIONS = { name: 'otherTools', topics: ['integrations'] } as const;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const location = useCurrentLocation();
   const { data: locations = [] } = useLocations();
   const summarize = useTopics();
-  const sections = useCan('managePrivacy') ? OWNER_SECTIONS : SECTIONS;
+  const managesPrivacy = useCan('managePrivacy');
+  const managesIntegrations = useCan('manageIntegrations');
+  const sections = [
+    ...SECTIONS,
+    ...(managesPrivacy ? [PRIVACY] : []),
+    ...(managesIntegrations ? [INTEGRATIONS] : []),
+  ];
   return (
     <SettingsGate>
       <Page back title={t('title')} subtitle={location.name}>

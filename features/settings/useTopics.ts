@@ -1,9 +1,13 @@
 import { liveFields } from '@turnlark/rules/fields';
 import type { Location } from '@turnlark/rules/types/location';
+import { TEMPLATE_KINDS } from '@turnlark/rules/types/message';
 import { formatInZone } from '@turnlark/rules/time';
 import { useTranslation } from 'react-i18next';
 import ArticleLine from 'react-native-remix-icon/src/icons/ArticleLine';
 import MapPinLine from 'react-native-remix-icon/src/icons/MapPinLine';
+import Message2Line from 'react-native-remix-icon/src/icons/Message2Line';
+import Notification3Line from 'react-native-remix-icon/src/icons/Notification3Line';
+import PlugLine from 'react-native-remix-icon/src/icons/PlugLine';
 import QuillPenLine from 'react-native-remix-icon/src/icons/QuillPenLine';
 import ShieldUserLine from 'react-native-remix-icon/src/icons/ShieldUserLine';
 import Store2Line from 'react-native-remix-icon/src/icons/Store2Line';
@@ -13,6 +17,7 @@ import TimeLine from 'react-native-remix-icon/src/icons/TimeLine';
 import Tv2Line from 'react-native-remix-icon/src/icons/Tv2Line';
 import type { Glyph } from '@/components/ui/Icon';
 import { cityOf } from '@/features/locations/placeOptions';
+import { isOn } from '@/features/texts/templates/triggers';
 import { daysOff, EVERY_DAY, shiftsOf } from './hours/schedule';
 
 /** Each topic's name is the last part of its address. */
@@ -22,10 +27,13 @@ const ICONS = {
   fields: SurveyLine,
   waiver: QuillPenLine,
   geofence: MapPinLine,
+  notifications: Notification3Line,
+  templates: Message2Line,
   room: ArticleLine,
   display: Tv2Line,
   kiosk: TabletLine,
   privacy: ShieldUserLine,
+  integrations: PlugLine,
 };
 
 export type Topic = keyof typeof ICONS;
@@ -85,6 +93,20 @@ export function useTopics(): (topic: Topic, location: Location) => TopicSummary 
     },
     waiver: ({ waiverText }) => [t(waiverText ? 'on' : 'off'), excerpt(waiverText)],
     geofence: ({ geofenceM: meters }) => [meters > 0 ? t('geofence.within', { meters }) : t('off')],
+    notifications: ({ whatsappEnabled, quietHours }) => [
+      t(whatsappEnabled ? 'notifications.both' : 'notifications.smsOnly'),
+      quietHours !== null &&
+        t('notifications.quiet', { from: clock(quietHours.from), to: clock(quietHours.to) }),
+    ],
+    templates: (location) => {
+      const on = TEMPLATE_KINDS.filter((kind) => isOn(kind, location)).length;
+      const count = Object.keys(location.templates).length;
+      return [
+        t('templates.on', { on, all: TEMPLATE_KINDS.length }),
+        t('templates.reworded', { count }),
+      ];
+    },
+    integrations: () => [t('integrations.detail')],
     room: ({ waitingRoomMd }) => [excerpt(firstLine(waitingRoomMd)) || t('room.none')],
     display: ({ displayTicketsOnly }) => [
       t(displayTicketsOnly ? 'display.tickets' : 'display.names'),

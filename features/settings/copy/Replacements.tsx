@@ -9,7 +9,17 @@ import { IconTile } from '@/components/ui/IconTile';
 import { themedStyles } from '@/theme/themedStyles';
 import { useTopics, type Topic } from '../useTopics';
 
-const COPIED: Topic[] = ['details', 'limits', 'fields', 'waiver', 'geofence', 'room', 'display'];
+const COPIED: Topic[] = [
+  'details',
+  'limits',
+  'fields',
+  'waiver',
+  'geofence',
+  'notifications',
+  'templates',
+  'room',
+  'display',
+];
 
 /** Each topic as the copy would leave it, over what it says now. */
 export function Replacements({
@@ -19,7 +29,12 @@ export function Replacements({
   const styles = useStyles();
   const { t } = useTranslation('settings', { keyPrefix: 'copy' });
   const summarize = useTopics();
-  const result = { ...target, ...copiedSettings(source, target), fields: source.fields };
+  const result = {
+    ...target,
+    ...copiedSettings(source, target),
+    fields: source.fields,
+    templates: source.templates,
+  };
   return (
     <Card title={t('after')}>
       {COPIED.map((topic) => {

@@ -1,19 +1,20 @@
-import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 import Bold from 'react-native-remix-icon/src/icons/Bold';
 import Heading from 'react-native-remix-icon/src/icons/Heading';
 import Italic from 'react-native-remix-icon/src/icons/Italic';
 import Link from 'react-native-remix-icon/src/icons/Link';
 import ListUnordered from 'react-native-remix-icon/src/icons/ListUnordered';
-import { useController, type FieldValues } from 'react-hook-form';
-import { wordFieldError, type Binding } from '@/components/form/useBinding';
+import type { FieldValues } from 'react-hook-form';
+import type { Binding } from '@/components/form/useBinding';
+import { useCursorBinding } from '@/components/form/useCursorBinding';
 import type { FieldProps } from '@/components/ui/Field';
 import type { Glyph } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { themedStyles } from '@/theme/themedStyles';
-import { FORMATS, type Editing, type FormatName } from './formats';
+import { FORMATS, type FormatName } from './formats';
 
 const TOOLS: [FormatName, Glyph][] = [
   ['bold', Bold],
@@ -23,8 +24,6 @@ const TOOLS: [FormatName, Glyph][] = [
   ['link', Link],
 ];
 
-type Selection = Omit<Editing, 'text'>;
-
 export function RichTextField<Typed extends FieldValues, Clean>({
   control,
   name,
@@ -32,23 +31,7 @@ export function RichTextField<Typed extends FieldValues, Clean>({
 }: Binding<Typed, Clean> & FieldProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('settings', { keyPrefix: 'room' });
-  const { field, fieldState } = useController({ control, name });
-  const { value, onChange, ref } = field;
-  const input = useRef<TextInput>(null);
-  const selected = useRef<Selection>({ start: value.length, end: value.length });
-  // Set only after a toolbar press: a selection that is always controlled fights the keyboard.
-  const [placed, setPlaced] = useState<Selection>();
-  useImperativeHandle(ref, () => input.current);
-
-  function format(tool: FormatName): void {
-    const editing = { text: value, ...selected.current };
-    const { text, ...selection } = FORMATS[tool](editing, t(`samples.${tool}`));
-    input.current?.focus();
-    onChange(text);
-    selected.current = selection;
-    setPlaced(selection);
-  }
-
+  const [input, edit] = useCursorBinding({ control, name });
   return (
     <>
       <View role="toolbar" aria-label={t('toolbar')} style={styles.toolbar}>
@@ -58,28 +41,12 @@ export function RichTextField<Typed extends FieldValues, Clean>({
             icon={icon}
             label={t(`tools.${tool}`)}
             variant="tinted"
-            onPress={() => format(tool)}
+            onPress={() => edit((editing) => FORMATS[tool](editing, t(`samples.${tool}`)))}
             style={styles.tool}
           />
         ))}
       </View>
-      <TextField
-        ref={input}
-        multiline
-        value={value}
-        selection={placed}
-        error={wordFieldError(fieldState.error)}
-        onChangeText={(text) => {
-          setPlaced(undefined);
-          onChange(text);
-        }}
-        onSelectionChange={({ nativeEvent }) => {
-          selected.current = nativeEvent.selection;
-          setPlaced(undefined);
-        }}
-        style={styles.input}
-        {...words}
-      />
+      <TextField {...input} style={styles.input} {...words} />
     </>
   );
 }

@@ -1,24 +1,10 @@
-/** Text, and the part of it that is selected. */
-export interface Editing {
-  text: string;
-  start: number;
-  end: number;
-}
+import { splice, type Editing } from '@/components/form/editing';
 
 /** `sample` stands in, selected, where nothing was. */
 type Format = (editing: Editing, sample: string) => Editing;
 
 const LINE_MARK = /^(#{1,6}|[-*+]|\d+[.)]) +/;
 const SAMPLE_ADDRESS = 'https://example.com';
-
-function splice({ text, start, end }: Editing, inner: string, before = '', after = ''): Editing {
-  const from = start + before.length;
-  return {
-    text: text.slice(0, start) + before + inner + after + text.slice(end),
-    start: from,
-    end: from + inner.length,
-  };
-}
 
 /** Splits off a line's bullet and outer spaces: a mark around those would not count. */
 function partsOf(line: string): [lead: string, words: string, tail: string] {
