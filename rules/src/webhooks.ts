@@ -2,7 +2,12 @@ import type { Change } from './line/Batch';
 import { HOUR_MS, MINUTE_MS } from './time';
 import type { Entry } from './types/entry';
 import type { Location } from './types/location';
-import type { DeliveryFailure, WebhookEventType } from './types/webhooks';
+import type {
+  AttemptResult,
+  DeliveryFailure,
+  DeliveryStatus,
+  WebhookEventType,
+} from './types/webhooks';
 
 /** All that a receiver is told of an entry. A change to anything else is no event. */
 const TOLD = [
@@ -76,4 +81,8 @@ export function failureOfAnswer(httpStatus: number): DeliveryFailure | null {
 /** Null when it is time to give up. */
 export function retryDelayMs(failedAttempts: number): number | null {
   return RETRY_DELAYS_MS[failedAttempts - 1] ?? null;
+}
+
+export function finalStatusOf({ failure }: AttemptResult): DeliveryStatus {
+  return failure ? 'failed' : 'delivered';
 }

@@ -1,12 +1,15 @@
 import { Logger, run, type Task } from 'graphile-worker';
 import type { ServerContext } from '../context';
 import { queueDuePurges, runPurge, type PurgeJob } from '../privacy/purge';
+import { startWebhookDispatcher } from '../webhooks/dispatcher';
+import { trimDeliveries } from '../webhooks/trim';
 import { deleteExpired } from './deleteExpired';
 
 const LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
 const CRONTAB = `
 17 * * * * deleteExpired ?max=1
+29 * * * * trimDeliveries ?max=1
 43 * * * * queueDuePurges ?max=1
 `;
 
@@ -28,6 +31,7 @@ export async function startJobs(context: ServerContext): Promise<() => Promise<v
     logger: new Logger(() => (level, message) => log[LEVELS[level]](message)),
     taskList: {
       deleteExpired: discreet(context, () => deleteExpired(db)),
+      trimDeliveries: discreet(context, () => trimDeliveries(db)),
       queueDuePurges: discreet(context, () => queueDuePurges(db)),
       purge: discreet(context, (job) => runPurge(context, job as PurgeJob)),
     },
@@ -39,7 +43,9 @@ export async function startJobs(context: ServerContext): Promise<() => Promise<v
     .finally(() => (ended = true));
   // A killed server's job stays locked for hours, so its purge is queued afresh.
   await queueDuePurges(db).catch((err: unknown) => log.error({ err }, 'Could not queue purges'));
+  const stopWebhooks = startWebhookDispatcher(context);
   return async () => {
+    await stopWebhooks();
     if (!ended) await runner.stop();
   };
 }
