@@ -36,13 +36,16 @@ async function stateOf(at: Business, { id }: { id: string }) {
 
 test.each([
   ['Y', { status: 'confirmed', unreadReplies: 0 }],
+  ['y ', { status: 'confirmed' }],
+  ['Yes!', { status: 'confirmed' }],
+  ['1', { status: 'confirmed' }],
   ['c', { status: 'cancelled' }],
   ['More!', { status: 'notified', extraTimeMin: 10 }],
   ["Don't cancel", { status: 'notified', unreadReplies: 1 }],
 ])('"%s" shows in the thread and leaves a notified guest %j', async (body, expected) => {
   const ana = await addNotified(business);
   await reply(ana.phone, body);
-  expect(await stateOf(business, ana)).toMatchObject({ ...expected, replies: [body] });
+  expect(await stateOf(business, ana)).toMatchObject({ ...expected, replies: [body.trim()] });
 });
 
 test('the answer to C is sent although the guest has left', async () => {

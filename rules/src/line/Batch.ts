@@ -1,3 +1,4 @@
+import { isWelcome } from '../texts/outbox';
 import { fillTemplate, placeholderValues } from '../texts/templates';
 import type { Entry, EntryView } from '../types/entry';
 import type { LineEvent } from '../types/line';
@@ -26,6 +27,7 @@ export class Batch {
   /** As they stand after the commands applied so far. */
   readonly entries = new Map<string, Entry>();
   readonly positions = new Map<string, number>();
+  readonly optedOut = new Set<string>();
   private readonly messages = new Map<string, Message>();
   private readonly storedEntries = new Map<string, Entry>();
   private readonly storedMessages = new Map<string, Message>();
@@ -59,9 +61,9 @@ export class Batch {
 
   /** A command that throws leaves the batch as it was. */
   apply(command: Command, occasion: Occasion): Outcome {
-    const { location, entries, messages, positions, whole } = this;
+    const { location, entries, messages, positions, optedOut, whole } = this;
     const { changes, outcome } = decide(
-      { location, tally: this.changes.tally, entries, messages, positions, whole },
+      { location, tally: this.changes.tally, entries, messages, positions, optedOut, whole },
       command,
       occasion,
     );
@@ -121,11 +123,7 @@ export class Batch {
     for (const id of this.changes.unworded) {
       const message = this.messages.get(id);
       const entry = message && this.entries.get(message.entryId);
-      if (entry)
-        this.putMessage({
-          ...message,
-          body: fillTemplate(message.body, placeholderValues(view(entry), this.location, pace)),
-        });
+      if (entry) this.word(message, entry, view(entry));
     }
   }
 
@@ -179,6 +177,18 @@ export class Batch {
       (entry) =>
         entry.kind === 'walkin' && entry.source !== 'import' && !this.storedEntries.has(entry.id),
     );
+  }
+
+  private word(message: Message, entry: Entry, view: EntryView): void {
+    const values = placeholderValues(view, this.location, this.changes.tally.pace);
+    const body = fillTemplate(message.body, values).trim();
+    const status = body ? message.status : 'skipped';
+    this.putMessage({ ...message, body, status });
+    this.putEntry({
+      ...entry,
+      ...(isWelcome(message) && { toldPosition: view.position }),
+      ...(entry.lastMessageId === message.id && { lastMessageStatus: status }),
+    });
   }
 
   private putEntry(entry: Entry): void {

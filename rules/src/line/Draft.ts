@@ -15,6 +15,8 @@ export class Draft {
   readonly changes: Changes;
   /** When the command happened, which for a queued edit is before `occasion.now`. */
   at: Instant;
+  /** When the command says it was made. Only one that came through a queue says so. */
+  madeAt: Instant | null = null;
 
   constructor(state: LineState, occasion: Occasion) {
     this.state = state;
@@ -40,6 +42,7 @@ export class Draft {
   backdate(madeAt: string | undefined, ...follows: (Instant | null)[]): void {
     let at = madeAt && resolveTime(madeAt, this.location.tz);
     if (!at) return;
+    this.madeAt = at;
     for (const earlier of follows) if (earlier && earlier > at) at = earlier;
     if (at < this.at) this.at = at;
   }
@@ -56,6 +59,10 @@ export class Draft {
 
   message(id: string): Message | undefined {
     return this.changes.messages.get(id) ?? this.state.messages.get(id);
+  }
+
+  hasOptedOut(phone: string | null): boolean {
+    return phone !== null && this.state.optedOut.has(phone);
   }
 
   /** The live entries that happen to be loaded. */

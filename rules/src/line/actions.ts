@@ -1,5 +1,6 @@
 import { Refusal } from '../refusal';
 import type { ActionRequest } from '../schemas/entry';
+import { followUpTime } from '../texts/followUp';
 import { queueText } from '../texts/outbox';
 import type { Entry, EntryAction } from '../types/entry';
 import { ANONYMIZED_ENTRY } from './anonymize';
@@ -67,7 +68,12 @@ const EFFECTS: Record<EntryAction, (draft: Draft, entry: Entry) => void> = {
   },
   serve: (draft, { id, startedAt }) => {
     enterLine(draft, id, draft.at);
-    draft.update(id, { status: 'served', startedAt: startedAt ?? draft.at, servedAt: draft.at });
+    draft.update(id, {
+      status: 'served',
+      startedAt: startedAt ?? draft.at,
+      servedAt: draft.at,
+      followUpAt: followUpTime(draft),
+    });
   },
 };
 

@@ -28,11 +28,9 @@ const UNTOUCHED = {
   lastMessageStatus: null,
   unreadReplies: 0,
   closeSentAt: null,
-  closeOff: false,
   silent: false,
   reminded: false,
   followUpOff: false,
-  optedOut: false,
   anonymized: false,
 } satisfies Partial<Entry>;
 
@@ -63,6 +61,7 @@ export function putNewEntry(draft: Draft, guest: Guest, place: Place, source: En
     source,
     name,
     phone,
+    optedOut: draft.hasOptedOut(phone),
     partySize,
     channel,
     fields,

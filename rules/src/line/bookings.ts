@@ -1,4 +1,5 @@
 import { fieldRefusal, Refusal } from '../refusal';
+import { planReminder, type ReminderPlan } from '../texts/reminders';
 import { localDay, plusMinutes, resolveTime } from '../time';
 import type { Entry, Instant } from '../types/entry';
 import type { Draft } from './Draft';
@@ -7,7 +8,8 @@ import { issueTicket } from './tickets';
 
 const DUE_BEFORE_MIN = 15;
 
-type Slot = Pick<Entry, 'kind' | 'priority' | 'sortKey' | 'dueAt'> & { appointmentAt: Instant };
+type Slot = Pick<Entry, 'kind' | 'priority' | 'sortKey' | 'dueAt'> &
+  ReminderPlan & { appointmentAt: Instant };
 
 /** Times are picked by the minute, so the current minute has not passed. */
 export function hasPassed(appointmentAt: Instant, now: Instant): boolean {
@@ -25,6 +27,7 @@ export function bookingSlot(draft: Draft, isoTime: string): Slot {
     priority: false,
     sortKey: Date.parse(appointmentAt) / 1000 - 1,
     dueAt: dueAt > draft.at ? dueAt : draft.at,
+    ...planReminder(draft, appointmentAt),
   };
 }
 

@@ -31,6 +31,10 @@ export type Command =
   | { type: 'reply'; entryId: string; body: string; ambiguous: boolean }
   | { type: 'message'; entryId: string; body: string }
   | { type: 'messageGuests'; input: MessageGuestsRequest }
+  /** Brings entries that have one of these numbers into line with the stored opt-outs. */
+  | { type: 'syncOptOut'; phones: string[]; entryIds: string[] }
+  /** Sends the getting-close texts that are due. See `frontCheckFor`. */
+  | { type: 'checkFront'; welcomedIds: string[] }
   | { type: 'textLink'; entryId: string }
   | { type: 'report'; reports: DeliveryReport[] }
   | { type: 'retryText'; messageId: string }

@@ -1,10 +1,13 @@
 import { recordDelivery, retryText } from '../texts/delivery';
-import { receiveReply } from '../texts/inbox';
+import { followUpIfDue } from '../texts/followUp';
+import { checkFront, holdForQueuedEdits } from '../texts/gettingClose';
+import { receiveReply, syncOptOut } from '../texts/inbox';
 import { textLink } from '../texts/outbox';
+import { remindIfDue } from '../texts/reminders';
 import { messageGuest, messageGuests } from '../texts/staffMessages';
 import { act } from './actions';
 import { add } from './add';
-import { admitIfDue, isDue } from './bookings';
+import { admitIfDue } from './bookings';
 import { bulk, endDay } from './bulk';
 import type { Command, Outcome } from './commands';
 import { Draft } from './Draft';
@@ -20,10 +23,14 @@ import { liftWaiver } from './signing';
 import type { Changes, LineState, Occasion } from './state';
 
 function tick(draft: Draft): void {
-  const due = [...draft.state.entries.values()].filter(
-    (entry) => entry.locationId === draft.location.id && isDue(entry, draft.at),
+  const own = [...draft.state.entries.values()].filter(
+    (entry) => entry.locationId === draft.location.id,
   );
-  for (const { id } of due.sort(compareRank)) admitIfDue(draft, id);
+  for (const { id } of own.sort(compareRank)) {
+    admitIfDue(draft, id);
+    remindIfDue(draft, id);
+    followUpIfDue(draft, id);
+  }
 }
 
 function run(draft: Draft, command: Command): Outcome | void {
@@ -54,6 +61,10 @@ function run(draft: Draft, command: Command): Outcome | void {
       return messageGuest(draft, command.entryId, command.body);
     case 'messageGuests':
       return messageGuests(draft, command.input);
+    case 'syncOptOut':
+      return syncOptOut(draft, command);
+    case 'checkFront':
+      return checkFront(draft, command);
     case 'textLink':
       return textLink(draft, command.entryId);
     case 'report':
@@ -80,5 +91,6 @@ export function decide(
     entryIds: 'entryId' in command ? [command.entryId] : [],
   };
   accountForService(draft);
+  holdForQueuedEdits(draft);
   return { changes: draft.changes, outcome };
 }

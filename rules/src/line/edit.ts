@@ -8,7 +8,7 @@ import type { Draft } from './Draft';
 import { isAwaitingTurn } from './order';
 import { requireSignature, sign } from './signing';
 
-const DETAILS = ['name', 'phone', 'partySize', 'channel', 'notes'] as const;
+const DETAILS = ['name', 'phone', 'partySize', 'channel', 'notes', 'followUpOff'] as const;
 
 /** Returns whether any answer changed. Those that are not sent stay. */
 function mergeAnswers(draft: Draft, entry: Entry, input: EntryEdit): boolean {
@@ -38,9 +38,9 @@ export function edit(draft: Draft, id: string, input: EntryEdit): void {
   if (changed.length > 0) draft.audit(id, 'edit', { changed });
 
   const phoneChanged = details.includes('phone');
+  if (phoneChanged) draft.update(id, { optedOut: draft.hasOptedOut(wanted.phone ?? null) });
   // The old number may be a stranger's, and it was sent the link.
-  if (phoneChanged && entry.phone)
-    draft.update(id, { guestToken: draft.occasion.newSecret(), optedOut: false });
+  if (phoneChanged && entry.phone) draft.update(id, { guestToken: draft.occasion.newSecret() });
 
   const rescheduled =
     input.appointmentAt !== undefined && reschedule(draft, id, input.appointmentAt);

@@ -48,6 +48,7 @@ export function importGuests(
     putNewEntry(draft, guest, place, 'import');
     admitIfDue(draft, id);
     if (sendTexts) queueWelcome(draft, id);
+    else draft.update(id, { silent: true });
     done++;
   }
   return { entryIds: [], done };

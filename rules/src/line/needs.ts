@@ -10,6 +10,8 @@ export interface Needs {
   phones?: string[];
   /** Every live entry with the name and number of one of these. */
   people?: Pick<Entry, 'name' | 'phone'>[];
+  /** Whether these numbers have opted out. */
+  optOutsOf?: (string | null | undefined)[];
   /** Every entry with something due. */
   due?: boolean;
   /** Every live entry. */
@@ -30,11 +32,26 @@ export interface Needs {
 export function needsOf(command: Command): Needs {
   switch (command.type) {
     case 'add':
-      return { entryIds: command.input.id ? [command.input.id] : [] };
+      return {
+        entryIds: command.input.id ? [command.input.id] : [],
+        optOutsOf: [command.input.phone],
+      };
+    case 'edit':
+      return { entryIds: [command.entryId], optOutsOf: [command.input.phone] };
+    case 'syncOptOut':
+      return { entryIds: command.entryIds, optOutsOf: command.phones };
     case 'selfJoin':
-      return { phones: command.input.phone ? [command.input.phone] : [] };
+      return {
+        phones: command.input.phone ? [command.input.phone] : [],
+        optOutsOf: [command.input.phone],
+      };
     case 'import':
-      return { entryIds: command.guests.map(({ id }) => id), people: command.guests, alone: true };
+      return {
+        entryIds: command.guests.map(({ id }) => id),
+        people: command.guests,
+        optOutsOf: command.guests.map(({ phone }) => phone),
+        alone: true,
+      };
     case 'move': {
       const { afterId } = command.input;
       return {
@@ -63,6 +80,8 @@ export function needsOf(command: Command): Needs {
       return { messageIds: [command.messageId] };
     case 'tick':
       return { due: true };
+    case 'checkFront':
+      return {};
     default:
       return { entryIds: [command.entryId] };
   }

@@ -29,10 +29,10 @@ function isWithinHours({ hours, tz }: Schedule, now: Instant): boolean {
   );
 }
 
-/** If the clocks skip the opening time, the doors open on the next whole hour. */
-function openingInstant(date: string, opens: string, tz: string): Instant | null {
-  const nextHour = String(Number(opens.slice(0, 2)) + 1).padStart(2, '0');
-  return resolveTime(`${date}T${opens}`, tz) ?? resolveTime(`${date}T${nextHour}:00`, tz);
+/** A time that the clocks skip counts as the next whole hour. */
+export function clockInstant(date: string, time: string, tz: string): Instant | null {
+  const nextHour = String(Number(time.slice(0, 2)) + 1).padStart(2, '0');
+  return resolveTime(`${date}T${time}`, tz) ?? resolveTime(`${date}T${nextHour}:00`, tz);
 }
 
 /** When the next period of the opening hours starts. Null if there is none. */
@@ -43,7 +43,7 @@ export function nextOpening(location: Schedule, now: Instant): Instant | null {
   for (let days = 0; days <= 7; days++) {
     const date = plusDays(today, days);
     const [first] = periodsOn(date, hours)
-      .flatMap(({ opens }) => openingInstant(date, opens, tz) ?? [])
+      .flatMap(({ opens }) => clockInstant(date, opens, tz) ?? [])
       .filter((start) => start > now)
       .sort();
     if (first) return first;

@@ -17,6 +17,7 @@ export function previewCommand(
     entries,
     messages: new Map(),
     positions: new Map(),
+    optedOut: new Set<string>(),
     whole: true,
   };
   const { changes } = decide(state, command, {

@@ -24,12 +24,18 @@ function holdsPlaceToday(draft: Draft, entry: Entry): boolean {
   );
 }
 
+/** Every check-in form shows the consent line by its button. */
+function noteConsent(draft: Draft, id: string): void {
+  if (!draft.entry(id).consentAt) draft.update(id, { consentAt: draft.at });
+}
+
 /** Anyone can type a guest's name and phone, so this fills gaps and overwrites nothing. */
 function rejoin(draft: Draft, own: Entry, { fields, signature }: SelfJoin): Outcome {
   requireSignature(draft, signature);
   const answers = checkAnswers(draft.location.fields, fields);
   edit(draft, own.id, { fields: { ...answers, ...own.fields }, signature });
   if (!whyNot(own, 'arrive', draft.at)) takeAction(draft, own.id, 'arrive');
+  noteConsent(draft, own.id);
   textLink(draft, own.id);
   return { entryIds: [own.id], repeated: true };
 }
@@ -49,5 +55,7 @@ export function selfJoin(draft: Draft, input: SelfJoin, source: EntrySource): Ou
     throw fieldRefusal('phone', 'onePlacePerPhone');
   if (places.length >= LIMITS.placesPerPhone)
     throw fieldRefusal('phone', 'placesPerPhone', { max: LIMITS.placesPerPhone });
-  return { entryIds: [add(draft, input, source)] };
+  const id = add(draft, input, source);
+  noteConsent(draft, id);
+  return { entryIds: [id] };
 }

@@ -12,6 +12,8 @@ export interface LineState {
   messages: ReadonlyMap<string, Message>;
   /** The stored positions that were asked for. Not needed with the whole line. */
   positions: ReadonlyMap<string, number>;
+  /** Those of the numbers asked about that have replied STOP. */
+  optedOut: ReadonlySet<string>;
   /** Whether `entries` holds every live entry. */
   whole: boolean;
 }

@@ -22,6 +22,8 @@ export interface Tally {
   busy: { minutes: number; since: Instant | null };
   texts: { day: string; all: number; foreign: number };
   pace: Pace;
+  /** Getting-close texts wait until then, for the rest of a device's queued edits. */
+  closeCheckAt?: Instant;
   /** How far a running purge has come, and since when devices have not been told. */
   untoldPurge?: { through: Instant; since: Instant };
 }

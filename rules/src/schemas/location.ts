@@ -16,6 +16,7 @@ import {
   wholeNumber,
 } from './parts';
 import { quietHoursSchema, templatesSchema } from './texts';
+import { webhookFields } from './webhooks';
 
 const WEEK_MIN = 7 * 24 * 60;
 
@@ -63,6 +64,7 @@ export const locationEditSchema = yup.object({
   cap: wholeNumber(1, LIMITS.liveEntries).nullable(),
   displayTicketsOnly: flag(),
   retentionDays: retentionDays.nullable(),
+  ...webhookFields,
 });
 
 export const newLocationSchema = locationEditSchema.shape({

@@ -1,6 +1,7 @@
 import { ANONYMIZED_MESSAGE } from '../line/anonymize';
 import type { DeliveryReport } from '../line/commands';
 import type { Draft } from '../line/Draft';
+import { whyNotText } from '../line/moves';
 import { Refusal } from '../refusal';
 import type { Message, MessageFailure, MessageStatus } from '../types/message';
 import { admitText } from './outbox';
@@ -68,7 +69,8 @@ export function retryText(draft: Draft, messageId: string): string {
   const entry = draft.entry(message.entryId);
   if (message.status !== 'failed')
     throw new Refusal('conflict', 'nothingToRetry', { entryId: entry.id });
-  if (entry.phone === null) throw new Refusal('conflict', 'noPhone', { entryId: entry.id });
+  const problem = whyNotText(entry);
+  if (problem) throw new Refusal('conflict', problem.code, { entryId: entry.id });
   updateMessage(draft, message, { ...admitText(draft, entry), providerId: null });
   return entry.id;
 }

@@ -2,7 +2,7 @@ import { takeAction } from '../line/actions';
 import type { CommandOf } from '../line/commands';
 import type { Draft } from '../line/Draft';
 import { whyNot } from '../line/moves';
-import type { EntryAction } from '../types/entry';
+import type { Entry, EntryAction } from '../types/entry';
 import { appendMessage, queueTemplate } from './outbox';
 import { readReply, type ReplyMeaning } from './replies';
 
@@ -16,6 +16,32 @@ const RESPONSES: Partial<Record<ReplyMeaning, { action: EntryAction; notice?: st
   cancelQuietly: { action: 'cancel' },
 };
 
+const STARTED = '{business}: You will get our texts again. Reply STOP to opt out.';
+const HELP =
+  '{business}: We text you about your visit. Details: {link} Reply C to leave, STOP to opt out, or write to our staff here.';
+
+/** Returns whether that settles it. Any other reply is for a person to read. */
+function respond(draft: Draft, entry: Entry, meaning: ReplyMeaning, ambiguous: boolean): boolean {
+  const { id, optedOut } = entry;
+  if (meaning === 'stop') {
+    draft.update(id, { optedOut: true });
+    return true;
+  }
+  if (meaning === 'start' && optedOut) {
+    draft.update(id, { optedOut: false });
+    queueTemplate(draft, id, 'notice', STARTED);
+    return true;
+  }
+  if (meaning === 'help' && !optedOut) queueTemplate(draft, id, 'notice', HELP);
+
+  const { action, notice } = RESPONSES[meaning] ?? {};
+  if (!action || (ambiguous && action === 'cancel') || whyNot(entry, action, draft.at))
+    return false;
+  takeAction(draft, id, action);
+  if (notice && !optedOut) queueTemplate(draft, id, 'notice', notice);
+  return true;
+}
+
 export function receiveReply(draft: Draft, { entryId, body, ambiguous }: CommandOf<'reply'>): void {
   const entry = draft.entry(entryId);
   if (entry.anonymized) return;
@@ -27,16 +53,15 @@ export function receiveReply(draft: Draft, { entryId, body, ambiguous }: Command
     failure: null,
   });
 
-  const response = RESPONSES[readReply(body)];
-  if (
-    !response ||
-    (ambiguous && response.action === 'cancel') ||
-    whyNot(entry, response.action, draft.at)
-  ) {
-    // Whatever changed nothing is for a person to read.
+  if (!respond(draft, entry, readReply(body), ambiguous))
     draft.update(entryId, { unreadReplies: entry.unreadReplies + 1 });
-    return;
+}
+
+export function syncOptOut(draft: Draft, { phones, entryIds }: CommandOf<'syncOptOut'>): void {
+  for (const id of entryIds) {
+    const entry = draft.find(id);
+    if (!entry?.phone || !phones.includes(entry.phone)) continue;
+    const optedOut = draft.hasOptedOut(entry.phone);
+    if (optedOut !== entry.optedOut) draft.update(id, { optedOut });
   }
-  takeAction(draft, entryId, response.action);
-  if (response.notice) queueTemplate(draft, entryId, 'notice', response.notice);
 }

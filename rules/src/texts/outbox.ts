@@ -11,8 +11,9 @@ const LINK_TEXT = '{business}: Hi {name}, see or give up your place here: {link}
 
 const SELF_SOURCES: readonly Entry['source'][] = ['qr', 'link', 'kiosk'];
 
-/** Counts a text against the day's limits, or fails it at once if it is over one. */
+/** Counts a text against the day's limits, or fails it at once if it may not go. */
 export function admitText(draft: Draft, entry: Entry): Pick<Message, 'status' | 'failure'> {
+  if (entry.optedOut) return { status: 'failed', failure: 'optedOut' };
   const day = draft.today;
   const sent = draft.tally.texts.day === day ? draft.tally.texts : { all: 0, foreign: 0 };
   const foreign =
@@ -55,6 +56,7 @@ export function queueTemplate(
 ): void {
   const entry = draft.entry(entryId);
   if (entry.phone === null) return;
+  if (entry.silent) draft.update(entryId, { silent: false });
   draft.changes.unworded.push(
     appendMessage(draft, entry, {
       direction: 'out',
@@ -67,6 +69,15 @@ export function queueTemplate(
 
 export function queueText(draft: Draft, entryId: string, kind: TemplateKind): void {
   queueTemplate(draft, entryId, kind, draft.location.templates[kind] ?? DEFAULT_TEMPLATES[kind]);
+}
+
+/** Whether the texts that nobody asked for go to this guest: getting close, reminder, follow-up. */
+export function getsAutomaticTexts({ phone, optedOut, silent }: Entry): boolean {
+  return phone !== null && !optedOut && !silent;
+}
+
+export function isWelcome({ kind }: Message): boolean {
+  return kind === 'join' || kind === 'booking';
 }
 
 /** Tells a guest, or their new number, where they stand. */

@@ -21,3 +21,9 @@ export function readReply(body: string): ReplyMeaning {
   const word = /^[\u00A1"'\u2018\u201C]*([A-Z1]+)\p{P}*$/u.exec(text)?.[1] ?? '';
   return WORDS.find(([, words]) => words.includes(word))?.[0] ?? 'unknown';
 }
+
+/** True for STOP, false for START, and null for any other reply. */
+export function readOptOut(body: string): boolean | null {
+  const meaning = readReply(body);
+  return meaning === 'stop' || meaning === 'start' ? meaning === 'stop' : null;
+}

@@ -44,9 +44,9 @@ export interface EntryBookkeeping {
   serviceMin?: number | null;
   lastMessageId?: string | null;
   linkTextedAt?: Instant | null;
-  /** Gets no getting-close text unless staff send it. */
-  closeOff?: boolean;
-  /** Imported without texts. Nothing is sent by itself until staff have texted the guest. */
+  /** Where the guest stood when their join or booking text was worded. */
+  toldPosition?: number | null;
+  /** Imported without texts. Nothing is sent by itself until the guest has had some other text. */
   silent?: boolean;
   remindAt?: Instant | null;
   reminded?: boolean;

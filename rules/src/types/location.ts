@@ -60,7 +60,7 @@ export interface LocationSettings {
   followupDelayMin: number | null;
   /** Minutes from the reminder to its appointment. Null is off. */
   reminderBeforeMin: number | null;
-  /** Follow-ups and reminders wait until these are over. */
+  /** Follow-ups and reminders keep out of these. */
   quietHours: QuietHours | null;
   joinsPerAddress: number;
   onePlacePerPhone: boolean;

@@ -9,6 +9,7 @@ import { Note } from '../page/Note';
 import { fill, type Words } from '../page/words';
 import { WaiverField } from '../waiver/WaiverField';
 import { answerName } from './answers';
+import { ChannelField } from './ChannelField';
 import { CustomField } from './CustomField';
 import { wordDistance } from './distances';
 
@@ -31,6 +32,7 @@ function labelsOf({ join, waiver }: Words, location: Location): Record<string, s
   return {
     name: join.name,
     phone: join.phone,
+    ...(location.whatsappEnabled && { channel: join.channel }),
     partySize: join.partySize,
     ...Object.fromEntries(liveFields(location).map(({ id, label }) => [answerName(id), label])),
     ...(location.waiverText && { signature: waiver.signature }),
@@ -86,6 +88,7 @@ export function JoinForm({ words, location, formKey, sent, errors }: JoinFormPro
         hint={fill(join.phoneHint, { country: countryName, code: callingCode(country) })}
         input={{ type: 'tel', autocomplete: 'tel' }}
       />
+      {location.whatsappEnabled && <ChannelField {...field('channel')} words={join} />}
       <InputField
         {...field('partySize')}
         label={join.partySize}

@@ -38,14 +38,15 @@ export async function recallVisit(
 ): Promise<SentForm | undefined> {
   const token: unknown = request.cookies[COOKIE];
   if (!isLinkToken(token)) return undefined;
-  const [visit] = await db.rows<Pick<Entry, 'name' | 'phone' | 'fields'>>(
-    'SELECT name, phone, fields FROM entries WHERE guest_token = $1 AND location_id = $2',
+  const [visit] = await db.rows<Pick<Entry, 'name' | 'phone' | 'channel' | 'fields'>>(
+    'SELECT name, phone, channel, fields FROM entries WHERE guest_token = $1 AND location_id = $2',
     [token, location.id],
   );
   return (
     visit && {
       name: visit.name,
       phone: visit.phone && formatPhone(visit.phone, location.country),
+      channel: visit.channel,
       ...answersToForm(reusableAnswers(location, visit.fields)),
     }
   );

@@ -102,6 +102,29 @@ select + .icon {
   height: 24px;
   accent-color: var(--button);
 }
+.choices {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+.choices .tick {
+  flex: 1;
+  gap: 8px;
+  min-height: 48px;
+  padding-inline: 12px;
+  border: 1px solid var(--input-border);
+  border-radius: 10px;
+  white-space: nowrap;
+}
+.choices input {
+  width: 20px;
+  height: 20px;
+}
+.choices .tick:has(:checked) {
+  border-color: var(--brand);
+  background: var(--brand-tint);
+  color: var(--brand);
+}
 .remembered {
   align-items: center;
   justify-content: space-between;

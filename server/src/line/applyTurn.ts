@@ -2,10 +2,12 @@ import type { Batch } from '@turnlark/rules/line/Batch';
 import type { Outcome } from '@turnlark/rules/line/commands';
 import { WholeLineNeeded } from '@turnlark/rules/line/state';
 import { Refusal } from '@turnlark/rules/refusal';
+import { frontCheckFor } from '@turnlark/rules/texts/gettingClose';
 import type { Entry, EntryView, Instant } from '@turnlark/rules/types/entry';
 import type { Transaction } from 'sequelize';
 import { v7 } from 'uuid';
 import { randomToken } from '../randomToken';
+import { loadFront } from './front';
 import { loadWholeLine, relearnPace } from './load';
 import { isBehindStoredLine, positionsAfter, rankShifts } from './positions';
 import { presentEntry } from './present';
@@ -33,7 +35,7 @@ export interface AppliedTurn {
 async function applyRequest(
   { db, transaction, now }: Sitting,
   batch: Batch,
-  { command, actor }: WriteRequest,
+  { command, actor }: Pick<WriteRequest, 'command' | 'actor'>,
 ): Promise<Outcome> {
   const occasion = {
     now,
@@ -87,6 +89,12 @@ export async function applyTurn(sitting: Sitting, turn: LockedTurn): Promise<App
       if (!(error instanceof Refusal)) throw error;
       outcomes.push(error);
     }
+  }
+
+  const frontCheck = frontCheckFor(batch, sitting.now);
+  if (frontCheck) {
+    await loadFront(db, transaction, batch);
+    await applyRequest(sitting, batch, { command: frontCheck, actor: 'system' });
   }
 
   await relearnPace(db, transaction, batch);

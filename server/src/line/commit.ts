@@ -3,6 +3,7 @@ import { needsOf } from '@turnlark/rules/line/needs';
 import { emptyTally } from '@turnlark/rules/line/tally';
 import { toInstant } from '@turnlark/rules/time';
 import type { Transaction } from 'sequelize';
+import { loadOptOuts } from '../texts/optOuts';
 import { applyTurn, type AppliedTurn } from './applyTurn';
 import { loadNeeds, lockLocations } from './load';
 import { openReceipts } from './receipts';
@@ -42,6 +43,7 @@ export async function runTurns(
     return [{ locationId, requests, batch, needs, storedRevision: row.revision }];
   });
   await loadNeeds(db, transaction, locked, now);
+  await loadOptOuts(context, transaction, locked);
 
   const sitting = { ...context, transaction, receipts, now };
   const results = new Map<string, AppliedTurn>();

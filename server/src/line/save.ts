@@ -4,6 +4,7 @@ import type { Database } from '../db/database';
 import type { Receipt } from '../db/models/line';
 import { Statement } from '../db/Statement';
 import { eraseTraces } from '../privacy/traces';
+import { queueWebhooksSteps } from '../webhooks/outbox';
 import type { AppliedTurn } from './applyTurn';
 import { recordVisitsSql, refreshGuests } from './guests';
 
@@ -13,6 +14,12 @@ function created<Row>(changes: Change<Row>[]): Row[] {
 
 function updated<Row>(changes: Change<Row>[]): Row[] {
   return changes.filter((change) => change.before).map((change) => change.after);
+}
+
+function changesLocation({ batch, commit }: AppliedTurn): boolean {
+  return (
+    commit.events.length > 0 || batch.changes.tally.closeCheckAt !== batch.storedTally.closeCheckAt
+  );
 }
 
 /** Stores a whole transaction's changes in one statement, made of only the parts it needs. */
@@ -60,7 +67,8 @@ export async function saveTurns(
       SELECT * FROM json_to_recordset(${rows}) AS sent("entryId" uuid, "waiverText" text, signature jsonb))`,
   );
   step(newReceipts, (rows) => `new_receipts AS (${receipts.insert(rows)})`);
-  if (steps.length === 0 && turns.every(({ commit }) => commit.events.length === 0)) return;
+  steps.push(...queueWebhooksSteps(sql, turns));
+  if (steps.length === 0 && !turns.some(changesLocation)) return;
 
   const lines = turns.map(({ batch, commit }) => ({
     id: commit.locationId,

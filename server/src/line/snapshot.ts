@@ -9,7 +9,7 @@ const NOT_LISTED: (keyof EntryBookkeeping)[] = [
   'serviceMin',
   'lastMessageId',
   'linkTextedAt',
-  'closeOff',
+  'toldPosition',
   'silent',
   'remindAt',
   'reminded',

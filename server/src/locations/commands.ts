@@ -6,6 +6,7 @@ import type { RouteInput } from '@turnlark/rules/routes/table';
 import { replacingAllTemplates } from '@turnlark/rules/texts/templates';
 import type { Instant } from '@turnlark/rules/types/entry';
 import type { FieldDraft, LocationEdit, TemplateEdit } from '@turnlark/rules/types/location';
+import type { WebhookEdit } from '@turnlark/rules/types/webhooks';
 import type { Transaction } from 'sequelize';
 import { v7 } from 'uuid';
 import type { Database } from '../db/database';
@@ -66,6 +67,20 @@ async function saveTemplates(
   );
 }
 
+/** The next tick then plans each one's reminder afresh. */
+async function wakeBookings(
+  db: Database,
+  transaction: Transaction,
+  locationId: string,
+  now: Instant,
+): Promise<void> {
+  await db.rows(
+    'UPDATE entries SET remind_at = $2 WHERE location_id = $1 AND appointment_at > $2 AND NOT reminded AND NOT anonymized',
+    [locationId, now],
+    transaction,
+  );
+}
+
 /** `changedAt` is null for a new location, whose form no device has shown yet. */
 export async function editLocation(
   db: Database,
@@ -76,7 +91,12 @@ export async function editLocation(
 ): Promise<{ id: string }> {
   const location = await lockLocation(db, transaction, id);
   checkLocation(location.set(columns));
+  const movesReminders = (['reminderBeforeMin', 'quietHours', 'tz'] as const).some((name) =>
+    location.changed(name),
+  );
   await location.save({ transaction });
+  if (changedAt && movesReminders && location.reminderBeforeMin)
+    await wakeBookings(db, transaction, id, changedAt);
   if (fields) await saveFields(db, transaction, id, fields, changedAt);
   if (templates) await saveTemplates(db, transaction, id, templates);
   if (fields || templates) await refreshCopies(db, transaction, id);
@@ -88,7 +108,7 @@ export async function addLocation(
   db: Database,
   transaction: Transaction,
   accountId: string,
-  { id = v7(), preset, ...chosen }: RouteInput<'createLocation'>,
+  { id = v7(), preset, ...chosen }: Omit<RouteInput<'createLocation'>, keyof WebhookEdit>,
 ): Promise<{ id: string }> {
   const links = {
     publicSlug: randomToken(SLUG_LENGTH),

@@ -3,6 +3,7 @@ import { Refusal } from '@turnlark/rules/refusal';
 import type { locationRoutes } from '@turnlark/rules/routes/locations';
 import { toInstant } from '@turnlark/rules/time';
 import type { Handlers } from '../http/handlers';
+import { editWebhook } from '../webhooks/commands';
 import { archiveLocation, unarchiveLocation } from './archive';
 import { addLocation } from './commands';
 import { listLocations, summarizeLocations } from './queries';
@@ -16,11 +17,19 @@ export const locationHandlers: Handlers<typeof locationRoutes> = {
     locations: await summarizeLocations(db, member),
   }),
   createLocation: (context, request) =>
-    writeLocationList(context, request, (transaction) =>
-      addLocation(context.db, transaction, request.member.accountId, request.input),
-    ),
+    writeLocationList(context, request, async (transaction) => {
+      const { webhookUrl, webhookSecret, ...settings } = request.input;
+      const added = await addLocation(context.db, transaction, request.member.accountId, settings);
+      await editWebhook(context, transaction, added.id, { webhookUrl, webhookSecret });
+      return added;
+    }),
   updateLocation: (context, request) => {
-    if (!can(request.member.role, permissionToEdit(request.input)))
+    const { member, input } = request;
+    const editsWebhook = input.webhookUrl !== undefined || input.webhookSecret !== undefined;
+    if (
+      !can(member.role, permissionToEdit(input)) ||
+      (editsWebhook && !can(member.role, 'manageIntegrations'))
+    )
       throw new Refusal('forbidden', 'forbidden');
     return changeLocation(context, request);
   },

@@ -1,10 +1,12 @@
 import { toInstant } from '@turnlark/rules/time';
 import type { Member } from '@turnlark/rules/types/account';
 import type { LocationEdit, LocationView } from '@turnlark/rules/types/location';
+import type { WebhookEdit } from '@turnlark/rules/types/webhooks';
 import type { Transaction } from 'sequelize';
 import type { ServerContext } from '../context';
 import { writeOnce } from '../http/writeOnce';
 import { liftRemovedWaiver } from '../waivers/commands';
+import { editWebhook } from '../webhooks/commands';
 import { editLocation } from './commands';
 import { readLocation } from './queries';
 
@@ -45,15 +47,13 @@ export async function writeLocationList(
 
 export function changeLocation(
   context: ServerContext,
-  request: LocationWrite & { id: string; input: LocationEdit },
+  request: LocationWrite & { id: string; input: LocationEdit & WebhookEdit },
 ): Promise<LocationView> {
-  return writeLocation(context, request, (transaction) =>
-    editLocation(
-      context.db,
-      transaction,
-      request.id,
-      request.input,
-      toInstant(context.parts.clock()),
-    ),
-  );
+  const { id, input } = request;
+  const { webhookUrl, webhookSecret, ...edit } = input;
+  return writeLocation(context, request, async (transaction) => {
+    await editLocation(context.db, transaction, id, edit, toInstant(context.parts.clock()));
+    await editWebhook(context, transaction, id, { webhookUrl, webhookSecret });
+    return { id };
+  });
 }

@@ -5,6 +5,7 @@ import type { Transaction } from 'sequelize';
 import type { Database } from '../db/database';
 import type { Receipt } from '../db/models/line';
 import { Statement } from '../db/Statement';
+import { eraseWebhooksSql } from '../webhooks/outbox';
 
 function assignments(db: Database, sql: Statement, patch: Partial<Message>): string {
   const columns = db.Message.getAttributes();
@@ -37,6 +38,7 @@ export async function eraseTraces(
      WHERE entry_id = ${theirs}`,
     `DELETE FROM early_statuses WHERE provider_id IN (SELECT provider_id FROM messages WHERE entry_id = ${theirs})`,
     `DELETE FROM signatures WHERE entry_id = ${theirs}`,
+    eraseWebhooksSql(theirs),
     // A draw's receipt and this command's own are hashes of no details, and their retries need them.
     `DELETE FROM receipts WHERE (outcome->'entryIds'->>0)::uuid = ${theirs}
        AND outcome->'poolSize' IS NULL AND key <> ALL(${sql.bind(ownReceipts.map(({ key }) => key))}::text[])`,

@@ -1,4 +1,5 @@
 import type { Inbound } from '@turnlark/rules/schemas/gateway';
+import { readOptOut } from '@turnlark/rules/texts/replies';
 import { routeReply, type ReplyCandidate } from '@turnlark/rules/texts/routing';
 import { senderSpellings } from '@turnlark/rules/texts/senders';
 import type { Transaction } from 'sequelize';
@@ -6,6 +7,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { isoText } from '../db/rawTable';
 import { keyedHash } from '../hashing';
+import { spreadOptOut, storeOptOut } from './optOuts';
 
 interface Candidate extends ReplyCandidate {
   locationId: string;
@@ -28,7 +30,7 @@ async function findCandidates(db: Database, spellings: string[]): Promise<Candid
 }
 
 /** A simultaneous copy waits here for the first to commit, and is then undone by the throw. */
-async function markSeen(db: Database, key: string, transaction?: Transaction): Promise<void> {
+async function markSeen(db: Database, key: string, transaction: Transaction): Promise<void> {
   const added = await db.rows(
     'INSERT INTO seen_replies (key) VALUES ($1) ON CONFLICT DO NOTHING RETURNING key',
     [key],
@@ -37,24 +39,24 @@ async function markSeen(db: Database, key: string, transaction?: Transaction): P
   if (added.length === 0) throw new AlreadySeen();
 }
 
-async function storeReply(
-  { db, line, settings }: ServerContext,
-  { from, body, id }: Inbound,
-): Promise<void> {
+async function storeReply(context: ServerContext, { from, body, id }: Inbound): Promise<void> {
+  const { db, line, settings } = context;
   const spellings = senderSpellings(from);
   const route = routeReply(await findCandidates(db, spellings), body);
-  // Not a line's own receipt: a second copy may match an entry at another location.
-  const countOnce = id
-    ? (transaction?: Transaction): Promise<void> =>
-        markSeen(db, keyedHash(settings, `reply ${spellings.at(-1)} ${id}`), transaction)
-    : undefined;
-  if (!route) return countOnce?.();
+  const optedOut = readOptOut(body);
+  const remember = async (transaction: Transaction): Promise<void> => {
+    // Not a line's own receipt: a second copy may match an entry at another location.
+    if (id) await markSeen(db, keyedHash(settings, `reply ${spellings.at(-1)} ${id}`), transaction);
+    if (optedOut !== null) await storeOptOut(context, transaction, from, optedOut);
+  };
+  const alongside = id || optedOut !== null ? remember : undefined;
+  if (!route) return alongside && db.sequelize.transaction(alongside);
 
   await line.write({
     locationId: route.entry.locationId,
     command: { type: 'reply', entryId: route.entry.id, body, ambiguous: route.ambiguous },
     actor: 'guest',
-    alongside: countOnce,
+    alongside,
   });
   await Promise.all(
     route.links.map(({ id: entryId, locationId }) =>
@@ -64,11 +66,14 @@ async function storeReply(
 }
 
 export async function receiveInbound(context: ServerContext, inbound: Inbound): Promise<void> {
+  if (senderSpellings(inbound.from).length === 0) return;
   try {
     await storeReply(context, inbound);
   } catch (error) {
     if (!(error instanceof AlreadySeen)) throw error;
   }
+  // Also for a repeated callback, whose first try may have been cut off here.
+  if (readOptOut(inbound.body) !== null) await spreadOptOut(context, inbound.from);
 }
 
 export async function forgetOldReplies(db: Database): Promise<void> {

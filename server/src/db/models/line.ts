@@ -65,7 +65,7 @@ export function defineLineModels(sequelize: Sequelize): LineModels {
       unreadReplies: INTEGER,
       linkTextedAt: DATE,
       closeSentAt: DATE,
-      closeOff: BOOLEAN,
+      toldPosition: INTEGER,
       silent: BOOLEAN,
       remindAt: DATE,
       reminded: BOOLEAN,
