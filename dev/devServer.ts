@@ -23,7 +23,7 @@ import { PHONE_PATH } from './phone/types';
 import { callBack } from './standIns/callbacks';
 import { createRecordingGateway } from './standIns/gateway';
 import { createRecordingMailer } from './standIns/mailer';
-import { createRecordingNotifier } from './standIns/notifier';
+import { createLoggingNotifier } from './standIns/notifier';
 
 const DELIVERY_MS = 800;
 const REFRESH_MS = 30 * MINUTE_MS;
@@ -65,7 +65,7 @@ function standIns(
         .catch(() => undefined);
     }),
     mailer: createRecordingMailer((mail) => handset.addMail(mail)),
-    notifier: createRecordingNotifier(),
+    notifier: createLoggingNotifier(console.log),
   };
 }
 

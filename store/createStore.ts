@@ -1,14 +1,18 @@
 import { combineReducers, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, REHYDRATE, persistReducer, persistStore } from 'redux-persist';
 import type { ListableStorage } from '@/services/storage/types';
+import { alertsSlice, type AlertsState } from './alertsSlice';
 import { deviceSlice, type DeviceState } from './deviceSlice';
+import { draftsSlice, type DraftsState } from './draftsSlice';
 import { createEditRows } from './editRows';
 import { editsSlice, type EditsState } from './editsSlice';
 import { refusedSlice, type RefusedState } from './refusedSlice';
 import { sessionSlice, type SessionState } from './sessionSlice';
 
 export interface RootState {
+  alerts: AlertsState;
   device: DeviceState;
+  drafts: DraftsState;
   edits: EditsState;
   refused: RefusedState;
   session: SessionState;
@@ -42,6 +46,8 @@ export function createStore(storage: ListableStorage, onEditNotStored: () => voi
       refusedSlice.reducer,
     ),
     session: sessionSlice.reducer,
+    alerts: alertsSlice.reducer,
+    drafts: draftsSlice.reducer,
   });
   const store = configureStore({
     reducer,

@@ -1,22 +1,8 @@
 import type { DeviceNotifier } from '../../server/src/parts';
 
-export interface DeviceNotice {
-  userId: string;
-  title: string;
-  body: string;
-}
-
-export interface RecordingNotifier extends DeviceNotifier {
-  sent: DeviceNotice[];
-}
-
-/** Keeps every notice meant for a staff device in `sent`. */
-export function createRecordingNotifier(): RecordingNotifier {
-  const sent: DeviceNotice[] = [];
+/** Writes a line for each alert. Its body names guests, and so stays out of the log. */
+export function createLoggingNotifier(write: (line: string) => void): DeviceNotifier {
   return {
-    sent,
-    async notifyDevice(userId, title, body) {
-      sent.push({ userId, title, body });
-    },
+    notifyDevice: async (userId, title) => write(`Alert for member ${userId}: ${title}`),
   };
 }

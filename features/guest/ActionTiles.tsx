@@ -3,6 +3,7 @@ import type { Entry } from '@turnlark/rules/types/entry';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import CheckDoubleLine from 'react-native-remix-icon/src/icons/CheckDoubleLine';
 import MoreLine from 'react-native-remix-icon/src/icons/MoreLine';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type Glyph } from '@/components/ui/Icon';
@@ -11,8 +12,9 @@ import { useIsOnline } from '@/features/sync/useIsOnline';
 import { useServerNow } from '@/features/sync/useServerNow';
 import type { Tone } from '@/theme/colors';
 import { themedStyles } from '@/theme/themedStyles';
+import { useIsWide } from '@/theme/useIsWide';
 import { useTheme } from '@/theme/useTheme';
-import { HOST_ACTIONS, offeredActions, type HostAction } from './hostActions';
+import { HOST_ACTIONS, isSpent, offeredActions, type HostAction } from './hostActions';
 import { MoreSheet } from './MoreSheet';
 import { useSettling } from './useSettling';
 import { useTakeAction } from './useTakeAction';
@@ -27,6 +29,7 @@ export function ActionTiles({ entry, guestUrl }: Props): ReactElement {
   const { t } = useTranslation('guest');
   const now = useServerNow();
   const isOnline = useIsOnline();
+  const isWide = useIsWide();
   const takeAction = useTakeAction();
   const [justTaken, settle] = useSettling<HostAction>();
   const [showsMore, setShowsMore] = useState(false);
@@ -38,14 +41,14 @@ export function ActionTiles({ entry, guestUrl }: Props): ReactElement {
   }
 
   return (
-    <View style={[styles.tiles, justTaken && styles.settling]}>
+    <View style={[styles.tiles, isWide && styles.roomy, justTaken && styles.settling]}>
       {offeredActions(entry, now).map((action) => (
         <Tile
           key={action}
-          icon={HOST_ACTIONS[action].icon}
+          icon={isSpent(entry, action, now) ? CheckDoubleLine : HOST_ACTIONS[action].icon}
           tone={HOST_ACTIONS[action].tone}
           label={t(`action.${action}`)}
-          disabled={textsGuest(action) && !isOnline}
+          disabled={(textsGuest(action) && !isOnline) || isSpent(entry, action, now)}
           onPress={() => take(action)}
         />
       ))}
@@ -89,14 +92,14 @@ function Tile({ icon, tone, label, ...press }: TileProps): ReactElement {
 }
 
 const useStyles = themedStyles(({ radius, space }) => ({
-  tiles: { flexDirection: 'row', gap: space.sm },
+  tiles: { flexDirection: 'row', gap: space.xs },
+  roomy: { gap: space.sm },
   settling: { pointerEvents: 'box-only' },
   tile: {
     flex: 1,
     minHeight: 70,
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: 2,
     paddingTop: 14,
     paddingBottom: space.sm,
     borderRadius: radius.row,

@@ -4,6 +4,7 @@ import type { Entry, EntryStatus, Instant } from '@turnlark/rules/types/entry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import CalendarLine from 'react-native-remix-icon/src/icons/CalendarLine';
+import ChatOffLine from 'react-native-remix-icon/src/icons/ChatOffLine';
 import DiceLine from 'react-native-remix-icon/src/icons/DiceLine';
 import { Badge } from '@/components/ui/Badge';
 import { useServerNow } from '@/features/sync/useServerNow';
@@ -41,7 +42,7 @@ export function EntryBadges({ entry }: { entry: Entry }): ReactElement {
   const hasNews =
     hasExtraTime ||
     status === 'late' ||
-    (entry.picked && !ended) ||
+    ((entry.picked || entry.optedOut) && !ended) ||
     (mustSign && status !== 'booked');
   const isStatusLast = status === 'booked' ? mustSign : hasNews && status === 'waiting';
   const statusBadge = <Badge tone={TONES[status]} label={t(`status.${status}`)} />;
@@ -55,6 +56,7 @@ export function EntryBadges({ entry }: { entry: Entry }): ReactElement {
       {!hasNews && kindBadge}
       {!isStatusLast && statusBadge}
       {ended && <Badge label={localTime(ended)} />}
+      {entry.optedOut && <Badge tone="warning" icon={ChatOffLine} label={t('optedOut')} />}
       {mustSign && <Badge tone="warning" label={t('fields:waiver.pending')} />}
       {hasExtraTime && (
         <Badge tone="warning" label={t('extraTime', { minutes: entry.extraTimeMin })} />

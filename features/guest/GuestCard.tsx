@@ -1,5 +1,4 @@
 import { formatPhone } from '@turnlark/rules/phones';
-import type { Entry } from '@turnlark/rules/types/entry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +14,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Answers } from '@/features/fields/Answers';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
+import type { LoadedEntry } from '@/features/sync/useEntry';
 import { themedStyles } from '@/theme/themedStyles';
 import { ActionTiles } from './ActionTiles';
 import { EntryBadges } from './EntryBadges';
@@ -25,15 +25,9 @@ import { QuoteFacts } from './QuoteFacts';
 import { RankCircle } from './RankCircle';
 import { useTimeWaited } from './useTimeWaited';
 
-interface Props {
-  entry: Entry;
-  position: number | null;
-  isPending: boolean;
-  guestUrl: string | null;
-}
-
 /** Who the guest is, where they stand, and what can be done next. */
-export function GuestCard({ entry, position, isPending, guestUrl }: Props): ReactElement {
+export function GuestCard({ guest }: { guest: LoadedEntry }): ReactElement {
+  const { entry, position, isPending, guestUrl } = guest;
   const styles = useStyles();
   const { t } = useTranslation('guest');
   const { country, fields } = useCurrentLocation();
@@ -50,7 +44,6 @@ export function GuestCard({ entry, position, isPending, guestUrl }: Props): Reac
           <View style={styles.badges}>
             <EntryBadges entry={entry} />
             {entry.anonymized && <Badge icon={EraserLine} label={t('anonymized')} />}
-            {entry.optedOut && <Badge tone="warning" label={t('optedOut')} />}
             {isPending && <PendingMark />}
           </View>
         </View>

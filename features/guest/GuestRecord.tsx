@@ -1,41 +1,66 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
-import type { ShownEntry } from '@/features/sync/useEntry';
+import type { LoadedEntry } from '@/features/sync/useEntry';
 import { WaiverRecord } from '@/features/waiver/WaiverRecord';
 import { themedStyles } from '@/theme/themedStyles';
 import { NotLoaded } from './NotLoaded';
+import { ReplyBox } from './ReplyBox';
 import { Thread } from './Thread';
 import { Timeline } from './Timeline';
+import type { RecordTabs } from './useRecordTabs';
 
-const TABS = ['messages', 'history', 'waiver'] as const;
-type Tab = (typeof TABS)[number];
+interface Props {
+  guest: LoadedEntry;
+  tabs: RecordTabs;
+  /** The thread scrolls inside the card, above its reply box. */
+  holdsReplyBox?: boolean;
+}
 
-export function GuestRecord({ guest }: { guest: ShownEntry }): ReactElement {
+export function GuestRecord({ guest, tabs, holdsReplyBox }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('guest', { keyPrefix: 'record' });
-  const [chosen, setChosen] = useState<Tab>('messages');
-  const { entry, isPending, messages, history } = guest;
-  const tabs = TABS.filter(
-    (name) => name !== 'waiver' || entry?.waiverPending || entry?.waiverSignedAt,
-  );
-  const tab = tabs.includes(chosen) ? chosen : 'messages';
-  const options = tabs.map((value) => ({ value, label: t(value) }));
+  const scroller = useRef<ScrollView>(null);
+  const options = tabs.offered.map((value) => ({ value, label: t(value) }));
+  const content = <TabContent guest={guest} tabs={tabs} />;
   return (
-    <Card style={styles.card}>
-      <ChipRow label={t('label')} options={options} value={tab} onChange={setChosen} />
-      {entry && tab === 'waiver' ? (
-        <WaiverRecord entry={entry} isPending={isPending} />
-      ) : !entry || !messages || !history ? (
-        <NotLoaded state={guest} />
-      ) : tab === 'messages' ? (
-        <Thread entry={entry} messages={messages} />
+    <Card style={styles.grow}>
+      <ChipRow label={t('label')} options={options} value={tabs.shown} onChange={tabs.show} />
+      {holdsReplyBox && tabs.hasReplyBox ? (
+        <>
+          <ScrollView
+            ref={scroller}
+            tabIndex={0}
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            onLayout={() => scroller.current?.scrollToEnd({ animated: false })}
+            onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+            style={styles.scroller}
+            contentContainerStyle={styles.grow}
+          >
+            {content}
+          </ScrollView>
+          <ReplyBox entry={guest.entry} />
+        </>
       ) : (
-        <Timeline history={history} />
+        content
       )}
     </Card>
   );
 }
 
-const useStyles = themedStyles(() => ({ card: { flexGrow: 1 } }));
+function TabContent({ guest, tabs }: Props): ReactElement {
+  const { entry, isPending, messages, history, consentAt } = guest;
+  if (tabs.shown === 'waiver') return <WaiverRecord entry={entry} isPending={isPending} />;
+  if (!messages || !history) return <NotLoaded state={guest} />;
+  if (tabs.shown === 'history') return <Timeline history={history} />;
+  return <Thread entry={entry} messages={messages} consentAt={consentAt} />;
+}
+
+const useStyles = themedStyles(() => ({
+  grow: { flexGrow: 1 },
+  // The least it gets. It takes all the room that the pane has left.
+  scroller: { height: 120 },
+}));

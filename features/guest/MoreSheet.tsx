@@ -21,6 +21,7 @@ import { useLineActions } from '@/features/sync/useLineActions';
 import { useServerNow } from '@/features/sync/useServerNow';
 import type { Tone } from '@/theme/colors';
 import { themedStyles } from '@/theme/themedStyles';
+import { FollowUpSwitch } from './FollowUpSwitch';
 import { guestName } from './guestName';
 import { furtherActions, HOST_ACTIONS, type HostAction } from './hostActions';
 
@@ -86,6 +87,7 @@ export function MoreSheet({ entry, guestUrl, onAction, onClose }: Props): ReactE
           item(t('action.toBack'), SkipDownLine, () => moveBehind(lastId))}
         {guestUrl !== null && item(t('action.copyLink'), FileCopyLine, () => void copy(guestUrl))}
       </View>
+      <FollowUpSwitch entry={entry} />
     </Sheet>
   );
 }

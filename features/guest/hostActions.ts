@@ -10,6 +10,7 @@ import ThumbUpLine from 'react-native-remix-icon/src/icons/ThumbUpLine';
 import TimerLine from 'react-native-remix-icon/src/icons/TimerLine';
 import UserFollowLine from 'react-native-remix-icon/src/icons/UserFollowLine';
 import UserUnfollowLine from 'react-native-remix-icon/src/icons/UserUnfollowLine';
+import WalkLine from 'react-native-remix-icon/src/icons/WalkLine';
 import type { Glyph } from '@/components/ui/Icon';
 import type { Tone } from '@/theme/colors';
 
@@ -22,6 +23,7 @@ interface ActionLook {
 export const HOST_ACTIONS = {
   notify: { icon: Notification3Line, tone: 'brand' },
   notifyAgain: { icon: Notification3Line, tone: 'brand' },
+  gettingClose: { icon: WalkLine, tone: 'brand' },
   arrive: { icon: UserFollowLine, tone: 'brand' },
   confirm: { icon: ThumbUpLine, tone: 'success' },
   start: { icon: ServiceBellLine, tone: 'brand' },
@@ -39,9 +41,17 @@ export function waitsForWaiver(entry: Entry, action: HostAction, now: Instant): 
   return whyNot(entry, action, now)?.code === 'waiverPending';
 }
 
+/** Such an action keeps its tile, so that the others stay put when the text goes out by itself. */
+export function isSpent(entry: Entry, action: HostAction, now: Instant): boolean {
+  return whyNot(entry, action, now)?.code === 'closeAlreadySent';
+}
+
 function allowedActions(entry: Entry, now: Instant): HostAction[] {
   return (Object.keys(HOST_ACTIONS) as HostAction[]).filter(
-    (action) => !whyNot(entry, action, now) || waitsForWaiver(entry, action, now),
+    (action) =>
+      !whyNot(entry, action, now) ||
+      waitsForWaiver(entry, action, now) ||
+      isSpent(entry, action, now),
   );
 }
 
@@ -61,9 +71,9 @@ export function furtherActions(entry: Entry, now: Instant): HostAction[] {
   return allowedActions(entry, now).filter((action) => isOccasional(entry, action));
 }
 
+const SIDE_STEPS: HostAction[] = ['notifyAgain', 'gettingClose', 'cancel'];
+
 /** The one step that moves a guest on, for their row's button. */
 export function nextAction(entry: Entry, now: Instant): HostAction | undefined {
-  return offeredActions(entry, now).find(
-    (action) => action !== 'notifyAgain' && action !== 'cancel',
-  );
+  return offeredActions(entry, now).find((action) => !SIDE_STEPS.includes(action));
 }

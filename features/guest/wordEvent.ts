@@ -15,7 +15,7 @@ export function wordEvent(
       : i18n.t('guest:change.firstTime', { to: localTime(to) });
   }
   const has = (name: string): boolean => Array.isArray(changed) && changed.includes(name);
-  const details = ([...DETAILS, 'fields'] as const).filter(has);
+  const details = ([...DETAILS, 'fields', 'followUpOff'] as const).filter(has);
   if (details.length === 0)
     return i18n.t(has('signature') ? 'guest:change.signed' : `guest:history.${action}`);
   return i18n.t(has('signature') ? 'guest:change.signedAndDetails' : 'guest:change.details', {

@@ -78,9 +78,6 @@ export function KioskForm({ view, obstacle, onJoin, onClear }: Props): ReactElem
             )}
           </View>
         </SubmitContext>
-        <AppText variant="caption" color="textMuted">
-          {t('form.consent')}
-        </AppText>
       </ScrollView>
       <View style={styles.bar}>
         <View style={[styles.column, styles.footer]}>
@@ -92,6 +89,9 @@ export function KioskForm({ view, obstacle, onJoin, onClear }: Props): ReactElem
           )}
           <FormError control={control} />
           <AnswersError control={control} location={location} />
+          <AppText variant="caption" color="textMuted">
+            {t('form.consent', { business: location.name })}
+          </AppText>
           <View style={styles.buttons}>
             <Button
               label={t('form.clear')}

@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import SearchLine from 'react-native-remix-icon/src/icons/SearchLine';
 import { useFieldStyles } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
+import { useHoldAlerts } from '@/features/alerts/useHoldAlerts';
 import { themedStyles } from '@/theme/themedStyles';
 import { useTheme } from '@/theme/useTheme';
 import { useLineFilter } from './useLineFilter';
@@ -16,6 +17,7 @@ export function SearchBox(): ReactElement {
   const { colors } = useTheme();
   const { t } = useTranslation('lineTools', { keyPrefix: 'search' });
   const { search, narrow } = useLineFilter();
+  useHoldAlerts();
   return (
     <View style={styles.box}>
       <TextInput

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { isUpcoming } from '@turnlark/rules/line/order';
 import type { Problem } from '@turnlark/rules/refusal';
 import type { Entry, EntryStatus } from '@turnlark/rules/types/entry';
+import type { Skip } from '@turnlark/rules/types/line';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { showToast } from '@/components/ui/showToast';
 import { announceFailure } from '@/features/sync/announceFailure';
 import type { LineActions } from '@/features/sync/engine/lineActions';
 import { useLineActions } from '@/features/sync/useLineActions';
+import type { MessageDraft } from '@/store/draftsSlice';
 
 export const BULK_ACTIONS = ['notify', 'cancel', 'serve', 'restore'] as const;
 
@@ -34,10 +36,20 @@ interface Job {
 
 export interface BulkRunner {
   run(entries: Entry[], action: BulkAction, onDone?: () => void): void;
+  /** Rejects if nothing was sent, so that the caller can keep the words. */
+  message(entries: Entry[], draft: MessageDraft): Promise<void>;
   running: BulkAction | undefined;
   /** For `SkippedSheet`. When nobody is skipped, a toast says it all. */
   report: BulkReport | undefined;
   closeReport(): void;
+}
+
+function withGuests(skips: Skip[], entries: Entry[]): BulkReport['skips'] {
+  const reasons = new Map(skips.map((skip) => [skip.entryId, skip]));
+  return entries.flatMap((entry) => {
+    const reason = reasons.get(entry.id);
+    return reason ? { entry, reason } : [];
+  });
 }
 
 export function useBulkAction(): BulkRunner {
@@ -52,14 +64,12 @@ export function useBulkAction(): BulkRunner {
       entries.filter((entry) => !isEarly(entry)),
       action,
     );
-    const reasons = new Map(answer.skips.map((skip) => [skip.entryId, skip]));
-    const skips = entries.flatMap((entry) => {
-      const reason = isEarly(entry) ? NOT_DUE : reasons.get(entry.id);
-      return reason ? { entry, reason } : [];
-    });
+    const early = entries.filter(isEarly).map(({ id }) => ({ entryId: id, ...NOT_DUE }));
+    const skips = withGuests([...answer.skips, ...early], entries);
+    const skipped = new Set(skips.map(({ entry }) => entry));
     const status = ENDS_AS[action];
     const ended = entries.flatMap((entry) =>
-      status && !reasons.has(entry.id) ? { ...entry, status } : [],
+      status && !skipped.has(entry) ? { ...entry, status } : [],
     );
     const undo = (): void =>
       void perform({ actions, entries: ended, action: 'restore', isUndo: true }).catch(
@@ -98,6 +108,11 @@ export function useBulkAction(): BulkRunner {
         { actions: lineActions, entries, action },
         { onSuccess: onDone, onSettled: () => job.reset() },
       ),
+    message: async (entries, draft) => {
+      const { done, skipped, skips } = await lineActions.messageAll(entries, draft);
+      const summary = t('bulk.summary', { done, skipped });
+      announce({ summary, skips: withGuests(skips, entries), undo: undefined });
+    },
     running: job.isPending ? job.variables.action : undefined,
     report,
     closeReport: () => setReport(undefined),

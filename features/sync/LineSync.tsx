@@ -1,4 +1,5 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { AlertToast } from '@/features/alerts/AlertToast';
 import { useCan } from '@/features/auth/useCan';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useAppSelector } from '@/store/hooks';
@@ -6,8 +7,8 @@ import { selectMemberId } from '@/store/selectors';
 import { useEngine } from './EngineContext';
 import { warnOfJoinLimit } from './warnOfJoinLimit';
 
-/** Keeps the current location's line live. Mount it once. */
-export function LineSync(): null {
+/** Keeps the current location's line live, and shows the alerts that arrive. Mount it once. */
+export function LineSync(): ReactElement {
   const engine = useEngine();
   const memberId = useAppSelector(selectMemberId);
   const locationId = useCurrentLocation().id;
@@ -21,5 +22,5 @@ export function LineSync(): null {
     if (!memberId) return undefined;
     return engine.follow(locationId, () => warnOfJoinLimit(canRaise.current));
   }, [engine, memberId, locationId]);
-  return null;
+  return <AlertToast />;
 }

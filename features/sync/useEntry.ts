@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { AuditEvent, Entry } from '@turnlark/rules/types/entry';
+import type { AuditEvent, Entry, Instant } from '@turnlark/rules/types/entry';
 import type { Message } from '@turnlark/rules/types/message';
 import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
@@ -18,6 +18,13 @@ export interface ShownEntry extends LoadState {
   messages: Message[] | undefined;
   history: AuditEvent[] | undefined;
   guestUrl: string | null;
+  consentAt: Instant | null;
+}
+
+export type LoadedEntry = ShownEntry & { entry: Entry };
+
+export function isLoaded(guest: ShownEntry): guest is LoadedEntry {
+  return guest.entry !== undefined;
 }
 
 export function useEntry(id: string): ShownEntry {
@@ -37,6 +44,7 @@ export function useEntry(id: string): ShownEntry {
     messages: detail?.messages,
     history: detail?.history,
     guestUrl: detail?.guestUrl ?? null,
+    consentAt: detail?.consentAt ?? null,
     ...loadStateOf(query),
   };
 }

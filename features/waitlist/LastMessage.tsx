@@ -1,35 +1,22 @@
 import { isLive } from '@turnlark/rules/line/order';
 import type { Entry } from '@turnlark/rules/types/entry';
-import type { MessageStatus } from '@turnlark/rules/types/message';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Chat3Fill from 'react-native-remix-icon/src/icons/Chat3Fill';
 import ChatOffLine from 'react-native-remix-icon/src/icons/ChatOffLine';
-import CheckDoubleLine from 'react-native-remix-icon/src/icons/CheckDoubleLine';
-import CheckLine from 'react-native-remix-icon/src/icons/CheckLine';
 import EraserLine from 'react-native-remix-icon/src/icons/EraserLine';
 import ErrorWarningLine from 'react-native-remix-icon/src/icons/ErrorWarningLine';
-import ReplyLine from 'react-native-remix-icon/src/icons/ReplyLine';
-import SendPlaneLine from 'react-native-remix-icon/src/icons/SendPlaneLine';
 import { Badge } from '@/components/ui/Badge';
 import type { Glyph } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { DELIVERY_ICONS } from '@/features/guest/deliveryIcons';
 import { guestName } from '@/features/guest/guestName';
 import { useIsOnline } from '@/features/sync/useIsOnline';
 import { useLineActions } from '@/features/sync/useLineActions';
 import { themedStyles } from '@/theme/themedStyles';
 import { RowFigure } from './RowFigure';
 import { useRowMetrics } from './useRowMetrics';
-
-const ICONS: Record<MessageStatus, Glyph> = {
-  queued: SendPlaneLine,
-  sent: CheckLine,
-  delivered: CheckDoubleLine,
-  failed: ErrorWarningLine,
-  skipped: ChatOffLine,
-  received: ReplyLine,
-};
 
 interface Props {
   entry: Entry;
@@ -73,8 +60,9 @@ export function LastMessage({ entry, tabIndex }: Props): ReactElement | null {
   );
   if (entry.anonymized) return figure(EraserLine, t('guest:anonymized'));
   if (entry.phone === null) return figure(ChatOffLine, t('guest:noPhone'));
-  if (optedOut) return figure(ChatOffLine, t('guest:optedOut'));
-  return status && figure(ICONS[status], t(`guest:delivery.${status}`));
+  // A badge says so.
+  if (optedOut) return null;
+  return status && figure(DELIVERY_ICONS[status], t(`guest:delivery.${status}`));
 }
 
 const useStyles = themedStyles(({ radius, space }) => ({

@@ -5,6 +5,7 @@ import express from 'express';
 import type { DestinationStream } from 'pino';
 import { startGuestChannel } from '../guest/channel';
 import { startDisplayChannel } from '../guest/display/channel';
+import { startAlerts } from './alerts/startAlerts';
 import type { ServerContext } from './context';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
@@ -82,6 +83,7 @@ export async function startServer(
       startStaffChannel(context, io),
       startGuestChannel(context, io),
       startDisplayChannel(context, io),
+      startAlerts(context),
     );
     stops.push(await startJobs(context));
 

@@ -2,6 +2,7 @@ import type { Entry } from '@turnlark/rules/types/entry';
 import type { Location } from '@turnlark/rules/types/location';
 import { locationsQuery } from '@/features/session/accountQueries';
 import { editSettled } from '@/store/editsSlice';
+import { guestsErased } from '@/store/guestsErased';
 import { refusalsDismissed } from '@/store/refusedSlice';
 import { selectIsOnline, selectMemberId } from '@/store/selectors';
 import { blankCachedGuests, keepGuestsOnlyAt } from './guestCaches';
@@ -14,6 +15,7 @@ export function forgetErased({ store, queryClient, notices }: EngineParts, entri
   );
   if (erased.size === 0) return;
   blankCachedGuests(queryClient, erased);
+  store.dispatch(guestsErased([...erased.keys()]));
 
   const state = store.getState();
   const refused = state.refused.unseen.filter(({ entry }) => erased.has(entry.id));

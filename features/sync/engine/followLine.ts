@@ -2,6 +2,7 @@ import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import type { LineEvent } from '@turnlark/rules/types/line';
 import { refreshAccount } from '@/features/session/accountQueries';
 import type { StaffEvent } from '@/services/realtime/types';
+import { alertArrived } from '@/store/alertsSlice';
 import { selectIsOnline } from '@/store/selectors';
 import { checkIdleEdits, forgetErased } from './erasures';
 import { distrustCachedGuests, keepGuestsOnlyAt } from './guestCaches';
@@ -44,6 +45,7 @@ export function followLine(
   function onEvent(event: StaffEvent): void {
     if (event.name === 'location.updated') return refreshAccount(queryClient);
     if (event.name === 'join.limited') return onJoinLimited?.();
+    if (event.name === 'alert.raised') return void store.dispatch(alertArrived(event.payload));
     if (event.name === 'heartbeat') {
       clock.correct(event.payload.now);
       cache.expect(event.payload.revision);

@@ -13,6 +13,7 @@ import type { Location } from '@turnlark/rules/types/location';
 import { toApiError } from '@/services/api/ApiError';
 import { createBulkActions, type BulkActions } from './bulkActions';
 import { actionOn, isText, type EditMaker, type Intent } from './editMaker';
+import { createMessageActions, type MessageActions } from './messageActions';
 import type { Sender } from './sender';
 import type { EngineParts } from './types';
 
@@ -31,7 +32,7 @@ interface GuestActions {
   retryLastMessage(entry: Entry): Promise<boolean>;
 }
 
-export type LineActions = GuestActions & BulkActions;
+export type LineActions = GuestActions & BulkActions & MessageActions;
 
 function rethrowAsApiError(error: unknown): never {
   throw error instanceof Refusal ? toApiError(error) : error;
@@ -87,5 +88,6 @@ export function createLineActions(
       submit({ entry, command: { type: 'retryLastText', entryId: entry.id } }),
     bulk: (entries, action) => bulk(entries, action).catch(rethrowAsApiError),
     endDay,
+    ...createMessageActions(parts, sender, location.id),
   };
 }

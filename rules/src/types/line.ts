@@ -51,6 +51,11 @@ export type LineEvent = {
   [Name in keyof LineEventPayloads]: { name: Name; payload: LineEventPayloads[Name] };
 }[keyof LineEventPayloads];
 
+export interface StaffAlert {
+  title: string;
+  body: string;
+}
+
 /** Everything a staff socket receives. */
 export interface StaffEventPayloads extends LineEventPayloads {
   /** Sent on connecting and every few seconds, so that a lost last event is noticed. */
@@ -58,4 +63,6 @@ export interface StaffEventPayloads extends LineEventPayloads {
   'location.updated': { locationId: string };
   /** Guests are being turned away by `joinsPerAddress`. */
   'join.limited': { locationId: string };
+  /** For this member, about any location they can reach. */
+  'alert.raised': StaffAlert;
 }

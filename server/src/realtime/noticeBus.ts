@@ -7,6 +7,7 @@ type Envelope = [name: keyof Notices, notice: unknown];
 
 export function createNoticeBus(io: Server, log: Logger): NoticeBus {
   const local = new EventEmitter().setMaxListeners(0);
+  const own = new EventEmitter();
   const outgoing: Envelope[] = [];
 
   /** The write behind a notice has committed, so nothing that follows may fail it. */
@@ -23,6 +24,12 @@ export function createNoticeBus(io: Server, log: Logger): NoticeBus {
     if ((await io.sockets.adapter.serverCount()) > 1) io.serverSideEmit('notices', envelopes);
   }
 
+  function subscriberOf(emitter: EventEmitter): NoticeBus['subscribe'] {
+    return (name, listener) => {
+      emitter.on(name, (notice: Notices[typeof name]) => void shielded(() => listener(notice)));
+    };
+  }
+
   io.on('notices', (envelopes: Envelope[]) => {
     for (const envelope of envelopes) local.emit(...envelope);
   });
@@ -32,9 +39,9 @@ export function createNoticeBus(io: Server, log: Logger): NoticeBus {
       // One NOTIFY carries all the notices of an event-loop turn.
       if (outgoing.push([name, notice]) === 1) setImmediate(() => void shielded(tellOtherServers));
       local.emit(name, notice);
+      own.emit(name, notice);
     },
-    subscribe: (name, listener) => {
-      local.on(name, (notice: Notices[typeof name]) => void shielded(() => listener(notice)));
-    },
+    subscribe: subscriberOf(local),
+    subscribeToOwn: subscriberOf(own),
   };
 }

@@ -7,19 +7,21 @@ import { admitStaff, askToRefresh, recheckAccess, watcherOf } from './staffAcces
 
 const HEARTBEAT_MS = 5_000;
 
-/** Staff devices, on the default namespace, with a room per location. */
+const memberRoom = (memberId: string): string => `member ${memberId}`;
+
+/** Staff devices, on the default namespace, with a room per location and one per member. */
 export function startStaffChannel(context: ServerContext, io: Server): () => Promise<void> {
   const { db, log, notices, parts } = context;
   const staff = io.of('/');
   const connected = (): Socket[] => [...staff.sockets.values()];
 
   function tellRoom<Name extends keyof StaffEventPayloads>(
-    locationId: string,
+    room: string,
     name: Name,
     payload: StaffEventPayloads[Name],
   ): void {
     // Socket.IO would encode the event even for an empty room.
-    if (staff.adapter.rooms.has(locationId)) staff.local.to(locationId).emit<string>(name, payload);
+    if (staff.adapter.rooms.has(room)) staff.local.to(room).emit<string>(name, payload);
   }
 
   /** Checks access too: a sign-out's notice can be lost, or pass a socket that is connecting. */
@@ -42,7 +44,8 @@ export function startStaffChannel(context: ServerContext, io: Server): () => Pro
 
   staff.use((socket, next) => void admitStaff(context, socket).then(next));
   staff.on('connection', (socket) => {
-    void socket.join(watcherOf(socket).location.id);
+    const { location, member } = watcherOf(socket);
+    void socket.join([location.id, memberRoom(member.id)]);
     sendHeartbeats([socket]).catch((err: unknown) => log.error({ err }, 'A heartbeat failed'));
   });
 
@@ -54,6 +57,9 @@ export function startStaffChannel(context: ServerContext, io: Server): () => Pro
   );
   notices.subscribe('joinLimitHit', ({ locationId }) =>
     tellRoom(locationId, 'join.limited', { locationId }),
+  );
+  notices.subscribe('alertRaised', ({ memberId, alert }) =>
+    tellRoom(memberRoom(memberId), 'alert.raised', alert),
   );
   notices.subscribe('accessChanged', ({ memberId }) =>
     recheckAccess(

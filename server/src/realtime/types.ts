@@ -1,3 +1,4 @@
+import type { StaffAlert } from '@turnlark/rules/types/line';
 import type { Commit } from '../line/types';
 
 export interface Notices {
@@ -9,6 +10,7 @@ export interface Notices {
   accessChanged: { memberId: string };
   /** A business was renamed or deleted, or its list of locations changed. */
   accountChanged: { accountId: string };
+  alertRaised: { memberId: string; alert: StaffAlert };
 }
 
 /**
@@ -21,4 +23,6 @@ export interface NoticeBus {
     name: Name,
     listener: (notice: Notices[Name]) => unknown,
   ): void;
+  /** Hears only what this server publishes, for work that one server must do and not all. */
+  subscribeToOwn: NoticeBus['subscribe'];
 }
