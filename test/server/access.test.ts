@@ -31,6 +31,7 @@ interface Expectation {
 const OWNER = ['owner'] as const;
 const MANAGERS = [...OWNER, 'manager'] as const;
 const STAFF = [...MANAGERS, 'host'] as const;
+const STAFF_OR_KEY = [...STAFF, 'apiKey'] as const;
 // For calls that are about the caller's own account.
 const ANY_OWNER = [...OWNER, 'otherAccount'] as const;
 const ANY_MANAGER = [...MANAGERS, 'managerElsewhere', 'otherAccount'] as const;
@@ -64,6 +65,10 @@ async function member(world: World) {
   return { id: await world.addHost() };
 }
 
+async function apiKey(world: World) {
+  return { id: (await world.addApiKey()).id };
+}
+
 function invitee() {
   return { input: { email: uniqueEmail(), role: 'owner' } };
 }
@@ -75,6 +80,15 @@ async function invite(world: World) {
 async function retention({ asOwner, locationId: id }: World) {
   await (await asOwner()).call('updateLocation', { id, input: { retentionDays: 90 } });
   return { id };
+}
+
+async function webhook({ asOwner, locationId: id, webhookUrl: url }: World) {
+  await (await asOwner()).call('setWebhook', { id, input: { url } });
+  return { id };
+}
+
+async function recipients(world: World) {
+  return { input: { body: 'Hello', entryIds: [(await entry(world)).id] } };
 }
 
 function bulk(action: string) {
@@ -93,6 +107,7 @@ const EXPECTED: Record<RouteName, Expectation> = {
   resetPassword: PUBLIC,
   previewInvite: PUBLIC,
   acceptInvite: PUBLIC,
+  getOpenApi: { admits: CALLERS },
 
   signOut: { admits: [...ANY_MEMBER, 'kiosk'] },
   signOutEverywhere: { admits: ANY_MEMBER },
@@ -126,19 +141,23 @@ const EXPECTED: Record<RouteName, Expectation> = {
   replaceDisplayLink: { admits: MANAGERS },
   setCheckInState: { admits: STAFF, input: { checkInState: 'paused' }, alone: true },
 
-  listEntries: { admits: STAFF },
-  listAppointments: { admits: STAFF, input: { day: '2027-03-01' } },
-  addEntry: { admits: STAFF, input: { name: 'Ben', noPhone: true, partySize: 1 } },
+  listEntries: { admits: STAFF_OR_KEY },
+  listAppointments: { admits: STAFF_OR_KEY, input: { day: '2027-03-01' } },
+  addEntry: { admits: STAFF_OR_KEY, input: { name: 'Ben', noPhone: true, partySize: 1 } },
   getPrefill: { admits: STAFF, about: person },
-  getEntry: { admits: STAFF, about: entry },
+  getEntry: { admits: STAFF_OR_KEY, about: entry },
   getWaiver: { admits: STAFF, about: entry },
-  editEntry: { admits: STAFF, about: entry, input: { name: 'Renamed' } },
-  actOnEntry: { admits: STAFF, about: entry, input: { action: 'cancel' } },
+  editEntry: { admits: STAFF_OR_KEY, about: entry, input: { name: 'Renamed' } },
+  actOnEntry: { admits: STAFF_OR_KEY, about: entry, input: { action: 'cancel' } },
   moveEntry: { admits: STAFF, about: entry, input: { afterId: null } },
-  actInBulk: { admits: STAFF, about: bulk('serve') },
+  actInBulk: { admits: STAFF_OR_KEY, about: bulk('serve') },
   draw: { admits: STAFF, input: { count: 1, seed: 'seed' } },
   listDraws: { admits: STAFF },
   endDay: { admits: STAFF },
+  sendMessage: { admits: STAFF, about: entry, input: { body: 'Hello' } },
+  messageGuests: { admits: STAFF, about: recipients },
+  getTexting: { admits: MANAGERS },
+  sendTestText: { admits: MANAGERS, input: { phone: uniquePhone() } },
   // The text has not failed.
   retryMessage: { admits: STAFF, about: message, status: 409 },
   retryLastMessage: { admits: STAFF, about: entry, status: 409 },
@@ -160,12 +179,48 @@ const EXPECTED: Record<RouteName, Expectation> = {
   countExportable: { admits: MANAGERS, input: AROUND_TODAY },
   previewImport: { admits: MANAGERS, about: spreadsheet },
   importGuests: { admits: MANAGERS, about: spreadsheet },
+
+  listApiKeys: { admits: OWNER },
+  createApiKey: { admits: OWNER, input: { name: 'Till' } },
+  revokeApiKey: { admits: OWNER, about: apiKey },
+  getWebhook: { admits: OWNER },
+  listWebhookDeliveries: { admits: OWNER },
+  setWebhook: { admits: OWNER, about: ({ webhookUrl: url }) => ({ input: { url } }), alone: true },
+  removeWebhook: { admits: OWNER, about: webhook, alone: true },
+  revealWebhookSecret: { admits: OWNER, about: webhook, alone: true },
+  replaceWebhookSecret: { admits: OWNER, about: webhook, alone: true },
+  testWebhook: { admits: OWNER, about: webhook, alone: true },
 };
 
 /** Inputs that need more than their route does. */
 const STRICTER: [label: string, RouteName, Expectation][] = [
   ['anonymizing', 'actOnEntry', { admits: MANAGERS, about: entry, input: { action: 'anonymize' } }],
   ['anonymizing in bulk', 'actInBulk', { admits: MANAGERS, about: bulk('anonymize') }],
+  [
+    'marking replies read',
+    'actOnEntry',
+    { admits: STAFF, about: entry, input: { action: 'markRead' } },
+  ],
+  [
+    'setting the webhook URL',
+    'updateLocation',
+    { admits: OWNER, about: ({ webhookUrl }) => ({ input: { webhookUrl } }), alone: true },
+  ],
+  [
+    'setting the webhook secret',
+    'updateLocation',
+    {
+      admits: OWNER,
+      about: webhook,
+      input: { webhookSecret: `whsec_${'A'.repeat(32)}` },
+      alone: true,
+    },
+  ],
+  [
+    'clearing the webhook',
+    'updateLocation',
+    { admits: OWNER, about: webhook, input: { webhookUrl: null }, alone: true },
+  ],
   ['setting retention', 'updateLocation', { admits: OWNER, input: { retentionDays: 30 } }],
   [
     'clearing retention',
@@ -186,7 +241,7 @@ function refusalOf(caller: Caller) {
 let server: TestServer;
 let shared: World;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ settings: { webhookAllowAddresses: ['127.0.0.1'] } });
   shared = await newWorld(server);
 });
 afterAll(() => server.close());
@@ -235,7 +290,9 @@ test.each(CALLERS)('the staff socket admits %s only if it should', async (caller
     (device) => device.close(),
     (error) => error.data.status,
   );
-  expect(refusal).toBe(admits.includes(caller) ? undefined : refusalOf(caller));
+  // Sockets know only sign-ins.
+  const expected = caller.startsWith('apiKey') ? 401 : refusalOf(caller);
+  expect(refusal).toBe(admits.includes(caller) ? undefined : expected);
 });
 
 test.each(['listLocations', 'summarizeLocations'] as const)(

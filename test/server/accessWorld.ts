@@ -1,4 +1,5 @@
 import type { Role } from '@turnlark/rules/types/account';
+import { randomUUID } from 'node:crypto';
 import { createMember } from '../../server/src/auth/members';
 import { hashPassword } from '../../server/src/auth/passwords';
 import { openSession } from '../../server/src/auth/sessions';
@@ -20,6 +21,8 @@ export const CALLERS = [
   'managerElsewhere',
   'host',
   'kiosk',
+  'apiKey',
+  'apiKeyElsewhere',
   'otherAccount',
   'nobody',
 ] as const;
@@ -35,6 +38,8 @@ const STATE_SQL = `
   UNION ALL SELECT to_jsonb(l) - 'revision' - 'tally' FROM locations l WHERE account_id = $1
   UNION ALL SELECT to_jsonb(e) - 'last_message_id' - 'last_message_status'
     FROM entries e JOIN locations l ON l.id = location_id WHERE account_id = $1
+  UNION ALL SELECT to_jsonb(k) - 'last_used_at'
+    FROM api_keys k JOIN locations l ON l.id = location_id WHERE account_id = $1
   ORDER BY 1`;
 
 /** A business with two locations, and one of each kind of caller. Calls are about the first. */
@@ -59,6 +64,10 @@ export async function newWorld({ context, url }: TestServer) {
   const { id: elsewhereId } = await api.call('createLocation', { input: LOCATION });
   await api.call('setKioskPin', { id: locationId, input: PIN });
 
+  const addApiKey = async (id = locationId) =>
+    (await asOwner()).call('createApiKey', { id, input: { name: randomUUID() } });
+  const keys = { apiKey: await addApiKey(), apiKeyElsewhere: await addApiKey(elsewhereId) };
+
   const memberIds = {
     owner,
     manager: await hire('manager', [locationId]),
@@ -68,11 +77,14 @@ export async function newWorld({ context, url }: TestServer) {
     kiosk: owner,
     // Even naming this location must not let another account in.
     otherAccount: await hire('owner', [locationId], other.id),
+    apiKey: undefined,
+    apiKeyElsewhere: undefined,
     nobody: undefined,
   } satisfies Record<Caller, unknown>;
 
   /** A new sign-in each time, since some calls end or lock the one they are made with. */
   async function signIn(caller: Caller) {
+    if (caller === 'apiKey' || caller === 'apiKeyElsewhere') return keys[caller].key;
     const memberId = memberIds[caller];
     const token = memberId && (await openSession(context, memberId));
     if (caller === 'kiosk')
@@ -87,6 +99,9 @@ export async function newWorld({ context, url }: TestServer) {
     memberIds,
     signIn,
     asOwner,
+    addApiKey,
+    // Deliveries come back to this server, which turns them away.
+    webhookUrl: `${url}/hook`,
     addHost: () => hire('host', [locationId]),
     addGuest: async () =>
       (await asOwner()).call('addEntry', {

@@ -61,6 +61,8 @@ export const ANSWER_SCHEMAS = {
     waiverSignedAt: orNull(time()),
     lastMessageStatus: orNull(text('The status of the latest text to the guest.')),
     unreadReplies: whole(),
+    closeSentAt: orNull(time('When the getting-close text was queued.')),
+    followUpOff: flag('Gets no follow-up text.'),
     optedOut: flag('The guest replied STOP.'),
     anonymized: flag(),
   }),
