@@ -24,8 +24,9 @@ function explain(error: unknown): unknown {
 
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
+  const gateway = createHttpGateway(settings, process.env);
   const server = await startServer(settings, {
-    gateway: settings.gatewayUrl ? createHttpGateway(settings.gatewayUrl) : undefined,
+    gateway,
     mailer: settings.smtp && createSmtpMailer(settings.smtp),
     clock: Date.now,
     guestAssetsDir: builtFolder('guest'),
@@ -42,7 +43,7 @@ async function serve(): Promise<void> {
     });
   }
   log.info({ host: settings.host, port: server.port }, `Turnlark is at ${settings.publicUrl}`);
-  if (!settings.gatewayUrl) log.warn('GATEWAY_URL is not set, so texts will fail');
+  if (!gateway) log.warn('Neither GATEWAY_PROFILE nor GATEWAY_URL is set, so texts will fail');
   if (!settings.smtp) log.warn('SMTP_URL is not set, so no links or invites will be mailed');
   if (!settings.gatewayToken) log.warn('GATEWAY_TOKEN is not set, so replies will be refused');
 }

@@ -1,9 +1,12 @@
 import type { Channel, MessageKind } from '@turnlark/rules/types/message';
+import type { CallbackProfile } from './gateway/profile';
 
 export interface SendDetails {
   /** Our id for the message. */
   ref: string;
   kind: MessageKind;
+  /** The values of the template's placeholders, for a channel that needs them. */
+  variables?: Record<string, string>;
 }
 
 export interface SendResult {
@@ -12,8 +15,18 @@ export interface SendResult {
   status: 'sent' | 'delivered' | 'failed' | 'unreachable';
 }
 
+export interface ChannelTraits {
+  /** The most texts that all servers together may send. */
+  perSecond?: number;
+  needsVariables?(kind: MessageKind): boolean;
+  /** How to read callbacks that come in the gateway's own shape. */
+  callbacks?: CallbackProfile;
+}
+
 export interface TextGateway {
-  /** Rejects when the outcome is unknown. */
+  /** Left out, it serves every channel, with no limit. */
+  channels?: Partial<Record<Channel, ChannelTraits>>;
+  /** Settles within `SEND_TIMEOUT_MS`, and rejects when the outcome is unknown. */
   send(channel: Channel, to: string, body: string, details: SendDetails): Promise<SendResult>;
 }
 

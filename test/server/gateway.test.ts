@@ -1,53 +1,39 @@
-import { once } from 'node:events';
-import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
-import { expect, onTestFinished, test } from 'vitest';
+import type { ServerResponse } from 'node:http';
+import { expect, test } from 'vitest';
 import { createHttpGateway } from '../../server/src/adapters/httpGateway';
+import { answering, listenAsGateway } from './gatewaySupport';
 
 async function listen(answer: (response: ServerResponse) => unknown) {
-  const received: unknown[] = [];
-  const server = createServer(async (request, response) => {
-    const { method, url, headers } = request;
-    received.push({
-      method,
-      url,
-      type: headers['content-type'],
-      login: headers.authorization,
-      body: await json(request),
-    });
-    answer(response);
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const close = () => server.close().closeAllConnections();
-  onTestFinished(close);
-  return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/send?key=k`,
-    received,
-    close,
-  };
+  const gateway = await listenAsGateway(answer);
+  return { ...gateway, url: `${gateway.url}/send?key=k` };
 }
 
-const answering =
-  (code: number, body = '') =>
-  (response: ServerResponse) =>
-    response.writeHead(code, { location: '/elsewhere' }).end(body);
-
-const send = (url: string, timeoutMs?: number) =>
-  createHttpGateway(url, timeoutMs).send('sms', '+12025550123', 'Hi "Zoë" 李', {
-    ref: 'ours',
-    kind: 'ready',
-  });
+const send = (gatewayUrl: string, timeoutMs?: number) =>
+  createHttpGateway({ gatewayUrl, publicUrl: '' }, {}, timeoutMs)!.send(
+    'sms',
+    '+12025550123',
+    'Hi "Zoë" 李',
+    {
+      ref: 'ours',
+      kind: 'ready',
+    },
+  );
 
 test('a text is posted as JSON', async () => {
   const { url, received } = await listen(answering(200, '{"providerId":"p1","status":"sent"}'));
   expect(await send(url)).toEqual({ providerId: 'p1', status: 'sent' });
-  expect(received).toEqual([
+  expect(received).toMatchObject([
     {
       method: 'POST',
       url: '/send?key=k',
-      type: 'application/json',
-      body: { channel: 'sms', to: '+12025550123', body: 'Hi "Zoë" 李', ref: 'ours', kind: 'ready' },
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({
+        channel: 'sms',
+        to: '+12025550123',
+        body: 'Hi "Zoë" 李',
+        ref: 'ours',
+        kind: 'ready',
+      }),
     },
   ]);
 });
@@ -55,7 +41,7 @@ test('a text is posted as JSON', async () => {
 test('a password in the address is sent as basic authentication', async () => {
   const { url, received } = await listen(answering(200, '{"status":"sent"}'));
   await send(url.replace('//', '//line:p%40ss@'));
-  expect(received).toMatchObject([{ login: `Basic ${btoa('line:p@ss')}` }]);
+  expect(received).toMatchObject([{ headers: { authorization: `Basic ${btoa('line:p@ss')}` } }]);
 });
 
 test.each([
@@ -88,7 +74,7 @@ test.each<[string, (response: ServerResponse) => unknown]>([
   ['never ends', (response) => response.write('{')],
 ])('an answer that %s times out', async (_name, answer) => {
   const { url } = await listen(answer);
-  await expect(send(url, 200)).rejects.toMatchObject({ name: 'TimeoutError' });
+  await expect(send(url, 200)).rejects.toMatchObject({ code: 'TIMEOUT' });
 });
 
 test('a failed TLS handshake and a closed port are unreachable', async () => {

@@ -9,20 +9,24 @@ const ID_LENGTH = 255;
 export const GATEWAY_STATUSES = ['sent', 'delivered', 'failed'] as const;
 export type GatewayStatus = (typeof GATEWAY_STATUSES)[number];
 
-const SYNONYMS = new Map<string, GatewayStatus>([
-  ['accepted', 'sent'],
-  ['queued', 'sent'],
-  ['sending', 'sent'],
-  ['read', 'delivered'],
-  ['refused', 'failed'],
-  ['rejected', 'failed'],
-  ['undelivered', 'failed'],
-]);
+/** What a gateway with no profile may say of a text. */
+export const STATUS_WORDS: Record<string, GatewayStatus> = {
+  sent: 'sent',
+  accepted: 'sent',
+  queued: 'sent',
+  sending: 'sent',
+  delivered: 'delivered',
+  read: 'delivered',
+  failed: 'failed',
+  refused: 'failed',
+  rejected: 'failed',
+  undelivered: 'failed',
+};
 
 function readStatus(value: unknown): unknown {
   if (typeof value !== 'string') return value;
   const word = value.trim().toLowerCase();
-  return SYNONYMS.get(word) ?? word;
+  return Object.hasOwn(STATUS_WORDS, word) ? STATUS_WORDS[word] : word;
 }
 
 /** The closing mark is a symbol and not punctuation, so what is left never reads as a keyword. */
@@ -43,14 +47,12 @@ export const inboundSchema = yup
   .required();
 export type Inbound = yup.InferType<typeof inboundSchema>;
 
+export const providerIdSchema = singleLine(ID_LENGTH);
+
 export const statusUpdateSchema = yup
-  .object({ providerId: singleLine(ID_LENGTH).required(problem('required')), status })
+  .object({ providerId: providerIdSchema.required(problem('required')), status })
   .required();
 export type StatusUpdate = yup.InferType<typeof statusUpdateSchema>;
-
-export const sendAnswerSchema = yup
-  .object({ providerId: singleLine(ID_LENGTH).nullable(), status })
-  .required();
 
 export const testTextSchema = selfJoinSchema
   .pick(['phone'])

@@ -1,8 +1,13 @@
-import { urlToHttpOptions } from 'node:url';
-import { sendAnswerSchema } from '@turnlark/rules/schemas/gateway';
-import { parseInput } from '@turnlark/rules/schemas/parse';
-import { Agent, buildConnector, request, type Dispatcher } from 'undici';
-import type { SendResult, TextGateway } from '../parts';
+import { EventEmitter } from 'node:events';
+import { CHANNELS, type Channel } from '@turnlark/rules/types/message';
+import { Agent, buildConnector } from 'undici';
+import { compileRequest, type GatewayRequest } from '../gateway/compileRequest';
+import { compileVerdict, noVerdict, UNREACHABLE, type Verdict } from '../gateway/compileVerdict';
+import { loadProfile } from '../gateway/loadProfile';
+import { usesVariables, type OutgoingText } from '../gateway/placeholders';
+import type { ChannelProfile } from '../gateway/profile';
+import type { ChannelTraits, SendResult, TextGateway } from '../parts';
+import type { Environment, Settings } from '../settings';
 import { SEND_TIMEOUT_MS } from '../texts/deadlines';
 
 const CONNECT_TIMEOUT_MS = 3_000;
@@ -19,41 +24,68 @@ function markingConnector(): buildConnector.connector {
     );
 }
 
-async function readAnswer({ statusCode, body }: Dispatcher.ResponseData): Promise<SendResult> {
-  if (statusCode < 300) {
-    const { providerId, status } = parseInput(sendAnswerSchema, await body.json());
-    return { providerId: providerId || null, status };
-  }
-  await body.dump();
-  if (statusCode === 429) return { providerId: null, status: 'unreachable' };
-  if (statusCode >= 400 && statusCode < 500) return { providerId: null, status: 'failed' };
-  // A gateway, or a proxy before it, can break after the text has gone out.
-  throw Object.assign(new Error('The gateway gave no verdict'), { code: `HTTP_${statusCode}` });
+function traitsFrom({ send, ...callbacks }: ChannelProfile): ChannelTraits {
+  const usually = usesVariables(send.fields);
+  const byKind = new Map(
+    Object.entries(send.fieldsByKind ?? {}).map(([kind, fields = {}]) => [
+      kind,
+      usesVariables(fields),
+    ]),
+  );
+  return {
+    callbacks,
+    perSecond: send.perSecond,
+    needsVariables: (kind) => byKind.get(kind) ?? usually,
+  };
 }
 
-/** POSTs each text as JSON to `url`. */
-export function createHttpGateway(url: string, timeoutMs = SEND_TIMEOUT_MS): TextGateway {
+/** The gateway that the settings describe, if any. Throws a `SettingsError` for a broken profile. */
+export function createHttpGateway(
+  settings: Pick<Settings, 'gatewayUrl' | 'gatewayProfile' | 'gatewayToken' | 'publicUrl'>,
+  environment: Environment,
+  timeoutMs = SEND_TIMEOUT_MS,
+): TextGateway | undefined {
   const dispatcher = new Agent({ connect: markingConnector(), maxResponseSize: ANSWER_BYTES });
-  const { auth } = urlToHttpOptions(new URL(url));
-  const headers = {
-    'content-type': 'application/json',
-    ...(auth && { authorization: `Basic ${Buffer.from(auth).toString('base64')}` }),
-  };
+
+  async function exchange(request: GatewayRequest, verdict: Verdict): Promise<SendResult> {
+    // undici takes an emitter for a signal, which costs far less than an AbortSignal.
+    const signal = new EventEmitter();
+    let timedOut = false;
+    const deadline = setTimeout(() => {
+      timedOut = true;
+      signal.emit('abort');
+    }, timeoutMs);
+    try {
+      // undici would send a GET again when its connection breaks.
+      const answer = await dispatcher.request({ ...request, signal, idempotent: false });
+      if (answer.statusCode < 300) return verdict(answer.statusCode, await answer.body.text());
+      await answer.body.dump();
+      return verdict(answer.statusCode, '');
+    } catch (error) {
+      if (error instanceof NeverConnected) return UNREACHABLE;
+      throw timedOut ? noVerdict('TIMEOUT') : error;
+    } finally {
+      clearTimeout(deadline);
+    }
+  }
+
+  const profiles = loadProfile(settings);
+  const senders = new Map<Channel, (text: OutgoingText) => Promise<SendResult>>();
+  const channels: TextGateway['channels'] = {};
+  for (const channel of CHANNELS) {
+    const profile = profiles[channel];
+    if (!profile) continue;
+    const field = `${channel}.send`;
+    const requestFor = compileRequest(profile.send, field, { ...settings, environment });
+    const verdict = compileVerdict(profile.send, field);
+    senders.set(channel, (text) => exchange(requestFor(text), verdict));
+    channels[channel] = traitsFrom(profile);
+  }
+  if (senders.size === 0) return undefined;
+
   return {
-    async send(channel, to, body, { ref, kind }): Promise<SendResult> {
-      try {
-        const answer = await request(url, {
-          dispatcher,
-          method: 'POST',
-          headers,
-          body: JSON.stringify({ channel, to, body, ref, kind }),
-          signal: AbortSignal.timeout(timeoutMs),
-        });
-        return await readAnswer(answer);
-      } catch (error) {
-        if (error instanceof NeverConnected) return { providerId: null, status: 'unreachable' };
-        throw error;
-      }
-    },
+    channels,
+    send: async (channel, to, body, details) =>
+      senders.get(channel)?.({ channel, to, body, ...details }) ?? UNREACHABLE,
   };
 }

@@ -1,13 +1,15 @@
 import type { DeliveryReport } from '@turnlark/rules/line/commands';
 import { isPointless } from '@turnlark/rules/texts/pointless';
 import type { MessageFailure } from '@turnlark/rules/types/message';
-import pTimeout from 'p-timeout';
 import type { ServerContext } from '../context';
+import { traitsOf } from '../gateway/channels';
 import { guestPageUrl } from '../links';
-import type { SendResult } from '../parts';
+import type { SendDetails, SendResult } from '../parts';
 import type { Settings } from '../settings';
-import { BACKOFF_MS, SEND_TIMEOUT_MS } from './deadlines';
+import { BACKOFF_MS } from './deadlines';
 import type { ClaimedText, Postponement } from './queue';
+import { sleepUntil } from './slots';
+import { readVariables } from './variables';
 
 export type SendOutcome = DeliveryReport | Postponement;
 
@@ -36,11 +38,11 @@ function holdsDeadLink(settings: Settings, { body, guestToken }: ClaimedText): b
   return holdsLink && (guestToken === null || !body.includes(guestToken));
 }
 
-/** Hands a text to the gateway at most once. Never rejects. */
-export async function attemptSend(
-  { parts: { gateway }, log, settings }: ServerContext,
+/** The outcome of a text that must not, or cannot, go to a gateway. */
+export function withhold(
+  { parts, settings }: ServerContext,
   text: ClaimedText,
-): Promise<SendOutcome> {
+): DeliveryReport | undefined {
   const { id, kind, phone } = text;
   if (
     phone === null ||
@@ -48,14 +50,39 @@ export async function attemptSend(
     holdsDeadLink(settings, text)
   )
     return { messageId: id, status: 'skipped' };
-  if (!gateway) return failed(id, 'noGateway');
+  if (text.optedOut) return failed(id, 'optedOut');
+  if (traitsOf(parts, text.channel)) return undefined;
+  // An unreachable WhatsApp text falls back to SMS.
+  return failed(id, traitsOf(parts, 'sms') ? 'unreachable' : 'noGateway');
+}
+
+export function logUnknownOutcome({ log }: ServerContext, messageId: string, error: unknown): void {
+  // The error's message may quote the gateway's answer, and that the guest's number.
+  const { name, code }: Partial<NodeJS.ErrnoException> = error instanceof Error ? error : {};
+  log.warn({ messageId, cause: name, code }, 'The outcome of a text is unknown');
+}
+
+/** Hands a text to the gateway at most once. Never rejects. */
+export async function attemptSend(context: ServerContext, text: ClaimedText): Promise<SendOutcome> {
+  const { gateway } = context.parts;
+  const { id, kind, channel, phone } = text;
+  const withheld = withhold(context, text);
+  if (withheld || !gateway || phone === null) return withheld ?? failed(id, 'noGateway');
+
+  const details: SendDetails = { ref: id, kind };
   try {
-    const sending = gateway.send(text.channel, phone, text.body, { ref: id, kind });
-    return outcomeOf(text, await pTimeout(sending, { milliseconds: SEND_TIMEOUT_MS }));
+    if (traitsOf(context.parts, channel)?.needsVariables?.(kind))
+      details.variables = await readVariables(context, text);
   } catch (error) {
-    // The error's message may quote the gateway's answer, and that the guest's number.
-    const { name, code }: Partial<NodeJS.ErrnoException> = error instanceof Error ? error : {};
-    log.warn({ messageId: id, cause: name, code }, 'The outcome of a text is unknown');
+    context.log.error({ err: error, messageId: id }, 'Could not read the variables of a text');
+    return outcomeOf(text, { providerId: null, status: 'unreachable' });
+  }
+
+  if (text.slotAt !== undefined) await sleepUntil(text.slotAt);
+  try {
+    return outcomeOf(text, await gateway.send(channel, phone, text.body, details));
+  } catch (error) {
+    logUnknownOutcome(context, id, error);
     // With our id in its place, a delivery receipt can still settle it.
     return { ...failed(id, 'outcomeUnknown'), providerId: id };
   }

@@ -5,6 +5,7 @@ import { inboundSchema, statusUpdateSchema } from '@turnlark/rules/schemas/gatew
 import { parseInput } from '@turnlark/rules/schemas/parse';
 import express, { Router, type RequestHandler } from 'express';
 import type { ServerContext } from '../context';
+import { profileCallbacks } from '../gateway/profileCallbacks';
 import { keyedHash } from '../hashing';
 import { bearerToken } from '../http/bearerToken';
 import type { Settings } from '../settings';
@@ -33,6 +34,7 @@ export function gatewayCallbacks(context: ServerContext): Router {
     express.urlencoded({ limit: LIMITS.jsonBytes }),
   ];
   return Router()
+    .use(profileCallbacks(context, admit))
     .post('/inbound', ...admit, async (request, response) => {
       await receiveInbound(context, parseInput(inboundSchema, request.body));
       response.json({ ok: true });

@@ -1,5 +1,6 @@
 import type { EntryStatus } from '@turnlark/rules/types/entry';
-import type { Message } from '@turnlark/rules/types/message';
+import { CHANNELS, type Channel, type Message } from '@turnlark/rules/types/message';
+import type { Transaction } from 'sequelize';
 import type { Database } from '../db/database';
 import { LONGEST_CLAIM_MS, LONGEST_WAIT_MS } from './deadlines';
 
@@ -14,9 +15,12 @@ export interface ClaimedText extends Pick<
   phone: string | null;
   entryStatus: EntryStatus;
   guestToken: string | null;
+  optedOut: boolean;
   lane: string;
   /** A ready text, or one that a ready text is waiting behind. */
   urgent: boolean;
+  /** On a channel with a limit, the `performance.now()` at which it may leave. */
+  slotAt?: number;
 }
 
 export interface OverdueText extends Pick<Message, 'id' | 'locationId'> {
@@ -30,7 +34,8 @@ const DUE_AT = 'coalesce(send_after, queued_at)';
 /**
  * Hops through the index from one location to the next and reads only the front of each lane, so a
  * backlog costs nothing. A text at the front stands for its guest's earliest unsent one: that keeps
- * a guest's order, and lets a ready text pull its join text forward.
+ * a guest's order, and lets a ready text pull its join text forward. When only a few may go, lots
+ * are drawn among the locations, so that one's backlog does not hold up the others.
  */
 const CLAIM_SQL = `
   WITH RECURSIVE hops(id) AS (
@@ -43,22 +48,26 @@ const CLAIM_SQL = `
     FROM locations, (VALUES (true), (false)) kinds(urgent), concat(account_id, urgent) lane
     WHERE id = ANY(ARRAY(SELECT id FROM hops))
   ), fronts AS (
-    SELECT id, lane, urgent, room, row_number() OVER (PARTITION BY lane ORDER BY turn, due_at) AS place
+    SELECT id, lane, urgent, room, turn, row_number() OVER (PARTITION BY lane ORDER BY turn, due_at) AS place
     FROM lanes, LATERAL (
       SELECT earliest.id, waiting.due_at, row_number() OVER (ORDER BY waiting.due_at ROWS CURRENT ROW) AS turn
       FROM (
         SELECT entry_id, ${DUE_AT} AS due_at FROM messages
         WHERE ${UNCLAIMED} AND location_id = lanes.location_id AND (kind = 'ready') = urgent
+          AND (urgent OR channel <> ALL($2::text[]))
       ) waiting, LATERAL (
-        SELECT id, claimed_at, ${DUE_AT} AS due_at FROM messages
+        SELECT id, channel, claimed_at, ${DUE_AT} AS due_at FROM messages
         WHERE entry_id = waiting.entry_id AND status = 'queued' ORDER BY seq LIMIT 1
       ) earliest
       WHERE waiting.due_at <= now() AND earliest.due_at <= now() AND earliest.claimed_at IS NULL
-      ORDER BY waiting.due_at LIMIT ${LANE_WIDTH}
+        AND earliest.channel <> ALL($2::text[])
+      ORDER BY waiting.due_at LIMIT least(${LANE_WIDTH}, $3::int)
     ) front WHERE room > 0
   ), locked AS MATERIALIZED (
     SELECT chosen.*, free FROM (
-      SELECT DISTINCT ON (id) id, lane, urgent FROM fronts WHERE place <= room ORDER BY id, urgent DESC
+      SELECT id, lane, urgent FROM (
+        SELECT DISTINCT ON (id) * FROM fronts WHERE place <= room ORDER BY id, urgent DESC
+      ) fitting ORDER BY urgent DESC, turn, random() LIMIT $3::int
     ) chosen, LATERAL (
       SELECT ${UNCLAIMED} AND ${DUE_AT} <= now() AS free FROM messages
       WHERE id = chosen.id FOR NO KEY UPDATE SKIP LOCKED
@@ -68,12 +77,26 @@ const CLAIM_SQL = `
   )
   SELECT id, location_id AS "locationId", entry_id AS "entryId", kind, channel, body, attempts, lane, urgent, guest.*
   FROM claimed JOIN locked USING (id),
-    LATERAL (SELECT phone, status AS "entryStatus", guest_token AS "guestToken" FROM entries WHERE id = entry_id LIMIT 1) guest
+    LATERAL (SELECT phone, status AS "entryStatus", guest_token AS "guestToken", opted_out AS "optedOut"
+      FROM entries WHERE id = entry_id LIMIT 1) guest
   ORDER BY urgent DESC, seq`;
 
+interface Claim {
+  /** How many sends each lane has under way. */
+  inFlight: Map<string, number>;
+  channels: Channel[];
+  atMost?: number;
+}
+
 /** Takes as many texts as the lanes have room for. No other server will send them. */
-export function claimTexts(db: Database, inFlight: Map<string, number>): Promise<ClaimedText[]> {
-  return db.rows(CLAIM_SQL, [JSON.stringify(Object.fromEntries(inFlight))]);
+export function claimTexts(
+  db: Database,
+  { inFlight, channels, atMost }: Claim,
+  transaction?: Transaction,
+): Promise<ClaimedText[]> {
+  const others = CHANNELS.filter((channel) => !channels.includes(channel));
+  const bind = [JSON.stringify(Object.fromEntries(inFlight)), others, atMost ?? null];
+  return db.rows(CLAIM_SQL, bind, transaction);
 }
 
 export interface Postponement {
@@ -104,7 +127,9 @@ interface OverdueSearch {
 /** Claims texts that are past a deadline, so that one server alone fails them and none sends them. */
 export function claimOverdue(db: Database, search: OverdueSearch): Promise<OverdueText[]> {
   return db.rows(
-    `WITH abandoned AS (
+    `WITH moving AS (
+       SELECT channel FROM send_timetables WHERE moving_until > now()
+     ), abandoned AS (
        SELECT id FROM messages WHERE $1 AND claimed_at < now() - interval '${LONGEST_CLAIM_MS} ms'
          AND id <> ALL($3::uuid[]) FOR NO KEY UPDATE SKIP LOCKED
      ), unsent AS (
@@ -112,7 +137,10 @@ export function claimOverdue(db: Database, search: OverdueSearch): Promise<Overd
          AND queued_at < now() - interval '${LONGEST_WAIT_MS} ms'
          AND location_id NOT IN (
            SELECT id FROM locations WHERE account_id IN (SELECT account_id FROM locations WHERE id = ANY($4::uuid[]))
-         ) FOR NO KEY UPDATE SKIP LOCKED
+         ) AND channel NOT IN (TABLE moving) AND (
+           SELECT channel FROM messages earliest
+           WHERE entry_id = messages.entry_id AND status = 'queued' ORDER BY seq LIMIT 1
+         ) NOT IN (TABLE moving) FOR NO KEY UPDATE SKIP LOCKED
      )
      UPDATE messages SET claimed_at = now() WHERE id = ANY(ARRAY(TABLE abandoned UNION ALL TABLE unsent))
      RETURNING id, location_id AS "locationId", id IN (TABLE abandoned) AS abandoned`,

@@ -4,9 +4,10 @@ import type { Commit } from '../line/types';
 import { attemptSend } from './attempt';
 import { Batcher } from './Batcher';
 import { SEND_TIMEOUT_MS, SWEEP_EVERY_MS } from './deadlines';
+import { openFeeds } from './feeds';
 import { forgetOldReplies } from './inbound';
 import { createOverdueSweep } from './overdue';
-import { claimTexts, type ClaimedText } from './queue';
+import type { ClaimedText } from './queue';
 import { createRecorder } from './recorder';
 import { applyEarlyStatuses, forgetUnmatchedStatuses } from './statuses';
 
@@ -30,6 +31,7 @@ export function startSender(context: ServerContext): () => Promise<void> {
   const claimer = new Batcher(claim);
   const recorder = createRecorder(context, wake);
   const overdue = createOverdueSweep(context, recorder);
+  const feeds = openFeeds(context, () => wake(true));
   let lastClaimAt = -Infinity;
   let stopped = false;
 
@@ -41,17 +43,23 @@ export function startSender(context: ServerContext): () => Promise<void> {
     const outcome = await attemptSend(context, text);
     sending.delete(text);
     overdue.noteOutcome(text.locationId, outcome);
+    for (const feed of feeds) feed.noteOutcome?.(text, outcome);
     recorder.record(text.locationId, outcome, text.urgent || justCalled.has(text.entryId));
     wake(text.urgent);
+  }
+
+  function countInFlight(): Map<string, number> {
+    const inFlight = new Map<string, number>();
+    for (const { lane } of sending.keys()) inFlight.set(lane, (inFlight.get(lane) ?? 0) + 1);
+    return inFlight;
   }
 
   async function claim(): Promise<void> {
     if (stopped) return;
     lastClaimAt = performance.now();
-    const inFlight = new Map<string, number>();
-    for (const { lane } of sending.keys()) inFlight.set(lane, (inFlight.get(lane) ?? 0) + 1);
     try {
-      for (const text of await claimTexts(db, inFlight)) sending.set(text, send(text));
+      for (const feed of feeds)
+        for (const text of await feed.claim(countInFlight())) sending.set(text, send(text));
     } catch (error) {
       log.error({ err: error }, 'Could not claim texts');
     }

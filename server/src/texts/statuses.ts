@@ -1,15 +1,18 @@
 import type { GatewayStatus, StatusUpdate } from '@turnlark/rules/schemas/gateway';
-import type { Message } from '@turnlark/rules/types/message';
+import type { Channel, Message } from '@turnlark/rules/types/message';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { failed } from './attempt';
 
 type SentText = Pick<Message, 'id' | 'locationId' | 'channel' | 'failure'>;
 
-/** The latest one, since a gateway may use an id again. */
-function sentTextSql(providerId: string): string {
+/**
+ * The latest one, since a gateway may use an id again. One channel's gateway has no say over
+ * another's texts, such as the SMS that took over a failed WhatsApp text and its id.
+ */
+function sentTextSql(providerId: string, channel: string): string {
   return `SELECT id, location_id AS "locationId", channel, failure FROM messages
-    WHERE provider_id = ${providerId} ORDER BY seq DESC LIMIT 1`;
+    WHERE provider_id = ${providerId} AND ${channel} IN ('any', messages.channel) ORDER BY seq DESC LIMIT 1`;
 }
 
 async function applyStatus(
@@ -33,12 +36,16 @@ async function applyStatus(
 export async function receiveStatus(
   context: ServerContext,
   { providerId, status }: StatusUpdate,
+  channel: Channel | 'any' = 'any',
 ): Promise<void> {
-  const [text] = await context.db.rows<SentText>(sentTextSql('$1'), [providerId]);
+  const [text] = await context.db.rows<SentText>(sentTextSql('$1', '$2::text'), [
+    providerId,
+    channel,
+  ]);
   if (text) return applyStatus(context, text, status);
   await context.db.rows(
-    'INSERT INTO early_statuses (provider_id, status) VALUES ($1, $2) ON CONFLICT DO NOTHING',
-    [providerId, status],
+    'INSERT INTO early_statuses (provider_id, status, channel) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
+    [providerId, status, channel],
   );
 }
 
@@ -46,7 +53,7 @@ export async function applyEarlyStatuses(context: ServerContext): Promise<void> 
   // Of several for one text, the furthest sorts first and wins: delivered, failed, sent.
   const matched = await context.db.rows<SentText & StatusUpdate>(
     `SELECT DISTINCT ON (provider_id) provider_id AS "providerId", status, sent.*
-     FROM early_statuses early, LATERAL (${sentTextSql('early.provider_id')}) sent
+     FROM early_statuses early, LATERAL (${sentTextSql('early.provider_id', 'early.channel')}) sent
      ORDER BY provider_id, status`,
   );
   if (matched.length === 0) return;

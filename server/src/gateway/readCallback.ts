@@ -1,0 +1,67 @@
+import { Refusal } from '@turnlark/rules/refusal';
+import {
+  inboundSchema,
+  statusUpdateSchema,
+  type Inbound,
+  type StatusUpdate,
+} from '@turnlark/rules/schemas/gateway';
+import { parseInput } from '@turnlark/rules/schemas/parse';
+import { isRecord } from '@turnlark/rules/schemas/parts';
+import { meets, statusFor, textAt, valuesAt, type Conditions } from './payload';
+import type { CallbackProfile } from './profile';
+
+export interface Callback {
+  query: object;
+  body: unknown;
+}
+
+export interface Reading<Item> {
+  items: Item[];
+  /** One for each event that passed the filter and could not be read. */
+  refusals: Refusal[];
+}
+
+function readEvents<Item>(
+  { query, body }: Callback,
+  { each = '', when }: { each?: string; when?: Conditions },
+  read: (event: object) => Item | undefined,
+): Reading<Item> {
+  const reading: Reading<Item> = { items: [], refusals: [] };
+  for (const found of valuesAt(body ?? {}, each).filter(isRecord)) {
+    const event = { ...query, ...found };
+    try {
+      const item = meets(event, when) && read(event);
+      if (item) reading.items.push(item);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      reading.refusals.push(error);
+    }
+  }
+  return reading;
+}
+
+export function readReplies(
+  callback: Callback,
+  profile: NonNullable<CallbackProfile['inbound']>,
+): Reading<Inbound> {
+  return readEvents(callback, profile, (event) =>
+    parseInput(inboundSchema, {
+      from: textAt(event, profile.from),
+      body: textAt(event, profile.body),
+      id: textAt(event, profile.id),
+    }),
+  );
+}
+
+export function readStatuses(
+  callback: Callback,
+  profile: NonNullable<CallbackProfile['status']>,
+): Reading<StatusUpdate> {
+  return readEvents(callback, profile, (event) => {
+    const word = textAt(event, profile.value);
+    const status = word && statusFor(word, profile.map);
+    // Gateways report steps that change nothing here, such as "buffered".
+    if (word && !status) return undefined;
+    return parseInput(statusUpdateSchema, { providerId: textAt(event, profile.id), status });
+  });
+}
