@@ -26,11 +26,13 @@ test('an owner rewords a text, a guest gets it as previewed, and reset brings th
   await card(page, 'Joined the line').click();
 
   await message.fill('Hi {nmae}, you’re in');
-  await expect(preview).toContainText('because of this one: ’');
+  await expect(preview).toContainText('because of the ’ in “you’re”');
   await button(page, 'Save').click();
   await expect(message).toHaveAccessibleDescription(/^\{nmae\} is not a placeholder/);
   await expect(message).toBeFocused();
   await expectAccessible(page);
+  await button(page, 'Use plain punctuation').click();
+  await expect(preview).not.toContainText('because of');
 
   await message.fill('Welcome! Follow:');
   await message.press('Home');

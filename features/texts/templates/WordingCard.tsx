@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
 import { insertPlaceholder } from './insertPlaceholder';
 import { PlaceholderChips } from './PlaceholderChips';
+import { plainPunctuation } from './plainPunctuation';
 import type { TemplateProps } from './templateDraft';
 
 export function WordingCard({ control, kind }: TemplateProps): ReactElement {
@@ -18,11 +19,15 @@ export function WordingCard({ control, kind }: TemplateProps): ReactElement {
   const body = useWatch({ control, name: 'body' });
   const [beforeReset, setBeforeReset] = useState('');
   const isDefault = body === DEFAULT_TEMPLATES[kind];
+  const plain = plainPunctuation(body);
+
+  function rewrite(text: string): void {
+    edit(() => ({ text, start: text.length, end: text.length }));
+  }
 
   function toggleReset(): void {
-    const text = isDefault ? beforeReset : DEFAULT_TEMPLATES[kind];
+    rewrite(isDefault ? beforeReset : DEFAULT_TEMPLATES[kind]);
     setBeforeReset(isDefault ? '' : body);
-    edit(() => ({ text, start: text.length, end: text.length }));
   }
 
   return (
@@ -32,6 +37,9 @@ export function WordingCard({ control, kind }: TemplateProps): ReactElement {
         kind={kind}
         onPick={(placeholder) => edit((editing) => insertPlaceholder(editing, placeholder))}
       />
+      {plain !== body && (
+        <Button variant="tinted" tone="warning" label={t('plain')} onPress={() => rewrite(plain)} />
+      )}
       {(!isDefault || beforeReset !== '') && (
         <Button
           variant="plain"
