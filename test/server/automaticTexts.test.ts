@@ -119,6 +119,7 @@ describe('getting close', () => {
       file: { bytes, contentType: 'text/csv' },
     });
     const { entries } = await business.readLine();
+    server.clock.advanceMinutes(1);
     await business.act(entries[0]!.id, 'serve');
     expect(await counts(business, 'close', entries)).toEqual([0, expected]);
   });
@@ -212,7 +213,7 @@ describe('the reminder', () => {
     server.clock.set(tomorrowAt('23:00'));
     await change(business, { reminderBeforeMin: 1_440 });
     expect(await counts(business, 'reminder', [late])).toEqual([0]);
-    server.clock.set(tomorrowAt('08:00', 2));
+    server.clock.advanceMinutes(9 * 60);
     expect(await counts(business, 'reminder', [late])).toEqual([1]);
   });
 });
