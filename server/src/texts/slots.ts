@@ -11,7 +11,7 @@ export interface LimitedChannel {
 }
 
 /** A little over a second, so that uneven travel cannot push a second's sends past the limit. */
-const PADDED_SECOND_MS = 1_050;
+const PADDED_SECOND_MS = 1_100;
 const FREE_IN_MS = `greatest(0, extract(epoch FROM next_slot_at - clock_timestamp()) * 1000)::float8 AS "freeInMs"`;
 
 export function slotMs({ perSecond }: LimitedChannel): number {
