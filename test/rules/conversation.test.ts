@@ -55,3 +55,14 @@ test('a booking is texted in local time, in plain characters', () => {
   expect(body).toContain('Mon, Mar 1, 1:30 PM');
   expect(body).toMatch(/^[ -~]+$/);
 });
+
+test('an SMS that replaces a timed-out WhatsApp text can fail too, and a reply does not hide that', () => {
+  const line = memoryLine({ whatsappEnabled: true });
+  const ana = line.add('Ana', { channel: 'whatsapp' });
+  const [{ id: messageId }] = line.texts(ana);
+  for (const failure of ['outcomeUnknown', 'undelivered', 'outcomeUnknown'])
+    line.run({ type: 'report', reports: [{ messageId, status: 'failed', failure }] });
+  line.reply(ana, 'How long?');
+  expect(line.texts(ana)).toMatchObject([{ channel: 'sms', status: 'failed' }]);
+  expect(line.get(ana)).toMatchObject({ lastMessageStatus: 'failed', unreadReplies: 1 });
+});

@@ -104,3 +104,26 @@ test.each([
     status: meaning,
   });
 });
+
+test('C does not cancel a booking when another business texted last', () => {
+  const base = { notifiedAt: null, createdAt: '2027-03-01T10:00:00.000Z' };
+  const booking = {
+    ...base,
+    id: 'a',
+    locationId: 'cafe',
+    status: 'waiting',
+    lastTextedAt: base.createdAt,
+  };
+  const visit = {
+    ...base,
+    id: 'b',
+    locationId: 'clinic',
+    status: 'served',
+    lastTextedAt: '2027-03-02T10:00:00.000Z',
+  };
+  expect(routeReply([booking, visit], 'C')).toEqual({
+    entry: booking,
+    ambiguous: true,
+    links: [booking],
+  });
+});

@@ -125,3 +125,12 @@ test('HELP is answered, and shown to staff', async () => {
   });
   expect((await business.readEntry(ana.id)).unreadReplies).toBe(1);
 });
+
+test('a test text does not go to a number that opted out and has no entry', async () => {
+  const phone = uniquePhone();
+  await reply(phone, 'STOP');
+  const input = { phone, channel: 'sms' };
+  expect(await business.api.call('sendTestText', { id: business.locationId, input })).toMatchObject(
+    { failure: 'optedOut' },
+  );
+});

@@ -1,4 +1,3 @@
-import type { Permission } from '../permissions';
 import type { Problem, ProblemCode } from '../refusal';
 import { minutesBetween } from '../time';
 import type { Entry, EntryAction, EntryStatus, Instant } from '../types/entry';
@@ -45,10 +44,6 @@ export function whyNotText(entry: Entry): Problem | null {
   if (entry.anonymized) return { code: 'anonymized' };
   if (entry.phone === null) return { code: 'noPhone' };
   return entry.optedOut ? { code: 'optedOut' } : null;
-}
-
-export function permissionFor(action: EntryAction): Permission {
-  return action === 'anonymize' ? 'anonymize' : 'runLine';
 }
 
 /** Why an action cannot be taken on an entry now, or null if it can. */

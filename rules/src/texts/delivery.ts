@@ -51,6 +51,7 @@ export function recordDelivery(draft: Draft, report: DeliveryReport): void {
       status: 'queued',
       channel: 'sms',
       fellBack: true,
+      failure: null,
       providerId: null,
     });
     return;

@@ -43,7 +43,9 @@ export function appendMessage(
     fellBack: content.direction === 'out' && channel !== entry.channel,
     createdAt: draft.occasion.now,
   });
-  draft.update(entry.id, { lastMessageId: id, lastMessageStatus: content.status });
+  // A reply must not hide that the guest never got their last text.
+  if (content.direction === 'out' || entry.lastMessageStatus !== 'failed')
+    draft.update(entry.id, { lastMessageId: id, lastMessageStatus: content.status });
   return id;
 }
 

@@ -4,6 +4,7 @@ import { isCalled } from './pointless';
 import { readReply } from './replies';
 
 export interface ReplyCandidate extends Pick<Entry, 'id' | 'status' | 'notifiedAt'> {
+  locationId: string;
   lastTextedAt: Instant | null;
   createdAt: Instant;
 }
@@ -34,6 +35,7 @@ export function routeReply<Candidate extends ReplyCandidate>(
   const [called] = live.filter(isCalled).sort((a, b) => compareText(b.notifiedAt, a.notifiedAt));
   const entry = called ?? live[0] ?? all[0];
   if (!entry) return null;
-  const ambiguous = !called && live.length > 1;
+  // When another business texted last, the reply may be meant for that one.
+  const ambiguous = !called && (live.length > 1 || entry.locationId !== all[0]?.locationId);
   return { entry, ambiguous, links: ambiguous && readReply(body) === 'cancel' ? live : [] };
 }

@@ -68,7 +68,7 @@ function nameForText(name: string): string {
 }
 
 export function placeholderValues(
-  entry: EntryView,
+  entry: Pick<EntryView, 'name' | 'position' | 'guestUrl' | 'appointmentAt' | 'ticket'>,
   location: Location,
   pace: Pace,
 ): Record<Placeholder, string> {

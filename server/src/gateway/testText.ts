@@ -9,6 +9,7 @@ import type { ScopedLocation } from '../auth/access';
 import type { ServerContext } from '../context';
 import { sharedLimiter } from '../limits/limiter';
 import { logUnknownOutcome } from '../texts/attempt';
+import { hasOptedOut } from '../texts/optOuts';
 import { awaitSlot } from '../texts/slots';
 import { traitsOf } from './channels';
 
@@ -37,7 +38,7 @@ export async function sendTestText(
     const values = { max: PER_ACCOUNT.max, minutes: Math.ceil(retryInMs / MINUTE_MS) };
     throw new Refusal('throttled', 'tooManyTestTexts', { values });
   }
-  if (await context.db.Entry.count({ where: { phone, optedOut: true } })) return failed('optedOut');
+  if (await hasOptedOut(context, phone)) return failed('optedOut');
   if (traits.perSecond) await awaitSlot(context.db, { channel, perSecond: traits.perSecond });
 
   const ref = randomUUID();

@@ -12,6 +12,13 @@ function hashOf(settings: Settings, phone: string): string {
   return keyedHash(settings, `opt-out ${senderSpellings(phone).at(-1)}`);
 }
 
+export async function hasOptedOut({ db, settings }: Store, phone: string): Promise<boolean> {
+  const rows = await db.rows('SELECT 1 FROM opt_outs WHERE phone_hash = $1', [
+    hashOf(settings, phone),
+  ]);
+  return rows.length > 0;
+}
+
 /** Tells each batch which of the numbers it is about to store have opted out. */
 export async function loadOptOuts(
   { db, settings }: Store,

@@ -27,7 +27,8 @@ CREATE INDEX messages_claimed ON messages (claimed_at) WHERE claimed_at IS NOT N
 CREATE FUNCTION restart_queue_time() RETURNS trigger LANGUAGE plpgsql
   AS 'BEGIN NEW.queued_at = now(); RETURN NEW; END';
 CREATE TRIGGER messages_requeued BEFORE UPDATE OF status ON messages FOR EACH ROW
-  WHEN (OLD.status <> 'queued' AND NEW.status = 'queued') EXECUTE FUNCTION restart_queue_time();
+  WHEN (NEW.status = 'queued' AND (OLD.status <> 'queued' OR OLD.channel <> NEW.channel))
+  EXECUTE FUNCTION restart_queue_time();
 
 CREATE TABLE early_statuses (
   provider_id text NOT NULL,
