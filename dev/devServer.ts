@@ -48,6 +48,7 @@ function devSettings(addresses: Addresses, databaseUrl: string): Settings {
     SECRET_KEY: 'a key for development and nothing else',
     GATEWAY_TOKEN: 'dev-gateway-token',
     OPEN_SIGN_UP: 'true',
+    WEBHOOK_ALLOW_ADDRESSES: '127.0.0.1,::1',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
   });
 }

@@ -10,7 +10,7 @@ import { CopyButton } from '@/features/checkin/CopyButton';
 import { openLink } from '@/features/checkin/handOff';
 import { Snippet } from '@/features/display/Snippet';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
-import { ButtonRow } from '@/features/webhooks/ButtonRow';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 
 export function EndpointCard({ entriesUrl, openApiUrl }: ApiAddresses): ReactElement {
   const { t } = useTranslation('integrations', { keyPrefix: 'endpoint' });

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { CopyButton } from '@/features/checkin/CopyButton';
 import { Snippet } from '@/features/display/Snippet';
-import { ButtonRow } from '@/features/webhooks/ButtonRow';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 
 export function NewSecret({ made, onDone }: { made: NewApiKey; onDone: () => void }): ReactElement {
   const { t } = useTranslation('integrations', { keyPrefix: 'secret' });

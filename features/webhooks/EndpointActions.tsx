@@ -13,7 +13,7 @@ import { useIsOnline } from '@/features/sync/useIsOnline';
 import { wordProblem } from '@/i18n/wordProblem';
 import { problemOf } from '@/services/api/ApiError';
 import { useServices } from '@/services/ServicesContext';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useWebhookCache } from './useWebhook';
 
 function TestResult({ failure, httpStatus }: AttemptResult): ReactElement {

@@ -16,7 +16,7 @@ import { useIsOnline } from '@/features/sync/useIsOnline';
 import { wordProblem } from '@/i18n/wordProblem';
 import { problemOf } from '@/services/api/ApiError';
 import { useServices } from '@/services/ServicesContext';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 
 export function SecretCard(): ReactElement {
   const { t } = useTranslation('webhooks', { keyPrefix: 'secret' });

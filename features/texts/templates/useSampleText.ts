@@ -5,7 +5,6 @@ import {
   PLACEHOLDERS_BY_KIND,
 } from '@turnlark/rules/texts/templates';
 import { localDay, plusDays, resolveTime, toInstant } from '@turnlark/rules/time';
-import type { EntryView } from '@turnlark/rules/types/entry';
 import type { TemplateKind } from '@turnlark/rules/types/message';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,9 +35,6 @@ export function useSampleText(): SampleText {
         ? resolveTime(`${tomorrow}T${SAMPLE_CLOCK}`, location.tz)
         : null,
     };
-    return fillTemplate(
-      template.trim(),
-      placeholderValues(guest as EntryView, location, STARTING_PACE),
-    );
+    return fillTemplate(template.trim(), placeholderValues(guest, location, STARTING_PACE));
   };
 }
