@@ -1,33 +1,42 @@
 import { isDeepStrictEqual } from 'node:util';
-import { compareText } from '@turnlark/rules/line/order';
 import type { Entry } from '@turnlark/rules/types/entry';
 import type { Pace } from '@turnlark/rules/types/line';
 import type { DefaultEventsMap, Namespace, Socket } from 'socket.io';
-import { ownEntry, type OwnEntry, type RoomState, type Spot, type Venue } from '../room/state';
+import { ownEntry, type OwnEntry, type RoomState, type Venue } from '../room/state';
 import { Groups } from './Groups';
-import type { GuestEvents, Step } from './protocol';
+import { inSlices } from './inSlices';
+import type { GuestEvents } from './protocol';
+import { movesOf, type Placed, type Step } from './steps';
 
 type Identity = { token: string; entryId: string; locationId: string };
 
 export type GuestNamespace = Namespace<DefaultEventsMap, GuestEvents, DefaultEventsMap, Identity>;
 export type GuestSocket = Socket<DefaultEventsMap, GuestEvents, DefaultEventsMap, Identity>;
 
-/** A step with the entry that made it, which stays on the server. */
-export type EntryStep = Step & { id: string };
+/** What the commits up to `revision` did to the line as a whole. */
+export interface LineNews {
+  revision: number;
+  steps: Step[];
+  pace: Pace;
+  paceChanged: boolean;
+}
 
-function spotName({ priority, sortKey }: Spot): string {
-  return `${priority} ${sortKey}`;
+interface Shown {
+  /** Of the page's snapshot. */
+  revision: number;
+  entry: OwnEntry;
+  /** Null outside the ranked line. */
+  place: Placed | null;
 }
 
 /**
  * One location's open waiting rooms on this server. A page is either in step, and hears of every
- * change, or stale, and hears nothing until its next snapshot.
+ * change that concerns it, or stale, and hears nothing until its next snapshot.
  */
 export class Audience {
   readonly stale = new Set<GuestSocket>();
-  private readonly inStep = new Map<GuestSocket, { revision: number; entry: OwnEntry }>();
+  private readonly inStep = new Map<GuestSocket, Shown>();
   private readonly byEntry = new Groups<GuestSocket>();
-  private readonly bySpot = new Groups<GuestSocket>();
   private readonly namespace: GuestNamespace;
   private readonly room: string;
 
@@ -44,7 +53,6 @@ export class Audience {
     this.stale.delete(socket);
     this.inStep.delete(socket);
     this.byEntry.remove(socket);
-    this.bySpot.remove(socket);
     void socket.leave(this.room);
   }
 
@@ -57,20 +65,58 @@ export class Audience {
     for (const socket of this.inStep.keys()) this.markStale(socket);
   }
 
+  sendSnapshots(sockets: GuestSocket[], byToken?: Map<string, RoomState>): Promise<void> {
+    return inSlices(sockets, (slice) => {
+      for (const socket of slice) this.sendSnapshot(socket, byToken?.get(socket.data.token));
+    });
+  }
+
+  sendOwnChanges(changes: { entry: Entry; revision: number }[]): Promise<void> {
+    return inSlices(changes, (slice) => {
+      for (const { entry, revision } of slice) this.sendOwnChange(entry, revision);
+    });
+  }
+
+  sendMoves({ revision, steps, pace, paceChanged }: LineNews): Promise<void> {
+    const unaware = [...this.inStep].filter(([, shown]) => shown.revision < revision);
+    const places = unaware.map(([, shown]) => shown.place).filter((place) => place !== null);
+    const moves = movesOf(places, steps);
+    return inSlices(unaware, (slice) => {
+      // Pages that move alike share a message, which is then encoded once.
+      const idsByMove = new Map<number, string[]>();
+      for (const [socket, { place }] of slice) {
+        const by = (place && moves.get(place)) ?? 0;
+        if (by === 0 && !paceChanged) continue;
+        const ids = idsByMove.get(by) ?? [];
+        if (ids.push(socket.id) === 1) idsByMove.set(by, ids);
+      }
+      for (const [by, ids] of idsByMove)
+        this.namespace.local.to(ids).emit('entry.reordered', { revision, by, pace });
+    });
+  }
+
+  sendVenue(venue: Venue): void {
+    this.namespace.local.to(this.room).emit('location.updated', venue);
+  }
+
   /** Without a state, the page's link has stopped working. */
-  sendSnapshot(socket: GuestSocket, state: RoomState | undefined): void {
+  private sendSnapshot(socket: GuestSocket, state: RoomState | undefined): void {
     if (!this.stale.has(socket)) return;
     if (!state) return void socket.disconnect();
     const { revision, entry } = state;
+    const id = socket.data.entryId;
     this.stale.delete(socket);
-    this.inStep.set(socket, { revision, entry });
-    this.byEntry.add(socket.data.entryId, socket);
-    if (entry.spot) this.bySpot.add(spotName(entry.spot), socket);
+    this.inStep.set(socket, {
+      revision,
+      entry,
+      place: entry.spot && { id, revision, ...entry.spot },
+    });
+    this.byEntry.add(id, socket);
     void socket.join(this.room);
     socket.emit('snapshot', state);
   }
 
-  sendOwnChange(changed: Entry, revision: number): void {
+  private sendOwnChange(changed: Entry, revision: number): void {
     for (const socket of this.byEntry.get(changed.id)) {
       const shown = this.inStep.get(socket);
       if (!shown || revision <= shown.revision) continue;
@@ -79,39 +125,9 @@ export class Audience {
       if (tookNewSpot || changed.anonymized) this.markStale(socket);
       else if (!isDeepStrictEqual(entry, shown.entry)) {
         shown.entry = entry;
-        if (!entry.spot) this.bySpot.remove(socket);
+        if (!entry.spot) shown.place = null;
         socket.emit('entry.updated', { revision, entry });
       }
     }
-  }
-
-  sendMove(revision: number, entrySteps: EntryStep[], pace: Pace): void {
-    const steps = entrySteps.map((step): Step => ({
-      revision: step.revision,
-      priority: step.priority,
-      sortKey: step.sortKey,
-      by: step.by,
-    }));
-    const move = { revision, steps, pace };
-    // These pages then skip the broadcast, having seen its revision.
-    for (const [socket, tiedBy] of this.breakTies(entrySteps))
-      socket.emit('entry.reordered', { ...move, tiedBy });
-    this.namespace.local.to(this.room).emit('entry.reordered', move);
-  }
-
-  sendVenue(venue: Venue): void {
-    this.namespace.local.to(this.room).emit('location.updated', venue);
-  }
-
-  private breakTies(steps: EntryStep[]): Map<GuestSocket, number> {
-    const moved = new Map<GuestSocket, number>();
-    for (const step of steps) {
-      for (const socket of this.bySpot.get(spotName(step))) {
-        const isNews = step.revision > (this.inStep.get(socket)?.revision ?? Infinity);
-        if (isNews && compareText(step.id, socket.data.entryId) < 0)
-          moved.set(socket, (moved.get(socket) ?? 0) + step.by);
-      }
-    }
-    return moved;
   }
 }

@@ -5,23 +5,17 @@ import type { ServerContext } from '../../src/context';
 import type { Commit } from '../../src/line/types';
 import { readRooms, type LineHead } from '../room/queries';
 import type { Venue } from '../room/state';
-import { Audience, type EntryStep, type GuestNamespace, type GuestSocket } from './Audience';
+import { Audience, type GuestNamespace, type GuestSocket, type LineNews } from './Audience';
 import { CommitSequence } from './CommitSequence';
+import { stepsOf } from './steps';
 
-/** The first change goes out at once; those that follow within this time go out together. */
+/** The first move goes out at once; those that follow within this time go out together. */
 const COALESCE_MS = 50;
+/** A crowd is told less often, so the traffic stays under this however busy its line is. */
+const PAGES_A_SECOND = 25_000;
 /** How long an overtaken notice may take before it counts as lost. */
 const GAP_PATIENCE_MS = 500;
 const RETRY_MS = 1_000;
-/** Past this many steps, a snapshot for each page is far less to send than the broadcast. */
-const MAX_STEPS = 40;
-
-function stepsOf({ revision, shifts }: Commit): EntryStep[] {
-  return shifts.flatMap(({ before, after }) => [
-    ...(before ? [{ ...before, revision, by: -1 as const }] : []),
-    ...(after ? [{ ...after, revision, by: 1 as const }] : []),
-  ]);
-}
 
 /**
  * Feeds one location's waiting rooms. Announcing commits and reading snapshots take turns, so a
@@ -35,6 +29,8 @@ export class LocationFeed {
   private readonly commits = new CommitSequence();
   private pace?: Pace;
   private venue?: Venue;
+  private untold?: LineNews;
+  private restTimer?: NodeJS.Timeout;
   private gapTimer?: NodeJS.Timeout;
   private working?: Promise<void>;
   /** Notices up to this revision have had their time to arrive. */
@@ -83,6 +79,7 @@ export class LocationFeed {
   async close(): Promise<void> {
     this.closed = true;
     clearTimeout(this.gapTimer);
+    clearTimeout(this.restTimer);
     await this.working;
   }
 
@@ -95,11 +92,13 @@ export class LocationFeed {
     while (this.hasWork && !this.closed) {
       this.hasWork = false;
       try {
-        const didBroadcast = this.announce(this.commits.takeReady());
+        const commits = this.commits.takeReady();
         if (this.commits.revision < this.overdue) this.audience.markAllStale();
+        for (const commit of commits) this.gatherMoves(commit);
+        await this.sendOwnChanges(commits);
+        await this.sendMoves();
         await this.sendSnapshots();
         this.watchForGap();
-        if (didBroadcast) await sleep(COALESCE_MS);
       } catch (error) {
         this.context.log.error({ err: error }, 'Waiting rooms could not be updated');
         this.hasWork = true;
@@ -109,22 +108,39 @@ export class LocationFeed {
     this.working = undefined;
   }
 
-  /** Returns whether every page had to be told. */
-  private announce(commits: Commit[]): boolean {
-    for (const { payload } of commits.flatMap((commit) => commit.events)) {
-      if ('purgedThrough' in payload) this.audience.markAllStale();
-      if ('entries' in payload)
-        for (const entry of payload.entries) this.audience.sendOwnChange(entry, payload.revision);
-    }
-    const last = commits.at(-1);
-    const steps = commits.flatMap(stepsOf);
-    const keptPace = commits.every((commit) => isDeepStrictEqual(commit.pace, this.pace));
-    if (!last || (steps.length === 0 && keptPace)) return false;
+  private gatherMoves(commit: Commit): void {
+    const { revision, pace, shifts } = commit;
+    const isNewPace = !isDeepStrictEqual(pace, this.pace);
+    if (shifts.length === 0 && !isNewPace) return;
+    const { steps = [], paceChanged = false } = this.untold ?? {};
+    for (const step of stepsOf(commit)) steps.push(step);
+    this.untold = { revision, steps, pace, paceChanged: paceChanged || isNewPace };
+    this.pace = pace;
+  }
 
-    this.pace = last.pace;
-    if (steps.length > MAX_STEPS) this.audience.markAllStale();
-    else this.audience.sendMove(last.revision, steps, last.pace);
-    return true;
+  private async sendOwnChanges(commits: Commit[]): Promise<void> {
+    const payloads = commits.flatMap((commit) => commit.events.map((event) => event.payload));
+    if (payloads.some((payload) => 'purgedThrough' in payload)) return this.audience.markAllStale();
+    await this.audience.sendOwnChanges(
+      payloads.flatMap((payload) =>
+        'entries' in payload
+          ? payload.entries.map((entry) => ({ entry, revision: payload.revision }))
+          : [],
+      ),
+    );
+  }
+
+  /** Only moves wait their turn: a guest who is called hears of it at once. */
+  private async sendMoves(): Promise<void> {
+    const news = this.untold;
+    if (!news || this.restTimer || this.closed) return;
+    this.untold = undefined;
+    const restMs = Math.max(COALESCE_MS, (1000 * this.audience.size) / PAGES_A_SECOND);
+    this.restTimer = setTimeout(() => {
+      this.restTimer = undefined;
+      this.wake();
+    }, restMs);
+    await this.audience.sendMoves(news);
   }
 
   private async sendSnapshots(): Promise<void> {
@@ -139,8 +155,7 @@ export class LocationFeed {
       this.pace = snapshot.pace;
     }
     if (snapshot) this.check(snapshot);
-    for (const socket of sockets)
-      this.audience.sendSnapshot(socket, snapshot?.rooms.get(socket.data.token));
+    await this.audience.sendSnapshots(sockets, snapshot?.rooms);
   }
 
   private watchForGap(): void {

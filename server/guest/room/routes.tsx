@@ -7,21 +7,22 @@ import { findLocation } from '../join/findLocation';
 import { sendPage } from '../page/sendPage';
 import type { Words } from '../page/words';
 import { GUEST_ACTIONS } from './guestActions';
-import { findGuestLink, readRooms, roomPathOf } from './queries';
+import { findGuestLink, roomPathOf } from './queries';
 import { RoomPage, roomTitle, type RoomPageProps } from './RoomPage';
+import { createRoomReader } from './roomReader';
 
 export function roomRoutes(context: ServerContext, words: Words): Router {
   const { db, parts } = context;
   const router = Router();
+  const readRoom = createRoomReader(db);
 
   router.get('/:token', async (request, response, next) => {
     const link = await findGuestLink(db, request.params.token);
     if (!link) return next();
-    const [location, snapshot] = await Promise.all([
+    const [location, state] = await Promise.all([
       findLocation(db, link.publicSlug),
-      readRooms(db, link.locationId, [link.token]),
+      readRoom(link),
     ]);
-    const state = snapshot?.rooms.get(link.token);
     if (!state) return next();
 
     const props: RoomPageProps = {
