@@ -1,5 +1,6 @@
 import { Refusal, REFUSAL_STATUS } from '@turnlark/rules/refusal';
-import express, { Router, type ErrorRequestHandler, type RequestHandler } from 'express';
+import { Router, type ErrorRequestHandler, type RequestHandler } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import type { ServerContext } from '../src/context';
 import { asRefusal, statusOf } from '../src/http/errors';
 import { GUEST_PATHS } from '../src/links';
@@ -11,6 +12,9 @@ import { ASSETS_PATH } from './page/sendPage';
 import { previewRoutes } from './room/preview';
 import { roomRoutes } from './room/routes';
 import { waiverRoutes } from './waiver/routes';
+
+/** Compressing the scripts anew for each guest would cost more than their check-in. */
+const READY_COMPRESSED = { enableBrotli: true, orderPreference: ['br'], index: false };
 
 export const refuseUnknownLink: RequestHandler = () => {
   throw new Refusal('missing', 'notFound');
@@ -31,7 +35,7 @@ export function showError({ log }: ServerContext): ErrorRequestHandler {
 export function guestPages(context: ServerContext): Router {
   const pages = [GUEST_PATHS.join, GUEST_PATHS.waitingRoom];
   return Router()
-    .use(ASSETS_PATH, express.static(context.parts.guestAssetsDir))
+    .use(ASSETS_PATH, expressStaticGzip(context.parts.guestAssetsDir, READY_COMPRESSED))
     .use(pages, pageHeaders(context.settings.publicUrl))
     .use(GUEST_PATHS.join, joinRoutes(context, words), previewRoutes(context, words))
     .use(GUEST_PATHS.waitingRoom, roomRoutes(context, words), waiverRoutes(context, words))

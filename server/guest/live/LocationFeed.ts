@@ -3,10 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Pace } from '@turnlark/rules/types/line';
 import type { ServerContext } from '../../src/context';
 import type { Commit } from '../../src/line/types';
+import { CommitSequence } from '../../src/realtime/CommitSequence';
 import { readRooms, type LineHead } from '../room/queries';
 import type { Venue } from '../room/state';
 import { Audience, type GuestNamespace, type GuestSocket, type LineNews } from './Audience';
-import { CommitSequence } from './CommitSequence';
 import { stepsOf } from './steps';
 
 /** The first move goes out at once; those that follow within this time go out together. */

@@ -3,6 +3,8 @@ import type { StaffEventPayloads } from '@turnlark/rules/types/line';
 import type { Server, Socket } from 'socket.io';
 import type { ServerContext } from '../context';
 import { repeat } from '../jobs/repeat';
+import type { Commit } from '../line/types';
+import { orderCommits, type CommitOrder } from './commitOrder';
 import { admitStaff, askToRefresh, recheckAccess, watcherOf } from './staffAccess';
 
 const HEARTBEAT_MS = 5_000;
@@ -13,6 +15,7 @@ const memberRoom = (memberId: string): string => `member ${memberId}`;
 export function startStaffChannel(context: ServerContext, io: Server): () => Promise<void> {
   const { db, log, notices, parts } = context;
   const staff = io.of('/');
+  const orders = new Map<string, CommitOrder>();
   const connected = (): Socket[] => [...staff.sockets.values()];
 
   function tellRoom<Name extends keyof StaffEventPayloads>(
@@ -22,6 +25,10 @@ export function startStaffChannel(context: ServerContext, io: Server): () => Pro
   ): void {
     // Socket.IO would encode the event even for an empty room.
     if (staff.adapter.rooms.has(room)) staff.local.to(room).emit<string>(name, payload);
+  }
+
+  function tellOfCommit({ locationId, events }: Commit): void {
+    for (const { name, payload } of events) tellRoom(locationId, name, payload);
   }
 
   /** Checks access too: a sign-out's notice can be lost, or pass a socket that is connecting. */
@@ -46,12 +53,15 @@ export function startStaffChannel(context: ServerContext, io: Server): () => Pro
   staff.on('connection', (socket) => {
     const { location, member } = watcherOf(socket);
     void socket.join([location.id, memberRoom(member.id)]);
+    if (!orders.has(location.id)) orders.set(location.id, orderCommits(tellOfCommit));
     sendHeartbeats([socket]).catch((err: unknown) => log.error({ err }, 'A heartbeat failed'));
   });
-
-  notices.subscribe('commit', ({ locationId, events }) => {
-    for (const { name, payload } of events) tellRoom(locationId, name, payload);
+  staff.adapter.on('delete-room', (room: string) => {
+    orders.get(room)?.close();
+    orders.delete(room);
   });
+
+  notices.subscribe('commit', (commit) => orders.get(commit.locationId)?.add(commit));
   notices.subscribe('locationChanged', ({ locationId }) =>
     tellRoom(locationId, 'location.updated', { locationId }),
   );

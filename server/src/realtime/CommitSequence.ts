@@ -1,4 +1,4 @@
-import type { Commit } from '../../src/line/types';
+import type { Commit } from '../line/types';
 
 /** Puts a location's commits back in order, and tells when one is missing. */
 export class CommitSequence {
@@ -7,6 +7,11 @@ export class CommitSequence {
   /** The highest revision known to exist. */
   latest = 0;
   private readonly byStart = new Map<number, Commit>();
+
+  /** Whether it holds commits that `takeReady` has not handed on. */
+  get isWaiting(): boolean {
+    return this.byStart.size > 0;
+  }
 
   hearOf(revision: number): void {
     this.latest = Math.max(this.latest, revision);
@@ -27,6 +32,11 @@ export class CommitSequence {
       ready.push(next);
     }
     return ready;
+  }
+
+  /** Goes on from the earliest commit that is waiting. */
+  skipGap(): void {
+    if (this.isWaiting) this.skipTo(Math.min(...this.byStart.keys()));
   }
 
   skipTo(revision: number): void {
