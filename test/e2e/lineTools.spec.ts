@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, field, fromMenu, row, selectAll, showTab } from './host';
+import { button, field, row, selectAll, showTab } from './host';
 import { expect, expectAccessible, test } from './support';
 
 const inTwoDays = () => new Date(Date.now() + 48 * 3_600_000).toISOString();

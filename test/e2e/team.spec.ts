@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { invite, newBusiness, PASSWORD, uniqueEmail } from '../support';
 import { lastMailTo, startSmtpServer } from '../support/smtp';
-import { expect, expectAccessible, signIn, test } from './support';
+import { expect, expectAccessible, test } from './support';
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
