@@ -44,7 +44,9 @@ test("an owner's token, once a kiosk, reads no guest on any route or socket", as
   };
   for (const [name, { access, path }] of Object.entries(routes)) {
     if (access === 'public' || OPEN_TO_KIOSKS.includes(name)) continue;
-    const { status, body } = await api.send(name as RouteName, { id: ids[path.split('/')[2]!] });
+    const { status, body } = await api.send(name as RouteName, {
+      id: ids[path.split('/')[2]!] ?? entry.id,
+    });
     expect([name, status, body.error.code]).toEqual([name, 403, 'kioskLocked']);
   }
   await expect(connectStaff(server, { token, locationId: business.locationId })).rejects.toThrow(
