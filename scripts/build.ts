@@ -3,6 +3,7 @@ import { cp, rm, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 import { buildGuestAssets } from '../server/guest/build';
 import { exportWebApp } from './expo';
+import { precompress } from './precompress';
 import { buildTasks, SERVER_BUNDLE } from './serverBundle';
 
 const [outDir = 'dist'] = process.argv.slice(2);
@@ -22,3 +23,4 @@ await buildGuestAssets(`${outDir}/guest`);
 await (readyWebApp
   ? cp(readyWebApp, `${outDir}/web`, { recursive: true })
   : exportWebApp(`${outDir}/web`));
+await precompress(`${outDir}/web`);

@@ -21,7 +21,7 @@ export async function addServiceWorker(webAppDir: string): Promise<void> {
     globDirectory: webAppDir,
     globPatterns: ['**/*'],
     // The default leaves out node_modules, where the exported fonts are.
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', '**/*.{br,gz}'],
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     dontCacheBustURLsMatching: /[\da-f]{32}/,
     navigateFallback: '/index.html',

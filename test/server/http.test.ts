@@ -4,6 +4,7 @@ import { routes, type RouteName } from '@turnlark/rules/routes/table';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import type { AnyObjectSchema } from 'yup';
 import {
@@ -26,6 +27,8 @@ beforeAll(async () => {
   await mkdir(join(webAppDir, '_expo/static'), { recursive: true });
   await writeFile(join(webAppDir, 'index.html'), '<title>Staff app</title>');
   await writeFile(join(webAppDir, '_expo/static/app-1a2b.js'), 'void 0;'.repeat(1_000));
+  await writeFile(join(webAppDir, '_expo/static/rest-3c4d.js'), 'plain');
+  await writeFile(join(webAppDir, '_expo/static/rest-3c4d.js.br'), brotliCompressSync('copy'));
   server = await startTestServer({ webAppDir });
   business = await newBusiness(server);
 });
@@ -142,6 +145,17 @@ describe('the staff web app', () => {
     const { headers } = await get('/_expo/static/app-1a2b.js');
     expect(headers.get('Content-Encoding')).toMatch(/gzip|br/);
     expect(headers.get('Cache-Control')).toContain('immutable');
+  });
+
+  test.each([
+    ['gzip, br', 'copy'],
+    ['identity', 'plain'],
+  ])('sends a browser that accepts %s the %s file', async (accepted, content) => {
+    const response = await fetch(`${server.url}/_expo/static/rest-3c4d.js`, {
+      headers: { 'Accept-Encoding': accepted },
+    });
+    expect(response.headers.get('Content-Type')).toContain('javascript');
+    expect(await response.text()).toBe(content);
   });
 });
 
