@@ -1,1 +1,3 @@
-export { NotFoundScreen as default } from '@/features/shell/NotFoundScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('NotFoundScreen');

@@ -1,1 +1,3 @@
-export { KioskScreen as default } from '@/features/kiosk/KioskScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('KioskScreen');

@@ -1,1 +1,3 @@
-export { MagicLinkScreen as default } from '@/features/auth/MagicLinkScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('MagicLinkScreen');

@@ -1,1 +1,3 @@
-export { ForgotPasswordScreen as default } from '@/features/auth/ForgotPasswordScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ForgotPasswordScreen');

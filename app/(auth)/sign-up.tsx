@@ -1,1 +1,3 @@
-export { SignUpScreen as default } from '@/features/auth/SignUpScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('SignUpScreen');

@@ -1,1 +1,3 @@
-export { DrawsScreen as default } from '@/features/draws/DrawsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('DrawsScreen');

@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/features/exports/ExportScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ExportScreen');

@@ -1,1 +1,3 @@
-export { SetupScreen as default } from '@/features/locations/SetupScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('SetupScreen');

@@ -1,1 +1,3 @@
-export { AcceptInviteScreen as default } from '@/features/team/AcceptInviteScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('AcceptInviteScreen');

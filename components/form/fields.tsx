@@ -3,13 +3,12 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { ChipRow, type Option } from '../ui/ChipRow';
 import { Field, type FieldProps } from '../ui/Field';
 import { PasswordField } from '../ui/PasswordField';
-import { Select, type SelectProps } from '../ui/Select';
 import { Stepper, type StepperProps } from '../ui/Stepper';
 import { SwitchRow, type SwitchRowProps } from '../ui/SwitchRow';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 import { useBinding, wordFieldError, type Binding } from './useBinding';
 
-type Bound<Props, Typed extends FieldValues, Clean> = Binding<Typed, Clean> &
+export type Bound<Props, Typed extends FieldValues, Clean> = Binding<Typed, Clean> &
   Omit<Props, 'value' | 'onChange' | 'error' | 'ref'>;
 
 export function FormText<Typed extends FieldValues, Clean>({
@@ -43,22 +42,6 @@ export function FormSwitch<Typed extends FieldValues, Clean>({
 }: Bound<SwitchRowProps, Typed, Clean>): ReactElement {
   const { value, onChange } = useController({ control, name }).field;
   return <SwitchRow value={value} onChange={onChange} {...props} />;
-}
-
-export function FormSelect<Typed extends FieldValues, Clean>({
-  control,
-  name,
-  ...props
-}: Bound<SelectProps, Typed, Clean>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <Select
-      value={field.value}
-      onChange={field.onChange}
-      error={wordFieldError(fieldState.error)}
-      {...props}
-    />
-  );
 }
 
 export function FormChips<Typed extends FieldValues, Clean>({

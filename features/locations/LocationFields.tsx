@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSelect, FormSwitch, FormText } from '@/components/form/fields';
+import { FormSwitch, FormText } from '@/components/form/fields';
+import { FormSelect } from '@/components/form/FormSelect';
 import { Card } from '@/components/ui/Card';
 import type { TopicProps } from '@/features/settings/SettingsForm';
 import { GeofenceFields } from './GeofenceFields';

@@ -4,12 +4,12 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { DataProvider } from '@/features/session/DataProvider';
 import { i18n } from '@/i18n';
 import { navigationTheme } from '@/theme/navigationTheme';
 import { useTheme } from '@/theme/useTheme';
+import { GestureRoot } from './GestureRoot';
 import { SessionGate } from './SessionGate';
 
 void preventAutoHideAsync();
@@ -22,7 +22,7 @@ export function RootLayout(): ReactElement {
   }, [theme]);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <I18nextProvider i18n={i18n}>
         <ThemeProvider value={navigationTheme(theme)}>
           <StatusBar style="auto" />
@@ -32,6 +32,6 @@ export function RootLayout(): ReactElement {
           <ToastHost />
         </ThemeProvider>
       </I18nextProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

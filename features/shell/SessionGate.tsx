@@ -3,14 +3,18 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useSession } from '@/features/session/useSession';
+import { nextTask } from '@/services/nextTask';
 import { useFontsSettled } from '@/theme/useFontsSettled';
+import { preloadDeferred } from './deferred';
 
 export function SessionGate(): ReactElement {
   const { status } = useSession();
   const ready = useFontsSettled() && status !== 'loading';
 
   useEffect(() => {
-    if (ready) hideSplash();
+    if (!ready) return;
+    hideSplash();
+    void nextTask().then(preloadDeferred);
   }, [ready]);
 
   if (!ready) return <LoadingState />;

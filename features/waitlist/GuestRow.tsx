@@ -1,8 +1,8 @@
 import type { Entry } from '@turnlark/rules/types/entry';
-import { use, useState, type ReactElement } from 'react';
+import { use, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import { guestName } from '@/features/guest/guestName';
 import { themedStyles } from '@/theme/themedStyles';
 import { space } from '@/theme/tokens';
@@ -14,14 +14,18 @@ import type { RowCommands } from './rowCommands';
 import { RowDetails } from './RowDetails';
 import { RowRank } from './RowRank';
 import { SelectionContext } from './SelectionContext';
-import { SwipeActions } from './SwipeActions';
-import { SwipedName } from './SwipedName';
+import type { FaceProps } from './SlidingFace';
 import { HANDLE_WIDTH, useRowMetrics } from './useRowMetrics';
 import { useSpokenActions } from './useSpokenActions';
 import type { Swiped } from './useSwipe';
 
 const GAP = space.sm;
-const MAKE_ROOM = { transitionProperty: 'top', transitionDuration: '150ms' } as const;
+
+/** Handed in by the list with gestures, so that a row can be drawn without their libraries. */
+export interface Sliding {
+  Face: ComponentType<FaceProps>;
+  offset: SharedValue<number>;
+}
 
 interface Props {
   entry: Entry;
@@ -36,7 +40,7 @@ interface Props {
   /** How many places it gives way to a drag. Undefined unless there is one. */
   shift: number | undefined;
   swiped: Swiped | undefined;
-  swipeOffset: SharedValue<number>;
+  sliding: Sliding | undefined;
   commands: RowCommands;
 }
 
@@ -50,7 +54,7 @@ export function GuestRow({
   isLifted,
   shift,
   swiped,
-  swipeOffset,
+  sliding,
   commands,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -69,9 +73,52 @@ export function GuestRow({
   const tabIndex = hasFocus || Platform.OS !== 'web' ? 0 : -1;
   const selectLabel = isChecked ? 'row.deselect' : 'row.select';
   const press = (event: GestureResponderEvent): void => commands.press(entry, event);
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: isSwiped ? swipeOffset.get() : 0 }],
-  }));
+
+  const content = (
+    <>
+      {/* Behind the content rather than around it, since a button cannot hold other buttons. */}
+      <Pressable
+        id={partId('card', id)}
+        role="button"
+        aria-label={t(isSelecting ? selectLabel : 'row.open', { name })}
+        tabIndex={tabIndex}
+        onPress={press}
+        onLongPress={() => commands.longPress(entry)}
+        style={({ pressed }) => [
+          styles.card,
+          pressed && styles.pressed,
+          (isChecked ?? selection?.selectedId === id) && styles.chosen,
+        ]}
+        {...spokenActions}
+      />
+      {canMove && (
+        <Pressable
+          id={partId('handle', id)}
+          role="button"
+          aria-label={t('move.title', { name })}
+          tabIndex={tabIndex}
+          onPress={() => commands.chooseMove(entry)}
+          style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
+        />
+      )}
+      {isSelecting ? (
+        <RowCheckbox
+          id={partId('checkbox', id)}
+          aria-label={t('row.select', { name })}
+          isChecked={isChecked}
+          onPress={press}
+        />
+      ) : (
+        <RowRank entry={entry} position={position && position + places} hasGrip={canMove} />
+      )}
+      <RowDetails entry={entry} isPending={isPending} tabIndex={tabIndex} />
+      {!isSelecting && (
+        <View style={[isSettling && styles.settling, isSwiped && styles.inert]}>
+          <NextActionButton entry={entry} tabIndex={tabIndex} onAction={commands.takeNextAction} />
+        </View>
+      )}
+    </>
+  );
 
   return (
     <View
@@ -82,67 +129,18 @@ export function GuestRow({
       onBlur={() => setHasFocus(false)}
       style={[styles.row, { height }, isLifted && styles.lifted]}
     >
-      <Animated.View
-        style={[
-          styles.face,
-          { top: places * (height + GAP) },
-          shift !== undefined && MAKE_ROOM,
-          slide,
-        ]}
-      >
-        {/* Behind the content rather than around it, since a button cannot hold other buttons. */}
-        <Pressable
-          id={partId('card', id)}
-          role="button"
-          aria-label={t(isSelecting ? selectLabel : 'row.open', { name })}
-          tabIndex={tabIndex}
-          onPress={press}
-          onLongPress={() => commands.longPress(entry)}
-          style={({ pressed }) => [
-            styles.card,
-            pressed && styles.pressed,
-            (isChecked ?? selection?.selectedId === id) && styles.chosen,
-          ]}
-          {...spokenActions}
-        />
-        {canMove && (
-          <Pressable
-            id={partId('handle', id)}
-            role="button"
-            aria-label={t('move.title', { name })}
-            tabIndex={tabIndex}
-            onPress={() => commands.chooseMove(entry)}
-            style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
-          />
-        )}
-        {isSelecting ? (
-          <RowCheckbox
-            id={partId('checkbox', id)}
-            aria-label={t('row.select', { name })}
-            isChecked={isChecked}
-            onPress={press}
-          />
-        ) : (
-          <RowRank entry={entry} position={position && position + places} hasGrip={canMove} />
-        )}
-        <RowDetails entry={entry} isPending={isPending} tabIndex={tabIndex} />
-        {!isSelecting && (
-          <View style={[isSettling && styles.settling, isSwiped && styles.inert]}>
-            <NextActionButton
-              entry={entry}
-              tabIndex={tabIndex}
-              onAction={commands.takeNextAction}
-            />
-          </View>
-        )}
-        {swiped && <SwipedName swiped={swiped} offset={swipeOffset} />}
-      </Animated.View>
-      {swiped && (
-        <SwipeActions
+      {sliding ? (
+        <sliding.Face
           swiped={swiped}
-          offset={swipeOffset}
+          offset={sliding.offset}
+          top={shift && shift * (height + GAP)}
           onAction={(action) => commands.takeQuickAction(entry, action)}
-        />
+          style={styles.face}
+        >
+          {content}
+        </sliding.Face>
+      ) : (
+        <View style={styles.face}>{content}</View>
       )}
     </View>
   );

@@ -3,11 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Chat3Line from 'react-native-remix-icon/src/icons/Chat3Line';
-import { GuestPane } from '@/features/guest/GuestPane';
+import { deferred } from '@/features/shell/deferred';
 import { useIsWide } from '@/theme/useIsWide';
 import { LineTabs } from './LineTabs';
 import { PageFocusContext } from './PageFocusContext';
 import { SelectionContext } from './SelectionContext';
+
+const GuestPane = deferred('GuestPane');
 
 /** The lists and, on a wide screen, the chosen guest beside them. */
 export function LinePanes(): ReactElement {

@@ -16,7 +16,8 @@ export interface KeyedList {
   items: readonly ListItem[];
   viewport: Viewport;
   checking: Checking;
-  swipe: Swipe;
+  /** Absent until the gestures have arrived. */
+  swipe: Swipe | undefined;
   /** Absent while the order cannot be changed. */
   moveTo: MoveTo | undefined;
 }

@@ -36,15 +36,15 @@ function obey(event: KeyboardEvent, list: KeyedList, focus: RovingFocus): boolea
   } else if (step) {
     const next = travel(items.filter(isGuest), guest, step);
     if (event.shiftKey) checking.extendTo(next.key, guest.key);
-    swipe.close();
+    swipe?.close();
     focus.moveTo(next);
   } else if (event.key === ' ' && (isOn('card') || isOn('checkbox'))) {
     if (event.shiftKey) checking.extendTo(guest.key);
     else if (!event.repeat) checking.toggle(guest.key);
   } else if (event.key === 'ArrowLeft' && !event.altKey) {
-    swipe.open(guest.entry);
+    swipe?.open(guest.entry);
   } else if (event.key === 'ArrowRight' && !event.altKey) {
-    swipe.close();
+    swipe?.close();
   } else {
     return false;
   }
@@ -73,7 +73,7 @@ export function useListKeys(list: KeyedList): void {
     function onEscape({ key }: KeyboardEvent): void {
       if (key !== 'Escape' || document.querySelector('[aria-modal]')) return;
       const { swipe, checking } = latest.current;
-      swipe.close();
+      swipe?.close();
       if (checking.isSelecting) checking.stop();
     }
 

@@ -12,16 +12,12 @@ import { movesFrom, type Move } from './movesFrom';
 import type { RowCommands } from './rowCommands';
 import { SelectionContext } from './SelectionContext';
 import { useChecking, type Checking } from './useChecking';
-import { useDrag, type Drag } from './useDrag';
-import { useListKeys } from './useListKeys';
 import { useMoveTo } from './useMoveTo';
-import { useSwipe, type Swipe } from './useSwipe';
-import type { Viewport } from './viewport';
 
-interface Rows {
+export interface Rows {
   checking: Checking;
-  swipe: Swipe;
-  drag: Drag;
+  lineLength: number;
+  canMove: boolean;
   commands: RowCommands;
   /** The guest whose handle was tapped. */
   guestToMove: GuestItem | undefined;
@@ -30,8 +26,8 @@ interface Rows {
   isSettling(entry: Entry): boolean;
 }
 
-/** Everything a host does to rows, and which of those things wait for which. */
-export function useRows(items: readonly ListItem[], lineLength: number, viewport: Viewport): Rows {
+/** Everything a host does to rows by tapping, and which of those things wait for which. */
+export function useRows(items: readonly ListItem[], lineLength: number): Rows {
   const { isFiltering } = useLineFilter();
   const selection = use(SelectionContext);
   const takeAction = useTakeAction();
@@ -49,11 +45,6 @@ export function useRows(items: readonly ListItem[], lineLength: number, viewport
     takeAction(entry, action);
   }
 
-  const drag = useDrag({ items, lineLength, viewport, isEnabled: canMove, onDrop: moveTo });
-  const canSwipe = !checking.isSelecting && !drag.lifted;
-  const swipe = useSwipe({ items, viewport, isEnabled: canSwipe, onAction: act });
-  useListKeys({ items, viewport, checking, swipe, moveTo: canMove ? moveTo : undefined });
-
   /** Notify changes only its own button. Any other action moves rows under the finger. */
   function isSettling({ id }: Entry): boolean {
     return lastTap !== undefined && (lastTap.id === id || lastTap.action !== 'notify');
@@ -62,9 +53,7 @@ export function useRows(items: readonly ListItem[], lineLength: number, viewport
   const commands: RowCommands = {
     moveTo,
     press: ({ id }, event) => {
-      if (swipe.swiped) {
-        swipe.close();
-      } else if ('shiftKey' in event && event.shiftKey) {
+      if ('shiftKey' in event && event.shiftKey) {
         checking.extendTo(id);
       } else if (checking.isSelecting) {
         void selectionAsync();
@@ -76,24 +65,20 @@ export function useRows(items: readonly ListItem[], lineLength: number, viewport
       }
     },
     longPress: ({ id }) => {
-      if (swipe.swiped?.entry.id === id) return;
       void impactAsync();
       checking.toggle(id);
     },
     takeNextAction: (entry, action) => {
       if (!isSettling(entry)) act(entry, action);
     },
-    takeQuickAction: (entry, action) => {
-      swipe.close();
-      act(entry, action);
-    },
+    takeQuickAction: act,
     chooseMove: ({ id }) => setIdToMove(id),
   };
 
   return {
     checking,
-    swipe,
-    drag,
+    lineLength,
+    canMove,
     commands,
     isSettling,
     guestToMove,

@@ -1,1 +1,3 @@
-export { LinkSignInScreen as default } from '@/features/auth/LinkSignInScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('LinkSignInScreen');

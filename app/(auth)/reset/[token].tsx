@@ -1,1 +1,3 @@
-export { ResetPasswordScreen as default } from '@/features/auth/ResetPasswordScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ResetPasswordScreen');

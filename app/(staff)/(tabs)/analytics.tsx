@@ -1,1 +1,3 @@
-export { AnalyticsScreen as default } from '@/features/analytics/AnalyticsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('AnalyticsScreen');

@@ -1,1 +1,3 @@
-export { AppointmentsScreen as default } from '@/features/appointments/AppointmentsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('AppointmentsScreen');

@@ -1,1 +1,3 @@
-export { ManageScreen as default } from '@/features/manage/ManageScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ManageScreen');

@@ -1,1 +1,3 @@
-export { AddGuestScreen as default } from '@/features/guest/AddGuestScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('AddGuestScreen');

@@ -1,1 +1,3 @@
-export { EditLocationScreen as default } from '@/features/locations/EditLocationScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('EditLocationScreen');

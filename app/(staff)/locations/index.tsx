@@ -1,1 +1,3 @@
-export { LocationsScreen as default } from '@/features/locations/LocationsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('LocationsScreen');

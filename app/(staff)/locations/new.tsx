@@ -1,1 +1,3 @@
-export { AddLocationScreen as default } from '@/features/locations/AddLocationScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('AddLocationScreen');

@@ -1,1 +1,3 @@
-export { ChangePasswordScreen as default } from '@/features/auth/ChangePasswordScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ChangePasswordScreen');

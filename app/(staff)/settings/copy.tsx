@@ -1,1 +1,3 @@
-export { CopyScreen as default } from '@/features/settings/copy/CopyScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('CopyScreen');

@@ -1,1 +1,3 @@
-export { DetailsScreen as default } from '@/features/settings/DetailsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('DetailsScreen');

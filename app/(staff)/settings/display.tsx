@@ -1,1 +1,3 @@
-export { DisplaySettingsScreen as default } from '@/features/display/DisplaySettingsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('DisplaySettingsScreen');

@@ -1,1 +1,3 @@
-export { FieldsScreen as default } from '@/features/settings/fields/FieldsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('FieldsScreen');

@@ -1,1 +1,3 @@
-export { GeofenceScreen as default } from '@/features/settings/geofence/GeofenceScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('GeofenceScreen');

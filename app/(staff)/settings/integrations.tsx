@@ -1,1 +1,3 @@
-export { IntegrationsScreen as default } from '@/features/integrations/IntegrationsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('IntegrationsScreen');

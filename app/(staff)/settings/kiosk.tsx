@@ -1,1 +1,3 @@
-export { KioskSettingsScreen as default } from '@/features/kiosk/KioskSettingsScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('KioskSettingsScreen');

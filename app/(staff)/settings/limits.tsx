@@ -1,1 +1,3 @@
-export { HoursScreen as default } from '@/features/settings/hours/HoursScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('HoursScreen');

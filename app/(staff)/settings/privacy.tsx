@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/features/privacy/PrivacyScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('PrivacyScreen');

@@ -1,1 +1,3 @@
-export { RoomScreen as default } from '@/features/settings/room/RoomScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('RoomScreen');

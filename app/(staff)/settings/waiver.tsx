@@ -1,1 +1,3 @@
-export { WaiverScreen as default } from '@/features/settings/WaiverScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('WaiverScreen');

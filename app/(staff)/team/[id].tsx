@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '@/features/team/MemberScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('MemberScreen');

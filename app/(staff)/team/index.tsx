@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/features/team/TeamScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('TeamScreen');

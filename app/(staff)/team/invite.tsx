@@ -1,1 +1,3 @@
-export { InviteScreen as default } from '@/features/team/InviteScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('InviteScreen');

@@ -1,1 +1,3 @@
-export { EditGuestScreen as default } from '@/features/guest/EditGuestScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('EditGuestScreen');

@@ -1,1 +1,3 @@
-export { GuestDetailScreen as default } from '@/features/guest/GuestDetailScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('GuestDetailScreen');

@@ -1,1 +1,3 @@
-export { SignWaiverScreen as default } from '@/features/waiver/SignWaiverScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('SignWaiverScreen');

@@ -1,1 +1,3 @@
-export { TemplateScreen as default } from '@/features/texts/templates/TemplateScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('TemplateScreen');

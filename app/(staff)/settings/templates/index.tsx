@@ -1,1 +1,3 @@
-export { TemplatesScreen as default } from '@/features/texts/templates/TemplatesScreen';
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('TemplatesScreen');
