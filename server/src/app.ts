@@ -10,6 +10,7 @@ import type { ServerContext } from './context';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { openPool } from './db/pool';
+import { startWatchdog } from './db/watchdog';
 import { drain } from './http/drain';
 import { mountSite, type Additions } from './http/site';
 import { startJobs } from './jobs/worker';
@@ -59,6 +60,7 @@ export async function startServer(
   }
 
   try {
+    stops.push(startWatchdog(settings.databaseUrl, log));
     const db = openDatabase(settings.databaseUrl);
     stops.push(() => db.sequelize.close());
     await migrate(db.sequelize);

@@ -4,8 +4,9 @@ import { defineAccountModels, type AccountModels } from './models/accounts';
 import { defineLineModels, type LineModels } from './models/line';
 import { defineLocationModels, type LocationModels } from './models/locations';
 import { rawTable, type RawTable } from './rawTable';
+import { WatchedClient } from './WatchedClient';
 
-const POOL_SIZE = 16;
+const POOL_SIZE = 15;
 
 export interface Database extends AccountModels, LocationModels, LineModels {
   sequelize: Sequelize;
@@ -20,7 +21,8 @@ export interface Database extends AccountModels, LocationModels, LineModels {
 
 export function openDatabase(url: string): Database {
   const sequelize = new Sequelize(url, {
-    dialectModule: pg,
+    dialectModule: { ...pg, Client: WatchedClient },
+    hooks: { afterConnect: (client) => (client as WatchedClient).setUpSession() },
     logging: false,
     pool: { max: POOL_SIZE, acquire: 10_000, idle: 60_000 },
     define: { underscored: true, timestamps: false },

@@ -3,7 +3,7 @@ import { QueryTypes } from 'sequelize';
 import { Umzug, type UmzugStorage } from 'umzug';
 import { MIGRATIONS } from './migrations';
 
-const MIGRATION_LOCK = 7_406_011;
+export const MIGRATION_LOCK = 7_406_011;
 
 /** Records a migration in the transaction that runs it, so a crash cannot part the two. */
 function storageIn(sequelize: Sequelize, transaction: Transaction): UmzugStorage {
