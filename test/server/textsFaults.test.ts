@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { findPostgres } from '../../dev/postgres';
+import { LONGEST_CLAIM_MS } from '../../server/src/texts/deadlines';
 import { LANE_WIDTH } from '../../server/src/texts/queue';
 import { newBusiness, waitUntil, type Business, type TestServerOptions } from '../support';
 import { createScriptedGateway, settledThread, startOwnServer } from './texting';
@@ -26,6 +27,37 @@ test('of a dead server’s texts, a queued one is sent and a claimed one fails u
   expect(await settledThread(business, ana)).toMatchObject([{ status: 'sent' }]);
   expect(await settledThread(business, ben)).toMatchObject([{ failure: 'outcomeUnknown' }]);
   expect(gateway.sent).toMatchObject([{ to: ana.phone }]);
+});
+
+test('a server that wakes with a lapsed claim sends the text only if no other has taken it', async () => {
+  const { gateway, server, business, alterTexts } = await setUp();
+  const { db } = server.context;
+  const { rows } = db;
+  const { now } = Date;
+  let frozenMs = 0;
+  let meanwhile: string | undefined;
+  onTestFinished(() => void vi.restoreAllMocks());
+  vi.spyOn(Date, 'now').mockImplementation(() => now() + frozenMs);
+  vi.spyOn(db, 'rows').mockImplementation(async (...statement) => {
+    const found = await rows<{ entryId: string; claimedAt?: string }>(...statement);
+    if (meanwhile && found[0]?.claimedAt) {
+      await alterTexts({ id: found[0].entryId }, meanwhile);
+      frozenMs += LONGEST_CLAIM_MS;
+      meanwhile = undefined;
+    }
+    return found;
+  });
+  async function addAndFreeze(change: string) {
+    meanwhile = change;
+    const guest = await business.addGuest();
+    await waitUntil(() => !meanwhile);
+    return guest;
+  }
+
+  await addAndFreeze('claimed_at = now()');
+  const untouched = await addAndFreeze('claimed_at = claimed_at');
+  expect(await settledThread(business, untouched)).toMatchObject([{ status: 'sent' }]);
+  expect(gateway.sent).toMatchObject([{ to: untouched.phone }]);
 });
 
 test('a text stuck behind a hanging gateway fails, and Retry starts its wait anew', async () => {

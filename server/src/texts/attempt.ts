@@ -25,11 +25,14 @@ export function gotThrough(outcome: SendOutcome): boolean {
   );
 }
 
-function outcomeOf({ id, attempts }: ClaimedText, { status, providerId }: SendResult): SendOutcome {
+function outcomeOf(
+  { id, attempts, claimedAt }: ClaimedText,
+  { status, providerId }: SendResult,
+): SendOutcome {
   if (status === 'failed') return failed(id, 'refused');
   if (status !== 'unreachable') return { messageId: id, status, providerId: providerId ?? id };
   const pauseMs = BACKOFF_MS[attempts];
-  return pauseMs === undefined ? failed(id, 'unreachable') : { id, attempts, pauseMs };
+  return pauseMs === undefined ? failed(id, 'unreachable') : { id, claimedAt, pauseMs };
 }
 
 /** Correcting a guest's number replaces their link, which an earlier text may still hold. */
@@ -79,6 +82,8 @@ export async function attemptSend(context: ServerContext, text: ClaimedText): Pr
   }
 
   if (text.slotAt !== undefined) await sleepUntil(text.slotAt);
+  // After a freeze, the text goes back in the queue if it is still this server's to put there.
+  if (Date.now() >= text.lapsesAt) return { id, claimedAt: text.claimedAt, pauseMs: 0 };
   try {
     return outcomeOf(text, await gateway.send(channel, phone, text.body, details));
   } catch (error) {

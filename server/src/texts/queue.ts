@@ -12,6 +12,10 @@ export interface ClaimedText extends Pick<
   'id' | 'locationId' | 'entryId' | 'kind' | 'channel' | 'body'
 > {
   attempts: number;
+  /** As the database has it, which tells this claim from any other on the same text. */
+  claimedAt: string;
+  /** The `Date.now()` from which another server may have failed it, and staff retried it. */
+  lapsesAt: number;
   phone: string | null;
   entryStatus: EntryStatus;
   guestToken: string | null;
@@ -73,9 +77,11 @@ const CLAIM_SQL = `
       WHERE id = chosen.id FOR NO KEY UPDATE SKIP LOCKED
     ) latest
   ), claimed AS (
-    UPDATE messages SET claimed_at = now() WHERE id = ANY(ARRAY(SELECT id FROM locked WHERE free)) RETURNING *
+    UPDATE messages SET claimed_at = statement_timestamp()
+    WHERE id = ANY(ARRAY(SELECT id FROM locked WHERE free)) RETURNING *
   )
-  SELECT id, location_id AS "locationId", entry_id AS "entryId", kind, channel, body, attempts, lane, urgent, guest.*
+  SELECT id, location_id AS "locationId", entry_id AS "entryId", kind, channel, body, attempts, lane, urgent,
+    claimed_at::text AS "claimedAt", guest.*
   FROM claimed JOIN locked USING (id),
     LATERAL (SELECT phone, status AS "entryStatus", guest_token AS "guestToken", opted_out AS "optedOut"
       FROM entries WHERE id = entry_id LIMIT 1) guest
@@ -89,29 +95,32 @@ interface Claim {
 }
 
 /** Takes as many texts as the lanes have room for. No other server will send them. */
-export function claimTexts(
+export async function claimTexts(
   db: Database,
   { inFlight, channels, atMost }: Claim,
   transaction?: Transaction,
 ): Promise<ClaimedText[]> {
   const others = CHANNELS.filter((channel) => !channels.includes(channel));
   const bind = [JSON.stringify(Object.fromEntries(inFlight)), others, atMost ?? null];
-  return db.rows(CLAIM_SQL, bind, transaction);
+  // The wall clock, since the steady one stops while a machine is suspended.
+  const lapsesAt = Date.now() + LONGEST_CLAIM_MS;
+  const texts = await db.rows<Omit<ClaimedText, 'lapsesAt'>>(CLAIM_SQL, bind, transaction);
+  return texts.map((text) => ({ ...text, lapsesAt }));
 }
 
 export interface Postponement {
   id: string;
-  /** As claimed, so that storing this twice cannot release a later claim. */
-  attempts: number;
+  /** So that storing this twice, or late, cannot release a later claim. */
+  claimedAt: string;
   pauseMs: number;
 }
 
 export async function postponeTexts(db: Database, postponements: Postponement[]): Promise<void> {
   await db.rows(
-    `UPDATE messages SET claimed_at = NULL, attempts = messages.attempts + 1,
+    `UPDATE messages SET claimed_at = NULL, attempts = attempts + 1,
        send_after = now() + "pauseMs" * interval '1 ms'
-     FROM json_to_recordset($1::json) AS sent(id uuid, attempts int, "pauseMs" int)
-     WHERE messages.id = sent.id AND messages.attempts = sent.attempts AND status = 'queued'`,
+     FROM json_to_recordset($1::json) AS sent(id uuid, "claimedAt" timestamptz, "pauseMs" int)
+     WHERE messages.id = sent.id AND claimed_at = "claimedAt" AND status = 'queued'`,
     [JSON.stringify(postponements)],
   );
 }
