@@ -39,8 +39,15 @@ export function wallTime(instant: Instant, tz: string): string {
   return toInstant(epochMs + offsetMs(epochMs, tz)).slice(0, 16);
 }
 
+// A zone's offset is slow to look up, and the commands of a batch all ask about one instant.
+const latestDays = new Map<string, { instant: Instant; day: string }>();
+
 export function localDay(instant: Instant, tz: string): string {
-  return wallTime(instant, tz).slice(0, 10);
+  const latest = latestDays.get(tz);
+  if (latest?.instant === instant) return latest.day;
+  const day = wallTime(instant, tz).slice(0, 10);
+  latestDays.set(tz, { instant, day });
+  return day;
 }
 
 /**

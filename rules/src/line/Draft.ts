@@ -67,8 +67,12 @@ export class Draft {
 
   /** The live entries that happen to be loaded. */
   loadedLive(): Entry[] {
-    const entries = new Map([...this.state.entries, ...this.changes.entries]).values();
-    return [...entries].filter((entry) => isLive(entry) && entry.locationId === this.location.id);
+    const { state, changes } = this;
+    const entries =
+      changes.entries.size === 0 ? state.entries : new Map([...state.entries, ...changes.entries]);
+    return [...entries.values()].filter(
+      (entry) => isLive(entry) && entry.locationId === this.location.id,
+    );
   }
 
   allLive(): Entry[] {

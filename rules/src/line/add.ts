@@ -9,31 +9,6 @@ import { SORT_STEP } from './order';
 import { sign } from './signing';
 import { issueTicket } from './tickets';
 
-const UNTOUCHED = {
-  status: 'waiting',
-  ticket: null,
-  priority: false,
-  appointmentAt: null,
-  dueAt: null,
-  joinedAt: null,
-  arrivedAt: null,
-  notifiedAt: null,
-  startedAt: null,
-  servedAt: null,
-  cancelledAt: null,
-  extraTimeMin: 0,
-  quotedMin: null,
-  picked: false,
-  waiverSignedAt: null,
-  lastMessageStatus: null,
-  unreadReplies: 0,
-  closeSentAt: null,
-  silent: false,
-  reminded: false,
-  followUpOff: false,
-  anonymized: false,
-} satisfies Partial<Entry>;
-
 type Place = Pick<Entry, 'kind' | 'sortKey'> & Partial<Entry>;
 type Guest = Pick<Entry, 'id' | 'name' | 'phone' | 'partySize' | 'channel' | 'fields' | 'notes'>;
 
@@ -53,11 +28,12 @@ function walkInPlace(draft: Draft): Place {
 
 export function putNewEntry(draft: Draft, guest: Guest, place: Place, source: EntrySource): void {
   const { id, name, phone, partySize, channel, fields, notes } = guest;
+  const { kind, sortKey, ...standing } = place;
   draft.put({
-    ...UNTOUCHED,
-    ...place,
     id,
     locationId: draft.location.id,
+    kind,
+    sortKey,
     source,
     name,
     phone,
@@ -68,8 +44,35 @@ export function putNewEntry(draft: Draft, guest: Guest, place: Place, source: En
     waiverPending: draft.location.waiverText !== '',
     notes,
     guestToken: draft.occasion.newSecret(),
+    status: 'waiting',
+    ticket: null,
+    priority: false,
+    appointmentAt: null,
+    dueAt: null,
+    joinedAt: null,
+    arrivedAt: null,
+    notifiedAt: null,
+    startedAt: null,
+    servedAt: null,
+    cancelledAt: null,
+    extraTimeMin: 0,
+    quotedMin: null,
+    picked: false,
+    waiverSignedAt: null,
+    lastMessageStatus: null,
+    unreadReplies: 0,
+    closeSentAt: null,
+    silent: false,
+    reminded: false,
+    followUpOff: false,
+    anonymized: false,
+    // Soon filled in. Adding a key to a copy of an entry is many times slower than changing one.
+    lastMessageId: undefined,
+    toldPosition: undefined,
+    consentAt: undefined,
+    ...standing,
   });
-  draft.audit(id, place.kind === 'appointment' ? 'book' : 'add');
+  draft.audit(id, kind === 'appointment' ? 'book' : 'add');
 }
 
 /** Returns the entry's id. Adding an id that the line already has changes nothing. */

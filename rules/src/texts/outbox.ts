@@ -34,7 +34,6 @@ export function appendMessage(
   const id = draft.occasion.newId();
   const channel = draft.location.whatsappEnabled ? entry.channel : 'sms';
   draft.changes.messages.set(id, {
-    ...content,
     id,
     locationId: entry.locationId,
     entryId: entry.id,
@@ -42,6 +41,7 @@ export function appendMessage(
     providerId: null,
     fellBack: content.direction === 'out' && channel !== entry.channel,
     createdAt: draft.occasion.now,
+    ...content,
   });
   // A reply must not hide that the guest never got their last text.
   if (content.direction === 'out' || entry.lastMessageStatus !== 'failed')

@@ -17,7 +17,7 @@ import { answersFromForm } from './answers';
 import { closureOf } from './closure';
 import { wordGeofenceRefusal } from './distances';
 import { findLocation } from './findLocation';
-import { countJoin } from './joinLimit';
+import { createJoinCounter, type JoinCounter } from './joinLimit';
 import { joinLine, newFormKey } from './joinLine';
 import { JoinPage, type JoinPageProps } from './JoinPage';
 import { forgetVisit, recallVisit, rememberVisit } from './lastVisit';
@@ -34,7 +34,8 @@ function sendForm(response: Response, props: Omit<JoinPageProps, 'formKey'>): vo
 
 /** Answers a join that works. One that does not is returned or thrown, to go back to its form. */
 async function tryJoin(
-  context: ServerContext,
+  { line }: ServerContext,
+  countJoin: JoinCounter,
   response: Response,
   { words, location, sent }: Pick<JoinPageProps, 'words' | 'location' | 'sent'>,
 ): Promise<RefusedPost | void> {
@@ -49,7 +50,7 @@ async function tryJoin(
     return { status: REFUSAL_STATUS.forbidden, errors: { general } };
   }
 
-  const usage = await countJoin(context, location, ip);
+  const usage = await countJoin(location, ip);
   if (!usage.allowed) {
     response.set('Retry-After', String(Math.ceil(usage.retryInMs / 1000)));
     const limit = { max: location.joinsPerAddress, windowMin: LIMITS.joinWindowMin };
@@ -60,7 +61,7 @@ async function tryJoin(
   }
 
   const command = { type: 'selfJoin', input, source: query.via === 'qr' ? 'qr' : 'link' } as const;
-  const guestUrl = await joinLine(context.line, location.id, command, sent.key);
+  const guestUrl = await joinLine(line, location.id, command, sent.key);
   if (!guestUrl) return sendNotice(response, words, 'repeated', location.name);
   rememberVisit(response, location, guestUrl);
   response.redirect(303, guestUrl);
@@ -68,6 +69,7 @@ async function tryJoin(
 
 export function joinRoutes(context: ServerContext, words: Words): Router {
   const { db, log, parts } = context;
+  const countJoin = createJoinCounter(context);
   const router = Router();
 
   router.get('/:slug', cookieParser(), async (request, response) => {
@@ -89,7 +91,7 @@ export function joinRoutes(context: ServerContext, words: Words): Router {
     }
 
     const visit = { words, location, sent };
-    const refused = await tryJoin(context, response, visit).catch((error: unknown) =>
+    const refused = await tryJoin(context, countJoin, response, visit).catch((error: unknown) =>
       refusePost(log, error),
     );
     if (!refused) return;

@@ -57,7 +57,7 @@ export function createHttpGateway(
     }, timeoutMs);
     try {
       // undici would send a GET again when its connection breaks.
-      const answer = await dispatcher.request({ ...request, signal, idempotent: false });
+      const answer = await dispatcher.request({ signal, idempotent: false, ...request });
       if (answer.statusCode < 300) return verdict(answer.statusCode, await answer.body.text());
       await answer.body.dump();
       return verdict(answer.statusCode, '');

@@ -53,7 +53,7 @@ export async function authorize({ db, settings }: ServerContext, claim: Claim): 
   const found = await findAccess(db, tokenHash, claim);
   if (!found) throw new Refusal('signedOut', 'signedOut');
   const { renewalDue, ...caller } = found;
-  const access = { ...caller, tokenHash };
+  const access = { tokenHash, ...caller };
 
   requireInAccount(claim, access.location, access.member.accountId);
   const forbidden = whyForbidden(access, permission);

@@ -11,8 +11,12 @@ const ID_BYTES = 16;
 /** Few enough to be turned into text between two other requests. */
 const BATCH_ROWS = 500;
 
-/** An entry belongs to one day: the one it joined on or, until it has, the one it is booked for. */
-const IN_RANGE = `location_id = $1 AND (joined_at >= $2 AND joined_at < $3
+/**
+ * An entry belongs to one day: the one it joined on or, until it has, the one it is booked for.
+ * Ended and live entries are named apart because each have an index, and together they have none.
+ */
+const IN_RANGE = `location_id = $1 AND (ended_at IS NOT NULL AND joined_at >= $2 AND joined_at < $3
+  OR ended_at IS NULL AND joined_at >= $2 AND joined_at < $3
   OR joined_at IS NULL AND appointment_at >= $2 AND appointment_at < $3)`;
 
 function bounds({ id, tz }: Place, { from, to }: DayRange): string[] {

@@ -65,11 +65,11 @@ export function apiRouter(context: ServerContext, handlers: Handlers<Routes>): R
         });
       const upload = route.upload && (await readUpload(request, response, route.upload.maxBytes));
       const answer = await handler(context, {
-        ...(access ?? { address: request.ip ?? '' }),
-        ...upload,
         id,
         input,
         idempotencyKey: request.get('Idempotency-Key') || undefined,
+        ...(access ?? { address: request.ip ?? '' }),
+        ...upload,
       });
       if (route.answer.isFile) await sendDownload(response, answer as Download);
       else response.status(route.answer.status).json(answer);
@@ -77,6 +77,8 @@ export function apiRouter(context: ServerContext, handlers: Handlers<Routes>): R
   }
 
   const router = Router();
+  // Spares guest pages a walk through the whole table.
+  router.use(({ path }, _response, next) => next(/^\/api\//i.test(path) ? undefined : 'router'));
   for (const [name, route] of Object.entries(routes)) {
     const method = route.method.toLowerCase() as Lowercase<RouteDefinition['method']>;
     router[method](route.path, serve(route, handlers[name as RouteName] as AnyHandler));

@@ -24,23 +24,34 @@ export interface Usage {
 export interface Limiter {
   /** Counts one try. */
   take(key: string): Promise<Usage>;
-  /** Uncounts a try that came to nothing. */
-  giveBack(key: string): Promise<void>;
+  /** Counts several tries in one statement, and answers each as if they had come in turn. */
+  takeEach(key: string, tries: number): Promise<Usage[]>;
+  /** Uncounts tries that came to nothing. */
+  giveBack(key: string, tries?: number): Promise<void>;
   reset(key: string): Promise<void>;
 }
 
 function limiterOver(store: RateLimiterAbstract, storedKey: (key: string) => string): Limiter {
+  function consume(key: string, tries: number): Promise<RateLimiterRes> {
+    return store.consume(storedKey(key), tries).catch((refused: unknown) => {
+      if (refused instanceof RateLimiterRes) return refused;
+      throw refused;
+    });
+  }
+
+  function usageOf(count: RateLimiterRes, laterTries: number): Usage {
+    const used = count.consumedPoints - laterTries;
+    return { allowed: used <= store.points, used, retryInMs: count.msBeforeNext };
+  }
+
   return {
-    take: async (key) => {
-      const count = await store.consume(storedKey(key)).catch((refused: unknown) => {
-        if (refused instanceof RateLimiterRes) return refused;
-        throw refused;
-      });
-      const used = count.consumedPoints;
-      return { allowed: used <= store.points, used, retryInMs: count.msBeforeNext };
+    take: async (key) => usageOf(await consume(key, 1), 0),
+    takeEach: async (key, tries) => {
+      const count = await consume(key, tries);
+      return Array.from({ length: tries }, (_, index) => usageOf(count, tries - 1 - index));
     },
-    giveBack: async (key) => {
-      await store.reward(storedKey(key));
+    giveBack: async (key, tries = 1) => {
+      await store.reward(storedKey(key), tries);
     },
     reset: async (key) => {
       await store.delete(storedKey(key));

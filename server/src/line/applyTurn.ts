@@ -9,10 +9,10 @@ import { v7 } from 'uuid';
 import { randomToken } from '../randomToken';
 import { loadFront } from './front';
 import { loadWholeLine, relearnPace } from './load';
-import { isBehindStoredLine, positionsAfter, rankShifts } from './positions';
+import { isBehindStoredLine, loadPositions, positionsAfter, rankShifts } from './positions';
 import { presentEntry } from './present';
 import type { ReceiptBook } from './receipts';
-import type { Commit, LockedTurn, WriteRequest, WriteResult } from './types';
+import type { Commit, LockedTurn, StoredRanks, WriteRequest, WriteResult } from './types';
 import type { WriterContext } from './writerContext';
 
 const SECRET_LENGTH = 22;
@@ -20,6 +20,7 @@ const SECRET_LENGTH = 22;
 /** What the turns of one transaction share. */
 export interface Sitting extends WriterContext {
   transaction: Transaction;
+  ranks: StoredRanks;
   receipts: ReceiptBook;
   now: Instant;
 }
@@ -72,8 +73,9 @@ function describeCommit({ batch, storedRevision }: LockedTurn): Commit {
 
 /** Works out what a location's requests change. A refused one does not disturb the others. */
 export async function applyTurn(sitting: Sitting, turn: LockedTurn): Promise<AppliedTurn> {
-  const { db, settings, transaction, receipts } = sitting;
+  const { db, settings, transaction, ranks, receipts } = sitting;
   const { batch, requests } = turn;
+  await loadPositions(ranks, transaction, turn);
   const outcomes: (Outcome | Refusal)[] = [];
   const applied = new Map<WriteRequest, Outcome>();
   for (const request of requests) {
@@ -101,7 +103,7 @@ export async function applyTurn(sitting: Sitting, turn: LockedTurn): Promise<App
   const answeredIds = outcomes.flatMap((outcome) =>
     outcome instanceof Refusal ? [] : outcome.entryIds,
   );
-  const positions = await positionsAfter(db, transaction, batch, [
+  const positions = await positionsAfter(ranks, transaction, turn, [
     ...answeredIds,
     ...batch.unsettledIds(),
   ]);
@@ -114,9 +116,9 @@ export async function applyTurn(sitting: Sitting, turn: LockedTurn): Promise<App
     outcome instanceof Refusal
       ? outcome
       : {
-          ...outcome,
           revision: commit.revision,
           entries: outcome.entryIds.flatMap((id) => batch.entries.get(id) ?? []).map(view),
+          ...outcome,
         },
   );
   return { batch, commit, answers, applied };

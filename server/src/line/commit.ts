@@ -8,12 +8,13 @@ import { applyTurn, type AppliedTurn } from './applyTurn';
 import { loadNeeds, lockLocations } from './load';
 import { openReceipts } from './receipts';
 import { saveTurns } from './save';
-import type { LockedTurn, Turn } from './types';
+import type { LockedTurn, StoredRanks, Turn } from './types';
 import type { WriterContext } from './writerContext';
 
 /** The body of a transaction. Gives a result for each location that it could lock. */
 export async function runTurns(
   context: WriterContext,
+  ranks: StoredRanks,
   transaction: Transaction,
   turns: Turn[],
   waitForLock: boolean,
@@ -45,7 +46,7 @@ export async function runTurns(
   await loadNeeds(db, transaction, locked, now);
   await loadOptOuts(context, transaction, locked);
 
-  const sitting = { ...context, transaction, receipts, now };
+  const sitting = { transaction, ranks, receipts, now, ...context };
   const results = new Map<string, AppliedTurn>();
   for (const turn of locked) results.set(turn.locationId, await applyTurn(sitting, turn));
 

@@ -5,12 +5,12 @@ import type { Entry, Instant } from '@turnlark/rules/types/entry';
 import type { Message } from '@turnlark/rules/types/message';
 import type { Transaction } from 'sequelize';
 import type { Database } from '../db/database';
+import { wideRows } from '../db/jsonRows';
 import type { LocationRow } from '../db/models/locations';
 import { isoText } from '../db/rawTable';
 import { Statement } from '../db/Statement';
 import { locationColumns } from '../locations/columns';
 import { purgeableSql } from '../privacy/queries';
-import { POSITION_SQL } from './positions';
 import type { LockedTurn } from './types';
 
 /** A backlog is worked off over several ticks, so that taps get the lock in between. */
@@ -24,7 +24,8 @@ export async function lockLocations(
   locationIds: string[],
   wait: boolean,
 ): Promise<Map<string, LocationRow>> {
-  const locations = await db.rows<LocationRow>(
+  const locations = await wideRows<LocationRow>(
+    db,
     `SELECT ${locationColumns(db)} FROM locations WHERE id = ANY($1::uuid[]) FOR NO KEY UPDATE ${wait ? '' : 'SKIP LOCKED'}`,
     [locationIds],
     transaction,
@@ -38,7 +39,8 @@ async function loadMessages(
   ids: string[],
 ): Promise<Message[]> {
   if (ids.length === 0) return [];
-  return db.rows(
+  return wideRows(
+    db,
     `SELECT ${db.raw.messages.columns} FROM messages WHERE id = ANY($1::uuid[])`,
     [ids],
     transaction,
@@ -53,20 +55,6 @@ function searchesBehind(id: string | null, sql: Statement): string[] {
     'NOT priority',
     `priority = (SELECT priority ${anchor}) AND (sort_key, id) > (SELECT sort_key, id ${anchor})`,
   ].map((side) => `ranked AND ${side} ORDER BY sort_key, id LIMIT 1`);
-}
-
-async function loadPositions(
-  db: Database,
-  transaction: Transaction,
-  turn: LockedTurn,
-): Promise<void> {
-  if (!turn.needs.some((need) => need.behind)) return;
-  const rows = await db.rows<{ id: string; position: number }>(
-    `SELECT id, ${POSITION_SQL} AS position FROM entries WHERE id = ANY($1::uuid[]) AND ranked`,
-    [namedEntryIds(turn)],
-    transaction,
-  );
-  for (const { id, position } of rows) turn.batch.positions.set(id, position);
 }
 
 /** Conditions on `entries` for what a turn cannot name by id. */
@@ -118,13 +106,13 @@ export async function loadNeeds(
   if (conditions.length === 0) return;
 
   const selects = conditions.map((condition) => `(SELECT * FROM entries WHERE ${condition})`);
-  const entries = await db.rows<Entry>(
+  const entries = await wideRows<Entry>(
+    db,
     `SELECT ${db.raw.entries.columns} FROM (${selects.join(' UNION ALL ')}) entries`,
     sql.values,
     transaction,
   );
   for (const turn of turns) {
-    await loadPositions(db, transaction, turn);
     const named = new Set(namedEntryIds(turn));
     turn.batch.load({
       // A named entry of another location is loaded too, so that the rules can refuse its id.
@@ -141,7 +129,8 @@ export async function loadWholeLine(
   transaction: Transaction,
   batch: Batch,
 ): Promise<void> {
-  const entries = await db.rows<Entry>(
+  const entries = await wideRows<Entry>(
+    db,
     `SELECT ${db.raw.entries.columns} FROM entries WHERE location_id = $1 AND ended_at IS NULL`,
     [batch.location.id],
     transaction,

@@ -13,6 +13,7 @@ import type {
 import type { LineView } from '@turnlark/rules/types/line';
 import type { Message } from '@turnlark/rules/types/message';
 import type { ServerContext } from '../context';
+import { jsonRows } from '../db/jsonRows';
 import { POSITION_SQL } from './positions';
 import { presentEntry } from './present';
 import { readSnapshot } from './snapshot';
@@ -20,10 +21,6 @@ import { readSnapshot } from './snapshot';
 const HISTORY_PAGE = 50;
 /** A page of search results holds the matches among this many entries. */
 const SEARCHED_PAGE = 2_000;
-
-function jsonRows(select: string): string {
-  return `(SELECT coalesce(json_agg(found), '[]') FROM (${select}) found)`;
-}
 
 export async function readLine(context: ServerContext, locationId: string): Promise<LineView> {
   const snapshot = await context.liveLines.read(locationId);

@@ -38,11 +38,15 @@ export function readSnapshot(
       transaction,
     );
     if (!line) throw new Refusal('missing', 'notFound');
-    const entries = await db.rows<Entry>(
+    // Not `db.rows`: Sequelize copies each row of a SELECT, which doubles the time for thousands.
+    const [entries] = await db.sequelize.query(
       `SELECT ${db.raw.entries.columnsWithout(NOT_LISTED)} FROM entries WHERE location_id = $1 AND ${filter}`,
-      [locationId, ...bind],
-      transaction,
+      { bind: [locationId, ...bind], transaction },
     );
-    return { revision: line.revision, pace: line.pace ?? STARTING_PACE, entries };
+    return {
+      revision: line.revision,
+      pace: line.pace ?? STARTING_PACE,
+      entries: entries as Entry[],
+    };
   });
 }

@@ -42,5 +42,5 @@ export async function writeEntry(
     revision,
   } = await writeAsStaff(context, request, command);
   if (!entry) throw new Refusal('missing', 'entryNotFound');
-  return { ...entry, revision };
+  return { revision, ...entry };
 }

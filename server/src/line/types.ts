@@ -36,6 +36,15 @@ export interface LockedTurn extends Turn {
   storedRevision: number;
 }
 
+export interface StoredRanks {
+  /** How many of a locked line's stored entries rank ahead of each key, by its id. */
+  countAhead(
+    transaction: Transaction,
+    turn: LockedTurn,
+    keys: RankKey[],
+  ): Promise<Map<string, number>>;
+}
+
 /** The one way to change a line. Resolves after commit, or rejects with a `Refusal`. */
 export interface LineWriter {
   write(request: WriteRequest): Promise<WriteResult>;

@@ -2,6 +2,7 @@ import { needsOf } from '@turnlark/rules/line/needs';
 import { Refusal } from '@turnlark/rules/refusal';
 import { isOutage } from '../db/outage';
 import { runTurns } from './commit';
+import { createStoredRanks } from './storedRanks';
 import type { LineWriter, Turn, WriteRequest, WriteResult } from './types';
 import type { WriterContext } from './writerContext';
 
@@ -38,6 +39,7 @@ function nextRequests(queue: Pending[]): Pending[] {
  * share a transaction, which never waits for a lock; any other turn gets its own.
  */
 export function createLineWriter(context: WriterContext): LineWriter {
+  const ranks = createStoredRanks(context);
   const queues = new Map<string, Pending[]>();
   const busy = new Set<string>();
   let sharedOpen = 0;
@@ -48,7 +50,7 @@ export function createLineWriter(context: WriterContext): LineWriter {
     let mayHaveCommitted = false;
     try {
       const results = await context.db.sequelize.transaction(async (transaction) => {
-        const done = await runTurns(context, transaction, turns, waitForLock);
+        const done = await runTurns(context, ranks, transaction, turns, waitForLock);
         mayHaveCommitted = true;
         return done;
       });
@@ -126,7 +128,7 @@ export function createLineWriter(context: WriterContext): LineWriter {
     write: (request) =>
       new Promise((resolve, reject) => {
         const queue = queues.get(request.locationId) ?? [];
-        queue.push({ ...request, resolve, reject });
+        queue.push({ resolve, reject, ...request });
         queues.set(request.locationId, queue);
         scheduleDispatch();
       }),
