@@ -1,4 +1,3 @@
-import { createHash, randomUUID } from 'node:crypto';
 import type { Entry, EntryAction } from '@turnlark/rules/types/entry';
 import type { LocationView } from '@turnlark/rules/types/location';
 import { expect, onTestFinished } from 'vitest';
@@ -10,17 +9,12 @@ import {
   showLine,
   withPendingEdits,
 } from '@/features/sync/engine/shownLine';
-import { createApi } from '@/services/api/createApi';
 import { createTabs } from '@/services/tabs/createTabs.web';
 import { selectOwnEdits, selectOwnRefusals } from '@/store/selectors';
 import { uniquePhone, waitUntil } from '../support';
-import { memoryStorage, Network } from './standIns';
+import { deviceServices, Network, newDisk } from './standIns';
 
-/** What outlasts the app. Apps opened on one disk are restarts, or tabs if open at once. */
-export function newDisk() {
-  const rows = () => new Map<string, string>();
-  return { id: randomUUID(), storage: rows(), cache: rows(), secrets: rows() };
-}
+export { newDisk };
 
 export const namesOf = (entries: Entry[]) => entries.map((entry) => entry.name);
 
@@ -44,23 +38,10 @@ export async function openApp(
     removeItem: (key: string) => void disk.storage.delete(key),
   };
   const notices: string[] = [];
-  const engine = createEngine(
-    {
-      api: createApi(network.transport, randomUUID),
-      realtime: network.realtime,
-      connectivity: network.connectivity,
-      tabs: createTabs(turn, channel),
-      storage: memoryStorage(disk.storage),
-      cacheStorage: memoryStorage(disk.cache),
-      secrets: memoryStorage(disk.secrets),
-      hashSecret: async (secret) => createHash('sha256').update(secret).digest('hex'),
-      newId: randomUUID,
-    },
-    {
-      editRefused: ({ name }, { code }) => notices.push(`${name}: ${code}`),
-      editNotStored: () => notices.push('not stored'),
-    },
-  );
+  const engine = createEngine(deviceServices(network, disk, createTabs(turn, channel)), {
+    editRefused: ({ name }, { code }) => notices.push(`${name}: ${code}`),
+    editNotStored: () => notices.push('not stored'),
+  });
   const stops = [engine.start(), () => network.cut()];
   const close = () => stops.splice(0).forEach((stop) => stop());
   onTestFinished(close);

@@ -1,11 +1,15 @@
+import { createHash, randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { NO_ANSWER } from '@/services/api/ApiError';
+import { createApi } from '@/services/api/createApi';
 import { createHttpTransport } from '@/services/api/httpTransport';
 import type { ApiRequest, ApiResponse, Transport } from '@/services/api/types';
 import type { Connectivity } from '@/services/connectivity/types';
 import { createSocketRealtime } from '@/services/realtime/socketRealtime';
 import type { Realtime, StaffEvent } from '@/services/realtime/types';
 import type { ListableStorage } from '@/services/storage/types';
+import type { Tabs } from '@/services/tabs/types';
+import type { Services } from '@/services/types';
 
 export function memoryStorage(rows: Map<string, string>): ListableStorage {
   return {
@@ -80,6 +84,28 @@ export class Network {
     this.carryEvent = (_event, deliver) => deliver();
     this.setUp(true);
   }
+}
+
+/** What outlasts the app. Apps opened on one disk are restarts, or tabs if open at once. */
+export function newDisk() {
+  const rows = () => new Map<string, string>();
+  return { id: randomUUID(), storage: rows(), cache: rows(), secrets: rows() };
+}
+
+/** What the engine needs of a device. It never touches files. */
+export function deviceServices(network: Network, disk: ReturnType<typeof newDisk>, tabs: Tabs) {
+  const services: Omit<Services, 'files'> = {
+    api: createApi(network.transport, randomUUID),
+    realtime: network.realtime,
+    connectivity: network.connectivity,
+    tabs,
+    storage: memoryStorage(disk.storage),
+    cacheStorage: memoryStorage(disk.cache),
+    secrets: memoryStorage(disk.secrets),
+    hashSecret: async (secret) => createHash('sha256').update(secret).digest('hex'),
+    newId: randomUUID,
+  };
+  return services as Services;
 }
 
 /** A promise that a test opens when it chooses. */
