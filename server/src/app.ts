@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server as HttpServer } from 'node:http';
+import type { Server as HttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
 import type { DestinationStream } from 'pino';
@@ -11,6 +11,7 @@ import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { openPool } from './db/pool';
 import { startWatchdog } from './db/watchdog';
+import { createHttpServer } from './http/createHttpServer';
 import { drain } from './http/drain';
 import { mountSite, type Additions } from './http/site';
 import { startJobs } from './jobs/worker';
@@ -70,7 +71,7 @@ export async function startServer(
     stops.push(() => Promise.all([pool.end(), adapterPool.end()]));
 
     const app = express();
-    const httpServer = createServer(app);
+    const httpServer = createHttpServer(app);
     const io = createSocketServer(httpServer, adapterPool, log);
     stops.push(() => drain(httpServer, io));
 
