@@ -23,4 +23,5 @@ await buildGuestAssets(`${outDir}/guest`);
 await (readyWebApp
   ? cp(readyWebApp, `${outDir}/web`, { recursive: true })
   : exportWebApp(`${outDir}/web`));
-await precompress(`${outDir}/web`);
+await precompress(`${outDir}/web/_expo/static`);
+await precompress(`${outDir}/guest`);

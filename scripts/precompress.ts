@@ -13,10 +13,9 @@ async function compress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(content, GZIP));
 }
 
-/** Puts compressed copies beside an exported web app's scripts, for the server to send as they are. */
-export async function precompress(webAppDir: string): Promise<void> {
-  const folder = join(webAppDir, '_expo/static');
+/** Puts compressed copies beside a folder's scripts and styles, for the server to send as they are. */
+export async function precompress(folder: string): Promise<void> {
   const files = await readdir(folder, { recursive: true });
-  const scripts = files.filter((file) => file.endsWith('.js'));
-  await Promise.all(scripts.map((file) => compress(join(folder, file))));
+  const assets = files.filter((file) => /\.(js|css)$/.test(file));
+  await Promise.all(assets.map((file) => compress(join(folder, file))));
 }

@@ -55,7 +55,7 @@ export function localDay(instant: Instant, tz: string): string {
  * skip gives null; one that they repeat gives its first occurrence.
  */
 export function resolveTime(isoTime: string, tz: string): Instant | null {
-  if (ISO_TIME.exec(isoTime)?.[2]) return toInstant(Date.parse(isoTime));
+  if (/(Z|[+-]\d\d:\d\d)$/.test(isoTime)) return toInstant(Date.parse(isoTime));
   const wallMs = Date.parse(`${isoTime}Z`);
   const match = [wallMs - DAY_MS, wallMs + DAY_MS]
     .map((nearby) => wallMs - offsetMs(nearby, tz))
