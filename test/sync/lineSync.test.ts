@@ -8,6 +8,7 @@ const { engine, useCan, warnOfJoinLimit } = vi.hoisted(() => ({
   useCan: vi.fn(() => false),
   warnOfJoinLimit: vi.fn(),
 }));
+vi.mock('@/features/alerts/AlertToast', () => ({ AlertToast: () => null }));
 vi.mock('@/features/auth/useCan', () => ({ useCan }));
 vi.mock('@/features/session/useCurrentLocation', () => ({
   useCurrentLocation: () => ({ id: 'here' }),
