@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { themedStyles } from '@/theme/themedStyles';
 import { useTheme } from '@/theme/useTheme';
@@ -9,17 +9,24 @@ import { Band, type BandProps } from './Band';
 import { BannerContext } from './BannerContext';
 
 export interface PageProps extends BandProps {
+  /** For a page with inputs: it ends where the keyboard begins. */
+  avoidsKeyboard?: boolean;
   children: ReactNode;
 }
 
 /** The shell of every signed-in screen. Its content fills the rest and scrolls by itself. */
-export function Page({ children, ...band }: PageProps): ReactElement {
+export function Page({ avoidsKeyboard = false, children, ...band }: PageProps): ReactElement {
   const styles = useStyles();
   const { dark } = useTheme();
   const banner = use(BannerContext);
   const isFocused = useIsFocused();
   return (
-    <View role="main" style={styles.page}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      enabled={avoidsKeyboard}
+      style={styles.page}
+    >
       {/* The band is dark in the light scheme and bright in the dark one. */}
       {isFocused && <StatusBar style={dark ? 'dark' : 'light'} />}
       <Band {...band} />
@@ -27,7 +34,7 @@ export function Page({ children, ...band }: PageProps): ReactElement {
         {isFocused && banner}
         {children}
       </SafeAreaView>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

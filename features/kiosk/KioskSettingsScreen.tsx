@@ -15,7 +15,7 @@ export function KioskSettingsScreen(): ReactElement {
   const location = useCurrentLocation();
   return (
     <RequirePermission to="editSettings">
-      <Page back title={t('title')} subtitle={location.name}>
+      <Page avoidsKeyboard back title={t('title')} subtitle={location.name}>
         <ScrollColumn>
           <AppText color="textSecondary">{t('about')}</AppText>
           <PinCard location={location} />
