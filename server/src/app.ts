@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
+import pTimeout from 'p-timeout';
 import type { DestinationStream } from 'pino';
 import { startGuestChannel } from '../guest/channel';
 import { startDisplayChannel } from '../guest/display/channel';
@@ -27,6 +28,7 @@ import type { Settings } from './settings';
 import { startSender } from './texts/sender';
 
 const SHARED_POOL_SIZE = 4;
+const FAILED_START_MS = 5_000;
 
 export interface ServerOptions extends Additions {
   /** Standard output unless given. */
@@ -61,10 +63,11 @@ export async function startServer(
   }
 
   try {
-    stops.push(startWatchdog(settings.databaseUrl, log));
     const db = openDatabase(settings.databaseUrl);
     stops.push(() => db.sequelize.close());
+    log.debug('Migrating the database');
     await migrate(db.sequelize);
+    stops.push(startWatchdog(settings.databaseUrl, log));
 
     const pool = openPool(settings.databaseUrl, log, SHARED_POOL_SIZE);
     const adapterPool = openAdapterPool(settings.databaseUrl, log);
@@ -97,7 +100,8 @@ export async function startServer(
     const { port } = httpServer.address() as AddressInfo;
     return { context, httpServer, port, close: () => (closing ??= stopInReverse()) };
   } catch (error) {
-    await stopInReverse();
+    // A part that was still connecting may never finish closing, which must not hide the cause.
+    await pTimeout(stopInReverse(), { milliseconds: FAILED_START_MS, message: false });
     throw error;
   }
 }

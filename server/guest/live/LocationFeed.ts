@@ -156,6 +156,9 @@ export class LocationFeed {
     }
     if (snapshot) this.check(snapshot);
     await this.audience.sendSnapshots(sockets, snapshot?.rooms);
+    // A change of settings meanwhile missed the pages that were still waiting for theirs.
+    if (snapshot && this.venue && !isDeepStrictEqual(snapshot.venue, this.venue))
+      this.audience.sendVenue(this.venue);
   }
 
   private watchForGap(): void {

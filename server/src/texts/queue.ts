@@ -2,7 +2,7 @@ import type { EntryStatus } from '@turnlark/rules/types/entry';
 import { CHANNELS, type Channel, type Message } from '@turnlark/rules/types/message';
 import type { Transaction } from 'sequelize';
 import type { Database } from '../db/database';
-import { LONGEST_CLAIM_MS, LONGEST_WAIT_MS } from './deadlines';
+import { LONGEST_CLAIM_MS, LONGEST_WAIT_MS, SEND_TIMEOUT_MS } from './deadlines';
 
 /** Sends in flight per lane and server. An account has one lane for ready texts, one for the rest. */
 export const LANE_WIDTH = 50;
@@ -14,7 +14,7 @@ export interface ClaimedText extends Pick<
   attempts: number;
   /** As the database has it, which tells this claim from any other on the same text. */
   claimedAt: string;
-  /** The `Date.now()` from which another server may have failed it, and staff retried it. */
+  /** The `Date.now()` after which a send could outlast the claim, and so overlap a Retry. */
   lapsesAt: number;
   phone: string | null;
   entryStatus: EntryStatus;
@@ -103,7 +103,7 @@ export async function claimTexts(
   const others = CHANNELS.filter((channel) => !channels.includes(channel));
   const bind = [JSON.stringify(Object.fromEntries(inFlight)), others, atMost ?? null];
   // The wall clock, since the steady one stops while a machine is suspended.
-  const lapsesAt = Date.now() + LONGEST_CLAIM_MS;
+  const lapsesAt = Date.now() + LONGEST_CLAIM_MS - SEND_TIMEOUT_MS;
   const texts = await db.rows<Omit<ClaimedText, 'lapsesAt'>>(CLAIM_SQL, bind, transaction);
   return texts.map((text) => ({ ...text, lapsesAt }));
 }
