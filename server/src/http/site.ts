@@ -23,7 +23,7 @@ export interface Additions {
   after?: (context: ServerContext) => RequestHandler;
 }
 
-/** JSON shrinks well even at the fastest level. One entry's answer stays below the threshold. */
+/** Pages and JSON shrink well at the fastest level. One entry's answer stays below the threshold. */
 const QUICK_COMPRESSION = {
   threshold: '2kb',
   level: 1,
@@ -47,7 +47,7 @@ export function mountSite(
   if (log.isLevelEnabled('debug')) app.use(logRequests(log));
   if (before) app.use(before(context));
   app.use(securityHeaders(settings));
-  app.use('/api', compression(QUICK_COMPRESSION));
+  app.use(compression(QUICK_COMPRESSION));
   app.use(apiRouter(context, allHandlers));
   app.use('/api', notFound);
   app.get('/health', async (_request, response) => {
@@ -55,7 +55,6 @@ export function mountSite(
     response.set('Cache-Control', 'no-store').json({ status: 'ok' });
   });
   app.use(gatewayCallbacks(context));
-  app.use(compression());
   app.use(GUEST_PATHS.display, displayPages(context));
   app.use(GUEST_PATHS.join, posterPage(context));
   app.use(guestPages(context));
