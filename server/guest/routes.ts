@@ -5,7 +5,6 @@ import type { ServerContext } from '../src/context';
 import { asRefusal, statusOf } from '../src/http/errors';
 import { GUEST_PATHS } from '../src/links';
 import { joinRoutes } from './join/routes';
-import words from './locales/en.json';
 import { pageHeaders } from './page/headers';
 import { sendNotice } from './page/sendNotice';
 import { ASSETS_PATH } from './page/sendPage';
@@ -25,10 +24,10 @@ export function showError({ log }: ServerContext): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const status = error instanceof URIError ? REFUSAL_STATUS.missing : statusOf(asRefusal(error));
     response.status(status);
-    if (status === REFUSAL_STATUS.missing) return sendNotice(response, words, 'unknownLink');
-    if (status < 500) return sendNotice(response, words, 'unreadable');
+    if (status === REFUSAL_STATUS.missing) return sendNotice(response, 'unknownLink');
+    if (status < 500) return sendNotice(response, 'unreadable');
     log.error({ err: error }, 'A guest page failed');
-    sendNotice(response, words, 'fault');
+    sendNotice(response, 'fault');
   };
 }
 
@@ -37,7 +36,7 @@ export function guestPages(context: ServerContext): Router {
   return Router()
     .use(ASSETS_PATH, expressStaticGzip(context.parts.guestAssetsDir, READY_COMPRESSED))
     .use(pages, pageHeaders(context.settings.publicUrl))
-    .use(GUEST_PATHS.join, joinRoutes(context, words), previewRoutes(context, words))
-    .use(GUEST_PATHS.waitingRoom, roomRoutes(context, words), waiverRoutes(context, words))
+    .use(GUEST_PATHS.join, joinRoutes(context), previewRoutes(context))
+    .use(GUEST_PATHS.waitingRoom, roomRoutes(context), waiverRoutes(context))
     .use(pages, refuseUnknownLink, showError(context));
 }

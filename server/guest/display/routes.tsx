@@ -1,22 +1,25 @@
 import { toInstant } from '@turnlark/rules/time';
-import { Router, type Response } from 'express';
+import { Router, type Request, type Response } from 'express';
 import type { ServerContext } from '../../src/context';
 import { asRefusal, statusOf } from '../../src/http/errors';
 import { pageHeaders } from '../page/headers';
+import { languageOf, wordsFor } from '../page/language';
 import { sendPage } from '../page/sendPage';
-import guestWords from '../locales/en.json';
 import { drawJoinCode } from '../poster/drawJoinCode';
 import { refuseUnknownLink, showError } from '../routes';
 import { DisplayPage, displayTitle } from './DisplayPage';
-import english from './locales/en.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
 import { presentBoard } from './presentBoard';
 import type { DisplayState } from './protocol';
 import { findDisplayed, readFront } from './queries';
 import { Standby } from './Standby';
 import type { DisplayWords } from './words';
 
-const words: DisplayWords = { ...english, language: guestWords.language, wait: guestWords.wait };
-const PAGE = { language: words.language, stylesheet: 'display' };
+function displayWordsFor(request: Request): DisplayWords {
+  const { language, wait } = wordsFor(request);
+  return { ...{ en, es }[languageOf(request)], language, wait };
+}
 
 async function readState(
   { db, parts, settings }: ServerContext,
@@ -34,9 +37,11 @@ async function readState(
 }
 
 function sendDisplay(response: Response, token: string, state: DisplayState | null): void {
+  const words = displayWordsFor(response.req);
   const props = { words, state, isStale: false };
   sendPage(response, {
-    ...PAGE,
+    language: words.language,
+    stylesheet: 'display',
     title: displayTitle(props),
     script: 'display',
     data: { token, props },
@@ -45,8 +50,10 @@ function sendDisplay(response: Response, token: string, state: DisplayState | nu
 }
 
 function sendUnknownLink(response: Response): void {
+  const words = displayWordsFor(response.req);
   sendPage(response.status(404), {
-    ...PAGE,
+    language: words.language,
+    stylesheet: 'display',
     title: words.unknownLink.title,
     content: <Standby icon="unlink" {...words.unknownLink} />,
   });

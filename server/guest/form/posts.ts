@@ -14,18 +14,21 @@ export interface RefusedPost {
   errors: FormErrors;
 }
 
-function wordRefusal(refusal: Refusal | undefined): FormErrors {
-  if (!refusal?.fields) return { general: wordProblem(refusal?.problem ?? { code: 'unexpected' }) };
+function wordRefusal(refusal: Refusal | undefined, language: string): FormErrors {
+  if (!refusal?.fields)
+    return { general: wordProblem(refusal?.problem ?? { code: 'unexpected' }, language) };
   const fields = Object.entries(refusal.fields);
   return {
-    fields: Object.fromEntries(fields.map(([name, problem]) => [name, wordProblem(problem)])),
+    fields: Object.fromEntries(
+      fields.map(([name, problem]) => [name, wordProblem(problem, language)]),
+    ),
   };
 }
 
 /** Words any error for its form, so that even a fault of ours keeps what the guest entered. */
-export function refusePost(log: Logger, err: unknown): RefusedPost {
+export function refusePost(log: Logger, err: unknown, language: string): RefusedPost {
   const refusal = asRefusal(err);
   const status = statusOf(refusal);
   if (status >= 500) log.error({ err }, 'A guest form could not be saved');
-  return { status, errors: wordRefusal(refusal) };
+  return { status, errors: wordRefusal(refusal, language) };
 }

@@ -9,9 +9,10 @@ import { Router, type Response } from 'express';
 import type { ServerContext } from '../../src/context';
 import { readForm, refusePost, type RefusedPost } from '../form/posts';
 import type { SentForm } from '../form/state';
+import { wordsFor } from '../page/language';
 import { sendNotice } from '../page/sendNotice';
 import { sendPage } from '../page/sendPage';
-import { fill, type Words } from '../page/words';
+import { fill } from '../page/words';
 import { signatureFromForm } from '../waiver/sentSignature';
 import { answersFromForm } from './answers';
 import { closureOf } from './closure';
@@ -62,21 +63,22 @@ async function tryJoin(
 
   const command = { type: 'selfJoin', input, source: query.via === 'qr' ? 'qr' : 'link' } as const;
   const guestUrl = await joinLine(line, location.id, command, sent.key);
-  if (!guestUrl) return sendNotice(response, words, 'repeated', location.name);
+  if (!guestUrl) return sendNotice(response, 'repeated', location.name);
   rememberVisit(response, location, guestUrl);
   response.redirect(303, guestUrl);
 }
 
-export function joinRoutes(context: ServerContext, words: Words): Router {
+export function joinRoutes(context: ServerContext): Router {
   const { db, log, parts } = context;
   const countJoin = createJoinCounter(context);
   const router = Router();
 
   router.get('/:slug', cookieParser(), async (request, response) => {
     const location = await findLocation(db, request.params.slug);
-    if (location.archivedAt) return sendNotice(response, words, 'locationArchived', location.name);
+    if (location.archivedAt) return sendNotice(response, 'locationArchived', location.name);
+    const words = wordsFor(request);
     const closure = closureOf(words, location, toInstant(parts.clock()));
-    if (closure) return sendNotice(response, words, closure.reason, location.name, closure.reopens);
+    if (closure) return sendNotice(response, closure.reason, location.name, closure.reopens);
     const last = await recallVisit(db, request, location);
     const form = { sent: last ?? {}, errors: {}, remembered: Boolean(last) };
     sendForm(response, { words, location, closure, ...form });
@@ -90,9 +92,10 @@ export function joinRoutes(context: ServerContext, words: Words): Router {
       return response.redirect(303, request.originalUrl);
     }
 
+    const words = wordsFor(request);
     const visit = { words, location, sent };
     const refused = await tryJoin(context, countJoin, response, visit).catch((error: unknown) =>
-      refusePost(log, error),
+      refusePost(log, error, words.language),
     );
     if (!refused) return;
     const closure = closureOf(words, location, toInstant(parts.clock()));

@@ -32,7 +32,7 @@ export function pageHeaders(
     }),
     referrerPolicy({ policy: 'no-referrer' }),
     (_request, response, next) => {
-      response.set('Cache-Control', 'no-store');
+      response.set('Cache-Control', 'no-store').vary('Accept-Language');
       if (framedBy === 'anyone') response.removeHeader('X-Frame-Options');
       next();
     },

@@ -1,5 +1,6 @@
 import type { Response } from 'express';
 import { Headline, type Emblem } from './Headline';
+import { wordsFor } from './language';
 import { sendPage } from './sendPage';
 import { Shell } from './Shell';
 import type { Words } from './words';
@@ -21,11 +22,11 @@ const EMBLEMS: Record<NoticeName, Emblem> = {
 /** A page that only says something. Its action, if it has one, opens the same address afresh. */
 export function sendNotice(
   response: Response,
-  words: Words,
   name: NoticeName,
   heading = 'Turnlark',
   keyFact?: string,
 ): void {
+  const words = wordsFor(response.req);
   const notice: { title: string; body: string; action?: string } = words.notices[name];
   sendPage(response, {
     language: words.language,

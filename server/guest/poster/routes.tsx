@@ -1,15 +1,15 @@
-import { Refusal } from '@turnlark/rules/refusal';
 import { Router } from 'express';
 import type { ServerContext } from '../../src/context';
 import { guestPageUrl } from '../../src/links';
-import { findLocationBy } from '../../src/locations/queries';
-import { isLinkToken } from '../linkToken';
+import { findLocation } from '../join/findLocation';
 import { pageHeaders } from '../page/headers';
+import { languageOf, wordsFor } from '../page/language';
 import { sendPage } from '../page/sendPage';
 import { fill } from '../page/words';
 import { showError } from '../routes';
 import { drawJoinCode } from './drawJoinCode';
-import words from './locales/en.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
 import { PosterPage } from './PosterPage';
 
 const PATH = '/:slug/poster';
@@ -18,14 +18,14 @@ export function posterPage(context: ServerContext): Router {
   const { db, settings } = context;
   return Router()
     .use(PATH, pageHeaders(settings.publicUrl))
-    .get(PATH, async ({ params: { slug } }, response) => {
-      const location = isLinkToken(slug) && (await findLocationBy(db, 'publicSlug', slug));
-      if (!location) throw new Refusal('missing', 'notFound');
-      const { name } = location;
-      const joinUrl = guestPageUrl(settings, 'join', slug);
+    .get(PATH, async (request, response) => {
+      const location = await findLocation(db, request.params.slug);
+      const words = { en, es }[languageOf(request)];
+      const { name, publicSlug } = location;
+      const joinUrl = guestPageUrl(settings, 'join', publicSlug);
       const codeSvg = await drawJoinCode(settings, location);
       sendPage(response, {
-        language: words.language,
+        language: wordsFor(request).language,
         title: fill(words.title, { name }),
         stylesheet: 'poster',
         script: 'poster',

@@ -4,8 +4,8 @@ import { Router } from 'express';
 import type { ServerContext } from '../../src/context';
 import { findLocation } from '../join/findLocation';
 import { pageHeaders } from '../page/headers';
+import { wordsFor } from '../page/language';
 import { sendPage } from '../page/sendPage';
-import type { Words } from '../page/words';
 import { Replies } from './Replies';
 import { Room } from './Room';
 import type { RoomState, Venue } from './state';
@@ -31,10 +31,11 @@ function exampleRoom(name: string, venue: Venue): RoomState {
 }
 
 /** A waiting room with a made-up guest and dead buttons, for the staff app to frame. */
-export function previewRoutes({ db, settings }: ServerContext, words: Words): Router {
+export function previewRoutes({ db, settings }: ServerContext): Router {
   const headers = pageHeaders(settings.publicUrl, { framedBy: 'anyone' });
   return Router().get('/:slug/preview', ...headers, async (request, response) => {
     const location = await findLocation(db, request.params.slug);
+    const words = wordsFor(request);
     const room = { words, state: exampleRoom(words.preview.guest, location), roomPath: '' };
     const replies = (
       <fieldset disabled>

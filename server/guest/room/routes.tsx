@@ -4,14 +4,14 @@ import { Router } from 'express';
 import type { ServerContext } from '../../src/context';
 import { GUEST_PATHS } from '../../src/links';
 import { findLocation } from '../join/findLocation';
+import { wordsFor } from '../page/language';
 import { sendPage } from '../page/sendPage';
-import type { Words } from '../page/words';
 import { GUEST_ACTIONS } from './guestActions';
 import { findGuestLink, roomPathOf } from './queries';
 import { RoomPage, roomTitle, type RoomPageProps } from './RoomPage';
 import { createRoomReader } from './roomReader';
 
-export function roomRoutes(context: ServerContext, words: Words): Router {
+export function roomRoutes(context: ServerContext): Router {
   const { db, parts } = context;
   const router = Router();
   const readRoom = createRoomReader(db);
@@ -25,6 +25,7 @@ export function roomRoutes(context: ServerContext, words: Words): Router {
     ]);
     if (!state) return next();
 
+    const words = wordsFor(request);
     const props: RoomPageProps = {
       state,
       words: { language: words.language, wait: words.wait, room: words.room },

@@ -7,8 +7,8 @@ import type { LineWriter } from '../../src/line/types';
 import { readForm, refusePost } from '../form/posts';
 import type { SentForm } from '../form/state';
 import { findLocation } from '../join/findLocation';
+import { wordsFor } from '../page/language';
 import { sendPage } from '../page/sendPage';
-import type { Words } from '../page/words';
 import { findGuestLink, roomPathOf, type GuestLink } from '../room/queries';
 import { signatureFromForm } from './sentSignature';
 import { WaiverPage, type WaiverPageProps } from './WaiverPage';
@@ -33,7 +33,7 @@ async function sign(line: LineWriter, link: GuestLink, sent: SentForm): Promise<
   });
 }
 
-export function waiverRoutes({ db, line, log }: ServerContext, words: Words): Router {
+export function waiverRoutes({ db, line, log }: ServerContext): Router {
   const answer: RequestHandler = async (request, response, next) => {
     const link = await findGuestLink(db, request.params.token);
     if (!link) return next();
@@ -41,13 +41,14 @@ export function waiverRoutes({ db, line, log }: ServerContext, words: Words): Ro
     const roomPath = roomPathOf(link);
     if (!link.waiverPending || !location.waiverText) return response.redirect(303, roomPath);
 
+    const words = wordsFor(request);
     const page = { words, location, roomPath, sent: { ...(request.body as SentForm | undefined) } };
     if (request.method !== 'POST') return sendWaiver(response, { ...page, errors: {} });
     try {
       await sign(line, link, page.sent);
       response.redirect(303, roomPath);
     } catch (error) {
-      const { status, errors } = refusePost(log, error);
+      const { status, errors } = refusePost(log, error, words.language);
       sendWaiver(response.status(status), { ...page, errors });
     }
   };
