@@ -1,10 +1,8 @@
-import type { Settings } from './settings';
-
 /** Where the guest pages live. Short, because they go into texts and QR codes. */
 export const GUEST_PATHS = { join: '/j', waitingRoom: '/w', display: '/d' } as const;
 
 export function guestPageUrl(
-  settings: Pick<Settings, 'publicUrl'>,
+  settings: { publicUrl: string },
   page: keyof typeof GUEST_PATHS,
   token: string,
 ): string {

@@ -1,6 +1,6 @@
-import { can } from '@turnlark/rules/permissions';
-import { Refusal, type ProblemCode } from '@turnlark/rules/refusal';
-import { holderLookup, requireInAccount, type Claim, type ScopedLocation } from '../auth/scope';
+import { requireInAccount, whyKeyForbidden } from '@turnlark/rules/access';
+import { Refusal } from '@turnlark/rules/refusal';
+import { holderLookup, type Claim, type ScopedLocation } from '../auth/scope';
 import type { ServerContext } from '../context';
 import { keyedHash } from '../hashing';
 
@@ -23,12 +23,6 @@ const findKey = holderLookup<KeyAccess & { stampDue: boolean }>(
     WHERE token_hash = asked."tokenHash"`,
 );
 
-function whyForbidden({ apiKey, location }: KeyAccess, { permission }: Claim): ProblemCode | null {
-  if (!can('apiKey', permission)) return 'apiKeyForbidden';
-  if (location?.id !== apiKey.locationId) return 'apiKeyElsewhere';
-  return location.archived ? 'locationArchived' : null;
-}
-
 /** Reads the key on every call, so that revoking it holds at once on every server. */
 export async function authorizeKey(
   { db, settings }: ServerContext,
@@ -43,7 +37,7 @@ export async function authorizeKey(
     ]);
 
   requireInAccount(claim, access.location, access.apiKey.accountId);
-  const forbidden = whyForbidden(access, claim);
+  const forbidden = whyKeyForbidden(access, claim.permission);
   if (forbidden) throw new Refusal('forbidden', forbidden);
   return access;
 }

@@ -1,5 +1,5 @@
-import { foldName } from '@turnlark/rules/names';
-import { fieldRefusal, Refusal } from '@turnlark/rules/refusal';
+import { checkNewKey, keyEnding } from '@turnlark/rules/apiKeys';
+import { Refusal } from '@turnlark/rules/refusal';
 import type { Routes } from '@turnlark/rules/routes/table';
 import { UUID } from '@turnlark/rules/schemas/parts';
 import type { NewApiKey } from '@turnlark/rules/types/apiKeys';
@@ -10,9 +10,6 @@ import type { HandlerRequest } from '../http/handlers';
 import { writeOnce } from '../http/writeOnce';
 import { readApiKeys } from './queries';
 import { secretFor } from './secret';
-
-const KEYS_PER_LOCATION = 20;
-const ENDING_LENGTH = 4;
 
 export async function createApiKey(
   context: ServerContext,
@@ -28,14 +25,10 @@ export async function createApiKey(
     if (!(await db.Location.findByPk(locationId, { attributes: ['id'], lock: true, transaction })))
       throw new Refusal('missing', 'notFound');
     const others = await readApiKeys(db, locationId, transaction);
-    if (others.length >= KEYS_PER_LOCATION)
-      throw new Refusal('overLimit', 'tooManyApiKeys', { values: { max: KEYS_PER_LOCATION } });
-    // Histories and retry receipts know a key by its name.
-    if (others.some(({ name }) => foldName(name) === foldName(input.name)))
-      throw fieldRefusal('name', 'apiKeyNameTaken');
+    checkNewKey(input.name, others);
     await db.rows(
       'INSERT INTO api_keys (id, location_id, name, token_hash, ending) VALUES ($1, $2, $3, $4, $5)',
-      [id, locationId, input.name, keyedHash(settings, secret), secret.slice(-ENDING_LENGTH)],
+      [id, locationId, input.name, keyedHash(settings, secret), keyEnding(secret)],
       transaction,
     );
     return { id };

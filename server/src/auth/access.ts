@@ -1,10 +1,11 @@
-import { can, canReach, needsLine, type Permission } from '@turnlark/rules/permissions';
-import { Refusal, type ProblemCode } from '@turnlark/rules/refusal';
+import { requireInAccount, whyForbidden } from '@turnlark/rules/access';
+import type { Permission } from '@turnlark/rules/permissions';
+import { Refusal } from '@turnlark/rules/refusal';
 import type { Member } from '@turnlark/rules/types/account';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { keyedHash } from '../hashing';
-import { holderLookup, requireInAccount, type Claim, type ScopedLocation } from './scope';
+import { holderLookup, type Claim, type ScopedLocation } from './scope';
 import { RENEWAL_DUE_SQL, renewSession } from './sessions';
 
 export type { ScopedLocation };
@@ -32,18 +33,6 @@ const findAccess = holderLookup<Omit<Access, 'tokenHash'> & { renewalDue: boolea
   (location) => `SELECT ${CALLER_SQL}, ${RENEWAL_DUE_SQL} AS "renewalDue", ${location}
     ${SIGNED_IN_SQL} AND token_hash = asked."tokenHash"`,
 );
-
-/** Why a caller may not do something in their own account, or null if they may. */
-export function whyForbidden(
-  { member, kioskLocationId, location }: Access,
-  permission: Permission,
-): ProblemCode | null {
-  if (location && !canReach(member, location)) return 'locationForbidden';
-  if (location?.archived && needsLine(permission)) return 'locationArchived';
-  if (!kioskLocationId) return can(member.role, permission) ? null : 'forbidden';
-  const isElsewhere = location !== null && location.id !== kioskLocationId;
-  return can('kiosk', permission) && !isElsewhere ? null : 'kioskLocked';
-}
 
 /** The one check of a sign-in, for routes and sockets. It costs one statement. */
 export async function authorize({ db, settings }: ServerContext, claim: Claim): Promise<Access> {

@@ -1,5 +1,4 @@
 import type { Permission } from '@turnlark/rules/permissions';
-import { Refusal } from '@turnlark/rules/refusal';
 import type { RouteDefinition } from '@turnlark/rules/routes/define';
 import { UUID } from '@turnlark/rules/schemas/parts';
 import type { Location } from '@turnlark/rules/types/location';
@@ -46,14 +45,4 @@ export function holderLookup<Row>(
       tokenHash,
       id: scope && typeof id === 'string' && UUID.test(id) ? id : null,
     });
-}
-
-/** Another account's id gets the same answer as one that does not exist. */
-export function requireInAccount(
-  { scope }: Claim,
-  location: ScopedLocation | null,
-  accountId: string,
-): void {
-  if (scope && location?.accountId !== accountId)
-    throw new Refusal('missing', scope === 'entry' ? 'entryNotFound' : 'notFound');
 }

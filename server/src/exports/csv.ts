@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { StreamedSheet } from './types';
 
@@ -12,7 +11,8 @@ const FOR_EXCEL: Options = {
   quoted_match: /[\r\n\t;]/,
 };
 
-async function* chunksOf(sheets: StreamedSheet[]): AsyncGenerator<string> {
+/** Reads rows only as fast as they are taken. An empty line parts one sheet from the next. */
+export async function* csvChunks(sheets: StreamedSheet[]): AsyncGenerator<string> {
   for (const [index, { columns, rows }] of sheets.entries()) {
     const headings = stringify([columns.map(({ heading }) => heading)], FOR_EXCEL);
     // It waits for the first rows, so that a failure to read them can still be answered in words.
@@ -23,9 +23,4 @@ async function* chunksOf(sheets: StreamedSheet[]): AsyncGenerator<string> {
     }
     if (opening) yield opening;
   }
-}
-
-/** Reads rows only as fast as they are taken. An empty line parts one sheet from the next. */
-export function streamCsv(sheets: StreamedSheet[]): Readable {
-  return Readable.from(chunksOf(sheets), { objectMode: false });
 }

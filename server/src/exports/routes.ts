@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { exportsRoutes } from '@turnlark/rules/routes/exports';
 import { workbookProblem, type ExportChoice } from '@turnlark/rules/schemas/exports';
@@ -10,7 +11,7 @@ import { readAnalytics } from '../analytics/queries';
 import type { Database } from '../db/database';
 import type { Handlers } from '../http/handlers';
 import { readLocation } from '../locations/queries';
-import { streamCsv } from './csv';
+import { csvChunks } from './csv';
 import { countEntries, readEntries, readFields } from './queries';
 import type { StreamedSheet } from './types';
 import { buildWorkbook } from './workbook';
@@ -49,7 +50,10 @@ export const exportsHandlers: Handlers<typeof exportsRoutes> = {
         : reportSheets(await readAnalytics(context, [location], input)).map(inOneBatch);
     return {
       name: exportFileName(location.name, input),
-      content: input.format === 'csv' ? streamCsv(sheets) : await buildWorkbook(context, sheets),
+      content:
+        input.format === 'csv'
+          ? Readable.from(csvChunks(sheets), { objectMode: false })
+          : await buildWorkbook(context, sheets),
     };
   },
 };

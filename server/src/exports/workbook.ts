@@ -2,8 +2,8 @@ import { Refusal } from '@turnlark/rules/refusal';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
 import { runInWorker, type TaskOptions } from '../threads/runInWorker';
-import type { writeWorkbook } from './tasks/writeWorkbook';
 import type { PackedSheet, StreamedSheet } from './types';
+import type { writeWorkbook } from './xlsx';
 
 const TASK: TaskOptions = {
   name: 'writeWorkbook',

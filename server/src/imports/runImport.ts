@@ -1,5 +1,5 @@
+import { guestsToAdd, importResult } from '@turnlark/rules/imports/plan';
 import { LIMITS } from '@turnlark/rules/limits';
-import { compareText } from '@turnlark/rules/line/order';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { Member } from '@turnlark/rules/types/account';
 import type { ImportResult } from '@turnlark/rules/types/imports';
@@ -15,17 +15,10 @@ export async function runImport(
   request: SentFile & { member: Pick<Member, 'email'> },
 ): Promise<ImportResult> {
   const { dateOrder, sendTexts = false } = request.input;
-  const { preview, newGuests, readAt } = await planImport(context, request);
-  const { dateQuestion, room, problems, sheets, sheet } = preview;
-  const { ready, ...skipped } = preview.counts;
+  const plan = await planImport(context, request);
+  const newGuests = guestsToAdd(plan, dateOrder);
+  const { readAt } = plan;
   const max = LIMITS.liveEntries;
-  if (dateQuestion && !dateOrder)
-    throw new Refusal('invalid', 'importDateOrderNeeded', { values: { ...dateQuestion } });
-  if (ready > room)
-    throw new Refusal('overLimit', 'importNoRoom', { values: { ready, room, max } });
-
-  // In the line's order, so that tickets count up along it.
-  newGuests.sort((a, b) => compareText(a.joinedAt ?? readAt, b.joinedAt ?? readAt));
   let added = 0;
   try {
     for (let start = 0; start < newGuests.length; start += GUESTS_PER_STEP) {
@@ -41,11 +34,5 @@ export async function runImport(
     const filledUp = error instanceof Refusal && error.problem.code === 'lineAtLimit';
     throw filledUp ? new Refusal('overLimit', 'importCutShort', { values: { added, max } }) : error;
   }
-  return {
-    added,
-    ...skipped,
-    onList: skipped.onList + ready - added,
-    problems,
-    otherSheets: sheets.filter((_, index) => index !== sheet).map(({ name }) => name),
-  };
+  return importResult(plan.preview, added);
 }

@@ -1,6 +1,5 @@
-import { liveFields } from '@turnlark/rules/fields';
-import { nextOpening, whyClosed } from '@turnlark/rules/line/opening';
-import { STARTING_PACE, waitRange } from '@turnlark/rules/line/quotes';
+import { kioskPlace, kioskView } from '@turnlark/rules/kiosk';
+import { STARTING_PACE } from '@turnlark/rules/line/quotes';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { kioskRoutes } from '@turnlark/rules/routes/kiosk';
 import { toInstant } from '@turnlark/rules/time';
@@ -41,38 +40,18 @@ export const kioskHandlers: Handlers<typeof kioskRoutes> = {
 
   getKiosk: async ({ db, parts }, { id }) => {
     const location = await loadLocation(db, id);
-    const { name, tz, country, whatsappEnabled, waiverText } = location;
-    const now = toInstant(parts.clock());
-    const closed = whyClosed(location, location.tally?.ranked ?? 0, now);
-    return {
-      location: {
-        id,
-        name,
-        tz,
-        country,
-        whatsappEnabled,
-        waiverText,
-        fields: liveFields(location),
-      },
-      closed,
-      opensAt: closed === 'outsideHours' ? nextOpening(location, now) : null,
-    };
+    return kioskView(location, location.tally?.ranked ?? 0, toInstant(parts.clock()));
   },
 
   checkInAtKiosk: async ({ db, line }, { id, input, tokenHash, idempotencyKey }) => {
-    const { entries, repeated } = await line.write({
+    const joined = await line.write({
       locationId: id,
       command: { type: 'selfJoin', input, source: 'kiosk' },
       actor: 'guest',
       // Every guest is the same actor, so the key is tied to this device.
       idempotencyKey: idempotencyKey && `${tokenHash} ${idempotencyKey}`,
     });
-    const [entry] = entries;
-    // Anyone can type another person's details, so a place already held is only ever texted.
-    if (repeated || !entry?.position) return { position: null, ticket: null, range: null };
-    const { position, ticket } = entry;
     const location = await loadLocation(db, id);
-    const range = waitRange(position, location.tally?.pace ?? STARTING_PACE, location);
-    return { position, ticket, range };
+    return kioskPlace(joined, location.tally?.pace ?? STARTING_PACE, location);
   },
 };

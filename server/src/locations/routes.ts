@@ -1,5 +1,4 @@
-import { can, permissionToEdit } from '@turnlark/rules/permissions';
-import { Refusal } from '@turnlark/rules/refusal';
+import { requireMayEdit } from '@turnlark/rules/access';
 import type { locationRoutes } from '@turnlark/rules/routes/locations';
 import { toInstant } from '@turnlark/rules/time';
 import type { Handlers } from '../http/handlers';
@@ -24,13 +23,7 @@ export const locationHandlers: Handlers<typeof locationRoutes> = {
       return added;
     }),
   updateLocation: (context, request) => {
-    const { member, input } = request;
-    const editsWebhook = input.webhookUrl !== undefined || input.webhookSecret !== undefined;
-    if (
-      !can(member.role, permissionToEdit(input)) ||
-      (editsWebhook && !can(member.role, 'manageIntegrations'))
-    )
-      throw new Refusal('forbidden', 'forbidden');
+    requireMayEdit(request.member.role, request.input);
     return changeLocation(context, request);
   },
   archiveLocation: (context, request) =>

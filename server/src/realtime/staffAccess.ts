@@ -1,13 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
+import { whyForbidden } from '@turnlark/rules/access';
 import type { StaffEventPayloads } from '@turnlark/rules/types/line';
 import type { ExtendedError, Socket } from 'socket.io';
-import {
-  authorize,
-  readSignedIn,
-  whyForbidden,
-  type Caller,
-  type ScopedLocation,
-} from '../auth/access';
+import { authorize, readSignedIn, type Caller, type ScopedLocation } from '../auth/access';
 import type { ServerContext } from '../context';
 import { asRefusal, statusOf } from '../http/errors';
 

@@ -1,6 +1,5 @@
+import { requireReachable } from '@turnlark/rules/access';
 import { copiedSettings } from '@turnlark/rules/locations';
-import { canReach } from '@turnlark/rules/permissions';
-import { Refusal } from '@turnlark/rules/refusal';
 import type { setupRoutes } from '@turnlark/rules/routes/setup';
 import { toInstant } from '@turnlark/rules/time';
 import type { Handlers } from '../http/handlers';
@@ -13,9 +12,7 @@ export const setupHandlers: Handlers<typeof setupRoutes> = {
   copySettings: async (context, request) => {
     const { db } = context;
     const { member, id, input } = request;
-    const source = await findLocationBy(db, 'id', input.fromLocationId);
-    if (source?.accountId !== member.accountId) throw new Refusal('missing', 'notFound');
-    if (!canReach(member, source)) throw new Refusal('forbidden', 'locationForbidden');
+    const source = requireReachable(member, await findLocationBy(db, 'id', input.fromLocationId));
     return writeLocation(context, request, async (transaction) => {
       const target = await lockLocation(db, transaction, id);
       const now = toInstant(context.parts.clock());

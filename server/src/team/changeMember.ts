@@ -1,9 +1,12 @@
 import { can } from '@turnlark/rules/permissions';
-import { fieldRefusal, Refusal } from '@turnlark/rules/refusal';
 import type { Routes } from '@turnlark/rules/routes/table';
-import { parseInput } from '@turnlark/rules/schemas/parse';
-import { accessSchema } from '@turnlark/rules/schemas/team';
-import { isLastOwner, type MemberAccess } from '@turnlark/rules/team';
+import {
+  editedAccess,
+  memberOf,
+  requireOtherOwner,
+  storedAccess,
+  type MemberAccess,
+} from '@turnlark/rules/team';
 import type { TeamMember } from '@turnlark/rules/types/team';
 import type { Transaction } from 'sequelize';
 import { deleteMember } from '../auth/members';
@@ -11,20 +14,18 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { HandlerRequest } from '../http/handlers';
 import { expireLinksMadeBy } from './inviteLinks';
-import { memberOf, readTeam } from './queries';
+import { readTeam } from './queries';
 import { writeTeam } from './writeTeam';
 
 /** Gives the access as it is stored, or refuses locations that are not the account's. */
 export async function checkAccess(
   db: Database,
   accountId: string,
-  { role, locationIds: asked }: MemberAccess,
+  asked: MemberAccess,
   transaction: Transaction,
 ): Promise<MemberAccess> {
-  const locationIds = [...new Set(asked)];
-  const known = await db.Location.count({ where: { accountId, id: locationIds }, transaction });
-  if (known < locationIds.length) throw fieldRefusal('locationIds', 'locationUnknown');
-  return { role, locationIds: role === 'owner' ? [] : locationIds };
+  const where = { accountId, id: asked.locationIds };
+  return storedAccess(asked, await db.Location.count({ where, transaction }));
 }
 
 export async function updateMember(
@@ -35,13 +36,10 @@ export async function updateMember(
   const { id, input } = request;
   const { accountId } = request.member;
   await writeTeam(context, request, ['updateMember', id, input], async (team, transaction) => {
-    const before = memberOf(team, id);
-    const { role = before.role, locationIds = before.locationIds } = input;
-    if (role !== 'owner' && isLastOwner(id, team)) throw new Refusal('conflict', 'lastOwner');
-    const asked = parseInput(accessSchema, { role, locationIds });
+    const asked = editedAccess(team, id, input);
     const access = await checkAccess(db, accountId, asked, transaction);
     await db.Member.update(access, { where: { id }, transaction });
-    if (!can(role, 'manageTeam')) await expireLinksMadeBy(context, id, transaction);
+    if (!can(access.role, 'manageTeam')) await expireLinksMadeBy(context, id, transaction);
     return { id };
   });
   notices.publish('accessChanged', { memberId: id });
@@ -55,7 +53,7 @@ export async function removeMember(
 ): Promise<void> {
   const { id } = request;
   await writeTeam(context, request, ['removeMember', id], async (team, transaction) => {
-    if (isLastOwner(id, team)) throw new Refusal('conflict', 'lastOwner');
+    requireOtherOwner(id, team);
     await deleteMember(context.db, memberOf(team, id), transaction);
     await expireLinksMadeBy(context, id, transaction);
     return { id };

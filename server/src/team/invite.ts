@@ -1,6 +1,10 @@
-import { Refusal } from '@turnlark/rules/refusal';
 import type { Routes } from '@turnlark/rules/routes/table';
-import { INVITE_DAYS, INVITE_MAILS_PER_DAY } from '@turnlark/rules/team';
+import {
+  INVITE_DAYS,
+  INVITE_MAILS_PER_DAY,
+  memberOf,
+  requireNotOnTeam,
+} from '@turnlark/rules/team';
 import type { Member } from '@turnlark/rules/types/account';
 import type { SentInvite } from '@turnlark/rules/types/team';
 import type { ServerContext } from '../context';
@@ -10,7 +14,6 @@ import { sendMail } from '../mail/sendMail';
 import type { Letter } from '../mail/types';
 import { checkAccess } from './changeMember';
 import { makeInviteLink } from './inviteLinks';
-import { memberOf } from './queries';
 import { writeTeam } from './writeTeam';
 
 const ROLE_WORDS = { owner: 'an owner', manager: 'a manager', host: 'a host' };
@@ -62,11 +65,7 @@ export async function inviteMember(
     request,
     ['invite', input],
     async (team, transaction) => {
-      const known = team.find(({ email }) => email === input.email);
-      if (known) {
-        const code = known.invite ? 'alreadyInvited' : 'alreadyMember';
-        throw new Refusal('conflict', code, { fields: { email: { code } } });
-      }
+      requireNotOnTeam(input.email, team);
       const access = await checkAccess(db, accountId, input, transaction);
       const invited = await db.Member.create(
         { ...access, accountId, email: input.email, userId: null, status: 'invited' },

@@ -1,12 +1,11 @@
 import { Refusal } from '@turnlark/rules/refusal';
-import { INVITE_DAYS } from '@turnlark/rules/team';
+import { INVITE_DAYS, memberOf } from '@turnlark/rules/team';
 import { DAY_MS } from '@turnlark/rules/time';
 import type { Member } from '@turnlark/rules/types/account';
 import type { Transaction } from 'sequelize';
 import type { ServerContext } from '../context';
 import { keyedHash } from '../hashing';
 import { randomToken } from '../randomToken';
-import { memberOf } from './queries';
 import { writeTeam } from './writeTeam';
 
 const TOKEN_LENGTH = 32;

@@ -28,13 +28,6 @@ export async function readTeam(
   }));
 }
 
-/** Another account's member gets the same answer as one who does not exist. */
-export function memberOf(team: TeamMember[], id: string): TeamMember {
-  const member = team.find((candidate) => candidate.id === id);
-  if (!member) throw new Refusal('missing', 'memberNotFound');
-  return member;
-}
-
 type OpenInvite = { accountId: string; whyOver: null; memberId: string; view: InviteView };
 type Invite = OpenInvite | { accountId: string; whyOver: ProblemCode };
 
