@@ -35,7 +35,7 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts']),
+  globalIgnores(['dist', '**/.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
@@ -48,7 +48,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [typescriptConfigs.recommended],

@@ -2,19 +2,23 @@ import { once } from 'node:events';
 import { spawnExpo } from '../scripts/expo';
 import { comesUp } from '../scripts/comesUp';
 import type { Addresses } from './addresses';
+import { SetupProblem } from './SetupProblem';
 
-export interface AppServer {
-  /** Settles when it exits. */
-  endedWell: Promise<boolean>;
-  stop(): Promise<void>;
+/** Keeps listening, because Ctrl-C arrives from the terminal and again through npm. */
+function askedToStop(): Promise<true> {
+  return new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve(true));
+  });
 }
 
-/** Runs Expo's development server, which builds the staff app and reloads it as it is edited. */
-export function startAppServer(
+/** Runs Expo's development server until Ctrl-C. It builds the staff app and reloads it on edits. */
+export async function serveApp(
+  projectDir: string,
   { lan, appPort, serverUrl }: Addresses,
-  onReady: () => void,
-): AppServer {
-  const expo = spawnExpo(['start', '--port', String(appPort), lan ? '--lan' : '--localhost'], {
+  welcome: string,
+): Promise<void> {
+  const host = lan ? '--lan' : '--localhost';
+  const expo = spawnExpo(['start', projectDir, '--port', String(appPort), host], {
     env: {
       EXPO_PUBLIC_SERVER_URL: serverUrl,
       // Otherwise it downloads a desktop debugger.
@@ -23,13 +27,10 @@ export function startAppServer(
   });
   const endedWell = once(expo, 'exit').then(() => expo.exitCode === 0);
   process.once('exit', () => expo.kill());
-  void comesUp(expo, `http://localhost:${appPort}/status`).then((up) => up && onReady());
+  void comesUp(expo, `http://localhost:${appPort}/status`).then((up) => up && console.log(welcome));
 
-  return {
-    endedWell,
-    async stop() {
-      expo.kill();
-      await endedWell;
-    },
-  };
+  const onPurpose = await Promise.race([askedToStop(), endedWell]);
+  expo.kill();
+  await endedWell;
+  if (!onPurpose) throw new SetupProblem("Expo's development server stopped. It says why above.");
 }

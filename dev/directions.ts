@@ -2,7 +2,7 @@ import type { ServerContext } from '../server/src/context';
 import { guestPageUrl } from '../server/src/links';
 import type { Addresses } from './addresses';
 import { DINING_ROOM } from './demo/locations';
-import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins';
+import { HOW_TO_SIGN_IN } from './demo/logins';
 import { PHONE_PATH } from './phone/types';
 import { AWAITING_REPLY_PHONE } from './demo/visits/inLine';
 
@@ -24,9 +24,7 @@ Turnlark is running.
   Join the line   ${guestPageUrl(settings, 'join', publicSlug)}
   Guest's phone   ${serverUrl}${PHONE_PATH}  (every text and mail lands here)
 
-Sign in with the password ${DEMO_PASSWORD}
-
-${DEMO_LOGINS.map(({ role, email }) => `  ${role.padEnd(16)}${email}`).join('\n')}
+${HOW_TO_SIGN_IN}
 
 Reply as a guest, the way a text gateway would:
 

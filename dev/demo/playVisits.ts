@@ -1,57 +1,9 @@
-import type { Command } from '@turnlark/rules/line/commands';
-import { MINUTE_MS, plusMinutes, toInstant } from '@turnlark/rules/time';
-import type { Instant } from '@turnlark/rules/types/entry';
+import { toInstant } from '@turnlark/rules/time';
 import type { Transaction } from 'sequelize';
 import type { ServerContext } from '../../server/src/context';
 import type { Database } from '../../server/src/db/database';
 import { recordDemoEntry } from './ledger';
-import { DEMO_HOST } from './logins';
-import type { Visit } from './visit';
-
-export type CastVisit = Visit & { entryId: string };
-
-interface Moment {
-  visit: CastVisit;
-  at: Instant;
-  actor: string;
-  command: Command;
-}
-
-const SLOT_MS = 15 * MINUTE_MS;
-
-function bookedTime({ bookedInMinutes }: Visit, now: Instant): Instant | undefined {
-  if (bookedInMinutes === undefined) return undefined;
-  return toInstant(Math.ceil(Date.parse(plusMinutes(now, bookedInMinutes)) / SLOT_MS) * SLOT_MS);
-}
-
-function momentsOf(visit: CastVisit, now: Instant): Moment[] {
-  const { entryId, name, phone, partySize, notes, fields, signature, source, steps = [] } = visit;
-  const joinedAt = plusMinutes(now, -visit.joinedMinutesAgo);
-  const input = {
-    id: entryId,
-    name,
-    phone,
-    partySize,
-    notes,
-    fields,
-    signature,
-    appointmentAt: bookedTime(visit, now),
-    madeAt: joinedAt,
-  };
-  const addedBy = source === 'staff' ? DEMO_HOST : 'guest';
-
-  return [
-    { visit, at: joinedAt, actor: addedBy, command: { type: 'add', source, input } },
-    ...steps.map((step): Moment => {
-      const at = plusMinutes(now, -step.minutesAgo);
-      const command: Command =
-        'reply' in step
-          ? { type: 'reply', entryId, body: step.reply, ambiguous: false }
-          : { type: 'act', entryId, input: { action: step.action, madeAt: at } };
-      return { visit, at, command, actor: 'reply' in step ? 'guest' : DEMO_HOST };
-    }),
-  ];
-}
+import { momentsInOrder, type CastVisit, type Moment } from './moments';
 
 /**
  * Texts, and what goes with them, always happen now, so `madeAt` does not reach them. This moves
@@ -81,15 +33,12 @@ async function moveIntoPast(
   );
 }
 
-/** Plays the visits through the line's write path, in the order in which things happened. */
+/** Plays the visits through the line's write path. */
 export async function playVisits(
   { db, line, parts }: ServerContext,
   visits: CastVisit[],
 ): Promise<void> {
-  const now = toInstant(parts.clock());
-  const moments = visits.flatMap((visit) => momentsOf(visit, now));
-
-  for (const moment of moments.sort((a, b) => a.at.localeCompare(b.at))) {
+  for (const moment of momentsInOrder(visits, toInstant(parts.clock()))) {
     const { visit, actor, command } = moment;
     await line.write({
       locationId: visit.location.id,

@@ -3,6 +3,7 @@ import { isLive } from '@turnlark/rules/line/order';
 import { HOUR_MS } from '@turnlark/rules/time';
 import type { ServerContext } from '../../server/src/context';
 import { topUpHistory } from './history/topUpHistory';
+import { HISTORY_DAYS } from './history/trade';
 import { createLedger, deleteUntouched, listDemoEntries, type DemoEntry } from './ledger';
 import { DEMO_LOCATIONS } from './locations';
 import { playVisits } from './playVisits';
@@ -10,8 +11,6 @@ import { DEMO_VISITS } from './visits';
 
 /** A demo guest whom a person served or cancelled comes back for a new visit after this long. */
 const RETURNS_AFTER_MS = 8 * HOUR_MS;
-/** Enough to compare the last 30 days with the 30 before. */
-const HISTORY_DAYS = 63;
 
 async function remove({ db, line }: ServerContext, entry: DemoEntry): Promise<void> {
   await line.write({

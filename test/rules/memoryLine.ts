@@ -1,8 +1,7 @@
-import { Batch } from '@turnlark/rules/line/Batch';
 import { arrangeLine } from '@turnlark/rules/line/order';
-import { emptyTally } from '@turnlark/rules/line/tally';
 import { LOCATION_DEFAULTS } from '@turnlark/rules/locations';
 import { plusMinutes } from '@turnlark/rules/time';
+import { MemoryLine } from '../../dev/memoryApi/MemoryLine';
 
 /** A line kept in maps, with a clock that the test moves. */
 export function memoryLine(settings = {}, start = '2027-03-01T19:00:00.000Z') {
@@ -18,41 +17,16 @@ export function memoryLine(settings = {}, start = '2027-03-01T19:00:00.000Z') {
   let serial = 0;
   const newId = () => String(++serial).padStart(6, '0');
 
-  const line = {
+  const surroundings = { publicUrl: 'https://line.example', optedOut: new Set() };
+  const line = Object.assign(new MemoryLine(location, start, surroundings), {
     now: start,
-    tally: emptyTally(start, location.tz),
-    entries: new Map(),
-    messages: new Map(),
-    audits: [],
     wait: (minutes) => (line.now = plusMinutes(line.now, minutes)),
     ranked: () => arrangeLine(line.entries.values()).ranked,
     names: () => line.ranked().map((entry) => entry.name),
     get: (id) => line.entries.get(id),
-    texts: (id) =>
-      [...line.messages.values()].filter((text) => text.entryId === id && text.direction === 'out'),
-    run(command) {
-      const batch = new Batch(location, line.tally);
-      batch.load({ entries: line.entries.values(), messages: line.messages.values(), whole: true });
-      const outcome = batch.apply(command, {
-        now: line.now,
-        actor: 'host',
-        newId,
-        newSecret: newId,
-      });
-      const changed = new Set(batch.paceChanges());
-      batch.relearnPace([...batch.entries.values()].filter((entry) => !changed.has(entry)));
-      const order = arrangeLine(batch.entries.values()).ranked.map((entry) => entry.id);
-      batch.settle((entry) => ({
-        ...entry,
-        position: order.indexOf(entry.id) + 1 || null,
-        guestUrl: `https://line.example/w/${entry.guestToken}`,
-      }));
-      line.tally = batch.changes.tally;
-      line.entries = batch.entries;
-      line.messages = new Map([...line.messages, ...batch.changes.messages]);
-      line.audits.push(...batch.changes.audits);
-      return outcome;
-    },
+    texts: (id) => line.thread(id).filter((text) => text.direction === 'out'),
+    run: (command) =>
+      line.apply(command, { now: line.now, actor: 'host', newId, newSecret: newId }).outcome,
     add: (name, more = {}) =>
       line.run({
         type: 'add',
@@ -65,7 +39,7 @@ export function memoryLine(settings = {}, start = '2027-03-01T19:00:00.000Z') {
       line.run({ type: 'act', entryId, input: { action, ...more } }),
     reply: (entryId, body, ambiguous = false) =>
       line.run({ type: 'reply', entryId, body, ambiguous }),
-  };
+  });
   return line;
 }
 

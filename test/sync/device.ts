@@ -12,7 +12,7 @@ import {
 import { createTabs } from '@/services/tabs/createTabs.web';
 import { selectOwnEdits, selectOwnRefusals } from '@/store/selectors';
 import { uniquePhone, waitUntil } from '../support';
-import { deviceServices, Network, newDisk } from './standIns';
+import { deviceServices, Network, newDisk, type Backend } from './standIns';
 
 export { newDisk };
 
@@ -25,11 +25,11 @@ interface Options {
 
 /** The app's engine as the screens use it, signed in and following the location's line. */
 export async function openApp(
-  server: { url: string },
+  server: { url: string } | Backend,
   { token, location }: { token: string; location: LocationView },
   { disk = newDisk(), offline = false }: Options = {},
 ) {
-  const network = new Network(server.url);
+  const network = new Network('url' in server ? server.url : server);
   network.isUp = !offline;
   const channel = new BroadcastChannel(disk.id);
   const turn = {

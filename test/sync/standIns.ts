@@ -7,20 +7,21 @@ import type { ApiRequest, ApiResponse, Transport } from '@/services/api/types';
 import type { Connectivity } from '@/services/connectivity/types';
 import { createSocketRealtime } from '@/services/realtime/socketRealtime';
 import type { Realtime, StaffEvent } from '@/services/realtime/types';
-import type { ListableStorage } from '@/services/storage/types';
 import type { Tabs } from '@/services/tabs/types';
 import type { Services } from '@/services/types';
+import { memoryStorage } from '../../dev/standIns/memoryStorage';
 
-export function memoryStorage(rows: Map<string, string>): ListableStorage {
-  return {
-    getAllKeys: async () => [...rows.keys()],
-    getItem: async (key) => rows.get(key) ?? null,
-    setItem: async (key, value) => void rows.set(key, value),
-    removeItem: async (key) => void rows.delete(key),
-  };
+export interface Backend {
+  transport: Transport;
+  realtime: Realtime;
 }
 
-/** The real HTTP and socket clients, behind a network that a test can spoil. */
+/** The real HTTP and socket clients. */
+export function overHttp(url: string): Backend {
+  return { transport: createHttpTransport(url), realtime: createSocketRealtime(url) };
+}
+
+/** A server's address or a stand-in for it, behind a network that a test can spoil. */
 export class Network {
   isUp = true;
   requests: ApiRequest[] = [];
@@ -30,14 +31,17 @@ export class Network {
   carryCall = (_request: ApiRequest, send: () => Promise<ApiResponse>) => send();
   carryEvent = (_event: StaffEvent, deliver: () => void): unknown => deliver();
   private signals = new EventEmitter();
+  private backend: Backend;
 
-  constructor(private serverUrl: string) {}
+  constructor(server: string | Backend) {
+    this.backend = typeof server === 'string' ? overHttp(server) : server;
+  }
 
   transport: Transport = async (request) => {
     if (!this.isUp) return { status: NO_ANSWER };
     this.requests.push(request);
     const heard = await this.carryCall(request, async () => {
-      const response = await createHttpTransport(this.serverUrl)(request);
+      const response = await this.backend.transport(request);
       this.answers.push({ request, response });
       return response;
     });
@@ -46,7 +50,7 @@ export class Network {
 
   realtime: Realtime = {
     join: (auth, listener) =>
-      createSocketRealtime(this.serverUrl).join(auth, {
+      this.backend.realtime.join(auth, {
         ...listener,
         onEvent: (event) => {
           if (this.isUp) this.carryEvent(event, () => listener.onEvent(event));

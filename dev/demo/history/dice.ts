@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { sha256 } from '@noble/hashes/sha2';
 
 export interface Dice {
   between(low: number, high: number): number;
@@ -10,7 +10,7 @@ export interface Dice {
 export function diceFor(seed: string): Dice {
   let rolls = 0;
   const roll = (): number =>
-    createHash('sha256').update(`${seed}:${rolls++}`).digest().readUInt32BE() / 2 ** 32;
+    new DataView(sha256(`${seed}:${rolls++}`).buffer).getUint32(0) / 2 ** 32;
   return {
     between: (low, high) => low + roll() * (high - low),
     chance: (probability) => roll() < probability,

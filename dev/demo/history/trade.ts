@@ -19,6 +19,9 @@ export interface Trade {
   answers(dice: Dice): FieldAnswers;
 }
 
+/** Enough to compare the last 30 days with the 30 before. */
+export const HISTORY_DAYS = 63;
+
 const LUNCHES = [1.5, 0.7, 0.8, 0.9, 1, 1.3, 1.3];
 const EVENINGS = [0.7, 0.6, 0.7, 0.85, 1.1, 1.8, 1.45];
 const OUTINGS = [1.8, 0.5, 0.5, 0.6, 0.7, 1.2, 2];
