@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import ArrowLeftLine from 'react-native-remix-icon/src/icons/ArrowLeftLine';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { themedStyles } from '@/theme/themedStyles';
+import { useIsShort } from '@/theme/useIsShort';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { goBack } from './goBack';
@@ -20,9 +21,10 @@ export interface BandProps {
 export function Band({ title, subtitle, back, actions }: BandProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isShort = useIsShort();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.band}>
-      <View style={styles.row}>
+      <View style={[styles.row, isShort && styles.shortRow]}>
         {back && <IconButton icon={ArrowLeftLine} label={t('back')} onPress={goBack} />}
         <View style={styles.titles}>
           {typeof title === 'string' ? (
@@ -63,6 +65,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     gap: space.md,
     padding: space.lg,
   },
+  shortRow: { minHeight: 56, paddingVertical: space.xs },
   titles: { flex: 1 },
   // A title that is a button reaches under the subtitle.
   subtitle: { pointerEvents: 'none' },

@@ -1,31 +1,36 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { themedStyles } from '@/theme/themedStyles';
+import { useIsShort } from '@/theme/useIsShort';
 import { Page, type PageProps } from './Page';
 import { ScrollColumn } from './ScrollColumn';
 
 interface Props extends PageProps {
-  /** Stays in view, above the keyboard. */
+  /** Stays in view, above the keyboard, unless that would leave no room for the fields. */
   footer: ReactNode;
 }
 
 export function FormPage({ footer, children, ...page }: Props): ReactElement {
   const styles = useStyles();
+  const isShort = useIsShort();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Page {...page}>
-        <ScrollColumn>{children}</ScrollColumn>
+    <Page avoidsKeyboard {...page}>
+      <ScrollColumn>
+        {children}
+        {isShort && <View style={styles.inline}>{footer}</View>}
+      </ScrollColumn>
+      {!isShort && (
         <SafeAreaView edges={['bottom']} style={styles.bar}>
           <View style={styles.footer}>{footer}</View>
         </SafeAreaView>
-      </Page>
-    </KeyboardAvoidingView>
+      )}
+    </Page>
   );
 }
 
 const useStyles = themedStyles(({ colors, size, space }) => ({
-  fill: { flex: 1 },
+  inline: { gap: space.sm },
   bar: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
   footer: {
     width: '100%',

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import LockPasswordLine from 'react-native-remix-icon/src/icons/LockPasswordLine';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { Page } from '@/components/layout/Page';
 import { ScrollColumn } from '@/components/layout/ScrollColumn';
 import { MenuCard } from '@/components/ui/MenuCard';
@@ -22,7 +21,6 @@ export function ProfileScreen(): ReactElement {
             onPress={() => router.push('/profile/password')}
           />
         </ProfileMenu>
-        <SafeAreaView edges={['bottom']} />
       </ScrollColumn>
     </Page>
   );

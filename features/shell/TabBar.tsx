@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Logo } from '@/components/ui/Logo';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/theme/themedStyles';
+import { useIsShort } from '@/theme/useIsShort';
 import { useIsWide } from '@/theme/useIsWide';
 import { useTheme } from '@/theme/useTheme';
 
@@ -16,13 +17,14 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   const { colors } = useTheme();
   const { t } = useTranslation('shell');
   const isWide = useIsWide();
+  const isShort = useIsShort();
   return (
     <SafeAreaView
       role="navigation"
       edges={['bottom', 'left', isWide ? 'top' : 'right']}
       style={isWide ? styles.rail : styles.bar}
     >
-      {isWide && (
+      {isWide && !isShort && (
         <View style={styles.logo}>
           <Logo size={48} />
         </View>
