@@ -2,6 +2,7 @@ import type { Api } from './api/types';
 import type { Connectivity } from './connectivity/types';
 import type { Files } from './files/types';
 import type { Realtime } from './realtime/types';
+import type { ServerChoice } from './server/types';
 import type { HashSecret, KeyValueStorage, ListableStorage } from './storage/types';
 import type { Tabs } from './tabs/types';
 
@@ -19,5 +20,7 @@ export interface Services {
   storage: ListableStorage;
   /** Large things that can be fetched again. */
   cacheStorage: KeyValueStorage;
+  /** Absent where the server is a given, as in a browser. */
+  serverChoice?: ServerChoice<Services>;
   newId(): string;
 }

@@ -1,3 +1,4 @@
+import { onLinkedServer } from '@/features/server/onLinkedServer';
 import { deferred } from '@/features/shell/deferred';
 
-export default deferred('AcceptInviteScreen');
+export default onLinkedServer(deferred('AcceptInviteScreen'));

@@ -1,25 +1,31 @@
 import { LINK_LIFE_MIN } from '@turnlark/rules/mailedLinks';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SubmitContext } from '@/components/form/SubmitContext';
 import { AppText } from '@/components/ui/AppText';
 import { AppVersion } from '@/components/ui/AppVersion';
 import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
+import { LanguageChoice } from '@/features/language/LanguageChoice';
+import { useNeedsServer } from '@/features/server/useNeedsServer';
 import { useSession } from '@/features/session/useSession';
 import { themedStyles } from '@/theme/themedStyles';
 import { useIsWide } from '@/theme/useIsWide';
 import { AuthLink } from './AuthLink';
 
-const OTHER_PAGE = { signIn: '/sign-up', signUp: '/sign-in' } as const;
+const OTHER_PAGE = {
+  // On a phone sign-in stays underneath, for Back to return to.
+  signIn: { href: '/sign-up', replace: Platform.OS === 'web' },
+  signUp: { href: '/sign-in', dismissTo: true },
+} as const;
 
 type MailStep =
   'askLink' | 'code' | 'link' | 'askReset' | 'resetSent' | 'reset' | 'deadLink' | 'uncheckedLink';
 
 interface Props {
-  purpose: keyof typeof OTHER_PAGE | MailStep;
+  purpose: keyof typeof OTHER_PAGE | MailStep | 'server' | 'otherServer';
   /** Whom the page is about, where its lead says so. */
   email?: string;
   busy?: boolean;
@@ -29,9 +35,16 @@ interface Props {
   children: ReactNode;
 }
 
-function WayOut({ purpose }: Pick<Props, 'purpose'>): ReactElement {
+function WayOut({ purpose }: Pick<Props, 'purpose'>): ReactElement | null {
   const { t } = useTranslation('auth');
   const isSignedIn = useSession().status === 'signedIn';
+  if (useNeedsServer()) {
+    return purpose === 'server' ? null : (
+      <AuthLink href="/server" dismissTo>
+        {t('backToSignIn')}
+      </AuthLink>
+    );
+  }
   if (purpose !== 'signIn' && purpose !== 'signUp') {
     return (
       <AuthLink href={isSignedIn ? '/' : '/sign-in'} dismissTo>
@@ -42,9 +55,7 @@ function WayOut({ purpose }: Pick<Props, 'purpose'>): ReactElement {
   return (
     <>
       <AppText color="textMuted">{t(`${purpose}.otherPrompt`)}</AppText>
-      <AuthLink href={OTHER_PAGE[purpose]} replace>
-        {t(`${purpose}.other`)}
-      </AuthLink>
+      <AuthLink {...OTHER_PAGE[purpose]}>{t(`${purpose}.other`)}</AuthLink>
     </>
   );
 }
@@ -86,6 +97,11 @@ export function AuthPage({
               <WayOut purpose={purpose} />
             </View>
           </View>
+          {(purpose === 'signIn' || purpose === 'server') && (
+            <View style={styles.language}>
+              <LanguageChoice />
+            </View>
+          )}
           <AppVersion />
         </ScrollView>
       </SafeAreaView>
@@ -106,6 +122,7 @@ const useStyles = themedStyles(({ colors, radius, shadow, size, space }) => ({
     boxShadow: shadow.card,
   },
   titles: { gap: space.xs, marginBottom: space.sm },
+  language: { alignItems: 'center' },
   submit: { marginTop: space.sm },
   other: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
 }));

@@ -9,6 +9,7 @@ import { FormError } from '@/components/form/FormError';
 import { submitWith } from '@/components/form/submitWith';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
 import { Button } from '@/components/ui/Button';
+import { ServerCard } from '@/features/server/ServerCard';
 import { useSession } from '@/features/session/useSession';
 import { useServices } from '@/services/ServicesContext';
 import { themedStyles } from '@/theme/themedStyles';
@@ -43,6 +44,7 @@ export function SignInScreen(): ReactElement {
         />
       }
     >
+      <ServerCard />
       <FormText control={control} name="email" label={t('email')} {...EMAIL_INPUT} />
       <FormPassword
         control={control}

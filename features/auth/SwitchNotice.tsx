@@ -4,8 +4,8 @@ import { Notice } from '@/components/ui/Notice';
 import { useSession } from '@/features/session/useSession';
 import { usePendingCount } from '@/features/sync/usePendingCount';
 
-/** Warns that going on as `email` signs someone else out of this device. */
-export function SwitchNotice({ email }: { email: string }): ReactElement | null {
+/** Warns that going on signs out whoever is on this device, unless that is `email`. */
+export function SwitchNotice({ email }: { email?: string }): ReactElement | null {
   const { t } = useTranslation('auth');
   const current = useSession().profile?.member.email;
   const unsent = usePendingCount();

@@ -8,6 +8,7 @@ import { MenuSection } from '@/components/ui/MenuSection';
 import { SignOutButton } from '@/features/auth/SignOutButton';
 import { SignOutEverywhereCard } from '@/features/auth/SignOutEverywhereCard';
 import { useCan } from '@/features/auth/useCan';
+import { LanguageChoice } from '@/features/language/LanguageChoice';
 import { useSession } from '@/features/session/useSession';
 import { SwitchBusinessCard } from '@/features/team/SwitchBusinessCard';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -16,7 +17,7 @@ import { WhoCard } from './WhoCard';
 
 /** `children` are further cards about signing in. */
 export function ProfileMenu({ children }: { children?: ReactNode }): ReactElement {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'common']);
   const { profile } = useSession();
   const mayManage = useCan('manageAccount');
   const [sheet, setSheet] = useState<'rename' | 'delete' | null>(null);
@@ -25,6 +26,9 @@ export function ProfileMenu({ children }: { children?: ReactNode }): ReactElemen
   return (
     <>
       <WhoCard member={profile.member} />
+      <MenuSection title={t('common:language')}>
+        <LanguageChoice />
+      </MenuSection>
       <MenuSection title={t('signIn')}>
         <SwitchBusinessCard />
         {children}

@@ -5,6 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { ServerProvider } from '@/features/server/ServerProvider';
 import { DataProvider } from '@/features/session/DataProvider';
 import { i18n } from '@/i18n';
 import { navigationTheme } from '@/theme/navigationTheme';
@@ -26,9 +27,11 @@ export function RootLayout(): ReactElement {
       <I18nextProvider i18n={i18n}>
         <ThemeProvider value={navigationTheme(theme)}>
           <StatusBar style="auto" />
-          <DataProvider>
-            <SessionGate />
-          </DataProvider>
+          <ServerProvider>
+            <DataProvider>
+              <SessionGate />
+            </DataProvider>
+          </ServerProvider>
           <ToastHost />
         </ThemeProvider>
       </I18nextProvider>

@@ -26,6 +26,8 @@ export { SetupScreen } from '@/features/locations/SetupScreen';
 export { ManageScreen } from '@/features/manage/ManageScreen';
 export { PrivacyScreen } from '@/features/privacy/PrivacyScreen';
 export { ProfileScreen } from '@/features/profile/ProfileScreen';
+export { OtherServerScreen } from '@/features/server/OtherServerScreen';
+export { ServerScreen } from '@/features/server/ServerScreen';
 export { DetailsScreen } from '@/features/settings/DetailsScreen';
 export { SettingsScreen } from '@/features/settings/SettingsScreen';
 export { WaiverScreen } from '@/features/settings/WaiverScreen';

@@ -37,7 +37,7 @@ test('a mailed link signs in only by its button, and a code does on another devi
   }
   await expect(page.getByRole('link', { name: 'Open in the phone app' })).toHaveAttribute(
     'href',
-    `turnlark://link/${first.token}`,
+    `turnlark://link/${first.token}?server=${encodeURIComponent(new URL(first.link).origin)}`,
   );
   await expectAccessible(page);
   await press(page, 'Sign in');

@@ -1,0 +1,3 @@
+import { deferred } from '@/features/shell/deferred';
+
+export default deferred('ServerScreen');
