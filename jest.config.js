@@ -6,6 +6,7 @@ const ES_MODULES = ['@formatjs', '@reduxjs', 'immer', 'react-redux', 'uuid', '@s
 module.exports = {
   testTimeout: 240_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/native'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/setup.ts'],

@@ -1,59 +1,25 @@
 import { afterAll, beforeAll, expect, jest, test } from '@jest/globals';
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { ExpoRoot, router } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
+import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { createServices } from '@/services/createServices';
-import { ServicesContext } from '@/services/ServicesContext';
-import { startServerProcess } from './serverProcess';
+import { fill, launch, PASSWORD, press, user } from './app';
+import { startServerProcess, type ServerProcess } from './serverProcess';
 
-configure({ asyncUtilTimeout: 20_000 });
-// Clean-up timers of several minutes, the cache's and a shared file's, would keep Jest from exiting.
-const { setTimeout: startTimer } = globalThis;
-Object.assign(globalThis, {
-  setTimeout: (callback: () => void, delay = 0, ...args: []) => {
-    const timer = startTimer(callback, delay, ...args);
-    return delay > 60_000 ? timer.unref() : timer;
-  },
-});
-
-const user = userEvent.setup();
-
-let server: Awaited<ReturnType<typeof startServerProcess>>;
+let server: ServerProcess;
 beforeAll(async () => {
   server = await startServerProcess();
 });
 afterAll(() => server.close());
 
-async function press(name: string) {
-  await user.press(await screen.findByRole(/button|link|tab/, { name, disabled: false }));
-}
-
-async function fill(label: string, text: string) {
-  await user.paste(await screen.findByLabelText(label), text);
-}
-
 test('an owner signs up, opens a line, serves a guest who replies Y, and shares an export', async () => {
-  // renderRouter would switch to fake timers, which a real server cannot follow.
-  render(
-    <ServicesContext value={createServices(server.url)}>
-      <ExpoRoot context={getMockContext('./app')} location="/" />
-    </ServicesContext>,
-  );
+  launch(createServices(server.url));
 
   await press('Create an account');
   await fill('Business name', 'Juniper Kitchen');
   await fill('Email', 'owner@example.com');
-  await fill('Password', 'correct horse battery');
+  await fill('Password', PASSWORD);
   await press('Create account');
   await press('Create location');
   await screen.findByText('No one waiting — add a guest or share your check-in link');

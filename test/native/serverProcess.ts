@@ -11,12 +11,21 @@ export async function startServerProcess() {
   if (!started?.url) throw new Error('The server did not start');
   const { url, gatewayToken } = started as { url: string; gatewayToken: string };
 
+  async function sent() {
+    child.send('sent');
+    return (await once(child, 'message'))[0] as { texts: SentText[]; mails: unknown[] };
+  }
+
+  /** Waits for a mail with a link under this path. */
+  async function mailedToken(path: string): Promise<string> {
+    const mails = JSON.stringify((await sent()).mails);
+    return new RegExp(`/${path}/([\\w-]+)`).exec(mails)?.[1] ?? mailedToken(path);
+  }
+
   return {
     url,
-    async sentTexts() {
-      child.send('texts');
-      return (await once(child, 'message'))[0] as SentText[];
-    },
+    sentTexts: async () => (await sent()).texts,
+    mailedToken,
     reply: (from: string, body: string) =>
       axios.post(`${url}/inbound`, { from, body }, { params: { token: gatewayToken } }),
     async close() {
@@ -25,3 +34,5 @@ export async function startServerProcess() {
     },
   };
 }
+
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

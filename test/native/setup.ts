@@ -15,15 +15,21 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>();
   return {
+    getItem: (key: string) => keychain.get(key) ?? null,
     getItemAsync: async (key: string) => keychain.get(key) ?? null,
     setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
     deleteItemAsync: async (key: string) => void keychain.delete(key),
   };
 });
 
-jest.mock('expo-crypto', () => ({
-  getRandomValues: jest.requireActual<typeof import('node:crypto')>('node:crypto').randomFillSync,
-}));
+jest.mock('expo-crypto', () => {
+  const crypto = jest.requireActual<typeof import('node:crypto')>('node:crypto');
+  return {
+    getRandomValues: crypto.randomFillSync,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm: string, text: string) => crypto.hash(algorithm, text),
+  };
+});
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
