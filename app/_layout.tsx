@@ -1,1 +1,4 @@
-export { RootLayout as default } from '@/features/shell/RootLayout';
+import { withLanguage } from '@/features/language/withLanguage';
+import { RootLayout } from '@/features/shell/RootLayout';
+
+export default withLanguage(RootLayout);

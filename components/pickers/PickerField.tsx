@@ -65,6 +65,7 @@ export function PickerField(props: PickerFieldProps): ReactElement {
         <DateTimePicker
           {...picker}
           display="compact"
+          locale={i18n.language}
           accessibilityLabel={label}
           accentColor={colors.brand}
           style={styles.compact}

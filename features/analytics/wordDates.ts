@@ -18,11 +18,12 @@ const STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type Style = keyof typeof STYLES;
 
-const formatters: Partial<Record<Style, Intl.DateTimeFormat>> = {};
+const formatters: Partial<Record<string, Intl.DateTimeFormat>> = {};
 
 function word(epochMs: number, style: Style): string {
-  formatters[style] ??= formatter(STYLES[style]);
-  return formatters[style].format(epochMs);
+  const key = `${i18n.language} ${style}`;
+  formatters[key] ??= formatter(STYLES[style]);
+  return formatters[key].format(epochMs);
 }
 
 export function wordDay(day: string, style: Exclude<Style, 'hour'>): string {

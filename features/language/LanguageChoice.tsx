@@ -4,16 +4,14 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { showToast } from '@/components/ui/showToast';
 import { LANGUAGES, type Language } from '@/i18n/languages';
 import { wordProblem } from '@/i18n/wordProblem';
-import { useServices } from '@/services/ServicesContext';
 import { chooseLanguage } from './savedLanguage';
 
 /** A chip for each language. This device remembers the choice. */
 export function LanguageChoice(): ReactElement {
   const { t, i18n } = useTranslation();
-  const { storage } = useServices();
 
   function choose(language: Language): void {
-    chooseLanguage(storage, language).catch(() =>
+    chooseLanguage(language).catch(() =>
       showToast({ tone: 'danger', message: wordProblem({ code: 'unreachable' }) }),
     );
   }

@@ -33,7 +33,7 @@ export function LocationFields({ control, belowName }: Props): ReactElement {
           control={control}
           name="tz"
           label={t('form.tz')}
-          options={timeZoneOptions(draft.tz, t)}
+          options={timeZoneOptions(draft.tz, i18n.language, t)}
         />
         <FormSelect
           control={control}

@@ -3,6 +3,7 @@ import { rawTimeZones } from '@vvo/tzdb';
 import type { TFunction } from 'i18next';
 import type { SelectProps } from '@/components/ui/Select';
 import { findZone } from './findZone';
+import { zoneNamer } from './zoneNamer';
 
 type Options = SelectProps['options'];
 
@@ -11,11 +12,16 @@ export function cityOf(tz: string): string {
 }
 
 /** Zones by their everyday names, found by any large city in them. `current` is always there. */
-export function timeZoneOptions(current: string, t: TFunction<'locations'>): Options {
+export function timeZoneOptions(
+  current: string,
+  language: string,
+  t: TFunction<'locations'>,
+): Options {
   const own = findZone(current);
+  const nameOf = zoneNamer(language);
   const options = rawTimeZones.map((zone) => {
     const value = zone === own ? current : zone.name;
-    const label = t('form.zoneOption', { zone: zone.alternativeName, city: cityOf(value) });
+    const label = t('form.zoneOption', { zone: nameOf(zone), city: cityOf(value) });
     const places = [zone.countryName, ...zone.mainCities, ...zone.group.map(cityOf)];
     return { value, label, keywords: [label, ...places].join(',') };
   });

@@ -7,6 +7,7 @@ import ListOrdered from 'react-native-remix-icon/src/icons/ListOrdered';
 import Settings3Line from 'react-native-remix-icon/src/icons/Settings3Line';
 import { enableScreens } from 'react-native-screens';
 import { useCan } from '@/features/auth/useCan';
+import { rewordedLayout } from '@/features/language/rewordedLayout';
 import { useIsWide } from '@/theme/useIsWide';
 import { TabBar } from './TabBar';
 
@@ -27,6 +28,7 @@ export function TabsLayout(): ReactElement {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={rewordedLayout}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       {TABS.map(({ name, title, Glyph }) => (
