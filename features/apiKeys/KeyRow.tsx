@@ -11,9 +11,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { showToast } from '@/components/ui/showToast';
 import { useLocalTime } from '@/features/guest/useLocalTime';
+import { announceFailure } from '@/features/sync/announceFailure';
 import { useIsOnline } from '@/features/sync/useIsOnline';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
 import { useServices } from '@/services/ServicesContext';
 import { themedStyles } from '@/theme/themedStyles';
 import { useRefreshApiKeys } from './useApiKeys';
@@ -38,7 +37,7 @@ export function KeyRow({ apiKey, onRevoked }: Props): ReactElement {
       showToast({ tone: 'success', message: t('revoke.done') });
       onRevoked();
     },
-    onError: (error) => showToast({ tone: 'danger', message: wordProblem(problemOf(error)) }),
+    onError: announceFailure,
     onSettled: refresh,
   });
 

@@ -17,6 +17,7 @@ import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/features/session/useSession';
 import { useServices } from '@/services/ServicesContext';
 import { AuthLink } from './AuthLink';
+import { NewPasswordField } from './NewPasswordField';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -45,14 +46,7 @@ export function ChangePasswordScreen(): ReactElement {
             label={t('change.current')}
             autoComplete="current-password"
           />
-          <FormPassword
-            control={control}
-            name="password"
-            label={t('newPassword')}
-            help={t('passwordHelp')}
-            autoComplete="new-password"
-            enterKeyHint="go"
-          />
+          <NewPasswordField control={control} name="password" label={t('newPassword')} />
           <FormError control={control} />
         </Card>
       </SubmitContext>

@@ -2,7 +2,6 @@ import { resetPasswordSchema } from '@turnlark/rules/schemas/auth';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormPassword } from '@/components/form/fields';
 import { FormError } from '@/components/form/FormError';
 import { submitWith } from '@/components/form/submitWith';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
@@ -10,6 +9,7 @@ import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/services/ServicesContext';
 import { AuthPage } from './AuthPage';
 import { MailedLink, type GoodLink } from './MailedLink';
+import { NewPasswordField } from './NewPasswordField';
 import { OpenInApp } from './OpenInApp';
 import { SwitchNotice } from './SwitchNotice';
 import { useEnterApp } from './useEnterApp';
@@ -36,14 +36,7 @@ function ResetForm({ token, email, path, catchDead }: GoodLink): ReactElement {
       alternative={<OpenInApp path={path} />}
     >
       <SwitchNotice email={email} />
-      <FormPassword
-        control={control}
-        name="password"
-        label={t('newPassword')}
-        help={t('passwordHelp')}
-        autoComplete="new-password"
-        enterKeyHint="go"
-      />
+      <NewPasswordField control={control} name="password" label={t('newPassword')} />
       <FormError control={control} />
     </AuthPage>
   );

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import DeviceLine from 'react-native-remix-icon/src/icons/DeviceLine';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { MenuCard } from '@/components/ui/MenuCard';
-import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/features/session/useSession';
+import { announceFailure } from '@/features/sync/announceFailure';
 import { usePendingCount } from '@/features/sync/usePendingCount';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
 import { useServices } from '@/services/ServicesContext';
 
 export function SignOutEverywhereCard(): ReactElement {
@@ -22,7 +20,7 @@ export function SignOutEverywhereCard(): ReactElement {
     onMutate: () => setAsking(false),
     mutationFn: () => api.call('signOutEverywhere'),
     onSuccess: () => signOut({ revoked: true }),
-    onError: (error) => showToast({ tone: 'danger', message: wordProblem(problemOf(error)) }),
+    onError: announceFailure,
   });
   const warnings: string[] = [t('everywhere.message')];
   if (unsent > 0) warnings.push(t('signOut.unsent', { count: unsent }));

@@ -2,7 +2,7 @@ import { signUpSchema } from '@turnlark/rules/schemas/auth';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormPassword, FormText } from '@/components/form/fields';
+import { FormText } from '@/components/form/fields';
 import { FormError } from '@/components/form/FormError';
 import { submitWith } from '@/components/form/submitWith';
 import { useSchemaForm } from '@/components/form/useSchemaForm';
@@ -10,6 +10,7 @@ import { useSession } from '@/features/session/useSession';
 import { useServices } from '@/services/ServicesContext';
 import { AuthPage } from './AuthPage';
 import { EMAIL_INPUT } from './emailInput';
+import { NewPasswordField } from './NewPasswordField';
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -32,14 +33,7 @@ export function SignUpScreen(): ReactElement {
         autoCapitalize="words"
       />
       <FormText control={control} name="email" label={t('email')} {...EMAIL_INPUT} />
-      <FormPassword
-        control={control}
-        name="password"
-        label={t('password')}
-        help={t('passwordHelp')}
-        autoComplete="new-password"
-        enterKeyHint="go"
-      />
+      <NewPasswordField control={control} name="password" label={t('password')} />
       <FormError control={control} />
     </AuthPage>
   );

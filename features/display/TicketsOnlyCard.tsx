@@ -1,13 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallError } from '@/components/form/CallError';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useStoreLocation } from '@/features/session/useStoreLocation';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
 import { useServices } from '@/services/ServicesContext';
 
 /** Takes effect at once, so the preview beside it shows the result. */
@@ -32,7 +30,7 @@ export function TicketsOnlyCard(): ReactElement {
         value={isOn}
         onChange={(value) => change.mutate(value)}
       />
-      {change.error && <Notice message={wordProblem(problemOf(change.error))} />}
+      <CallError error={change.error} />
     </Card>
   );
 }

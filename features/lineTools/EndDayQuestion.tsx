@@ -2,14 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { notificationAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallError } from '@/components/form/CallError';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/showToast';
 import { useLine } from '@/features/sync/useLine';
 import { useLineActions } from '@/features/sync/useLineActions';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
 
 export function EndDayQuestion({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('lineTools', { keyPrefix: 'endDay' });
@@ -26,7 +24,7 @@ export function EndDayQuestion({ onClose }: { onClose: () => void }): ReactEleme
   return (
     <>
       <AppText color="textSecondary">{t('message', { count })}</AppText>
-      {ending.error && <Notice message={wordProblem(problemOf(ending.error))} />}
+      <CallError error={ending.error} />
       <Button
         label={t('confirm', { count })}
         tone="danger"

@@ -3,8 +3,7 @@ import type { LocationView } from '@turnlark/rules/types/location';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/showToast';
 import { refreshAccount } from '@/features/session/accountQueries';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
+import { announceFailure } from '@/features/sync/announceFailure';
 import { useServices } from '@/services/ServicesContext';
 import { SUMMARIES_KEY } from './useSummaries';
 
@@ -15,10 +14,10 @@ export function useArchiving(
   const { t } = useTranslation('locations');
   const { api } = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useMutation<LocationView, Error, string>({
     mutationFn: (id) => api.call(`${step}Location`, { id }),
     onSuccess: ({ name }) => showToast({ tone: 'success', message: t(`${step}.done`, { name }) }),
-    onError: (error) => showToast({ tone: 'danger', message: wordProblem(problemOf(error)) }),
+    onError: announceFailure,
     onSettled: () => {
       refreshAccount(queryClient);
       return queryClient.invalidateQueries({ queryKey: [SUMMARIES_KEY] });

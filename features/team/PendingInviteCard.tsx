@@ -3,13 +3,12 @@ import type { TeamMember } from '@turnlark/rules/types/team';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CallError } from '@/components/form/CallError';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/features/sync/useIsOnline';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
 import { useServices } from '@/services/ServicesContext';
 import { themedStyles } from '@/theme/themedStyles';
 import { InviteOutcome } from './InviteOutcome';
@@ -55,7 +54,7 @@ export function PendingInviteCard({ member }: { member: TeamMember }): ReactElem
           />
         ))}
       </View>
-      {renew.error && <Notice message={wordProblem(problemOf(renew.error))} />}
+      <CallError error={renew.error} />
       {renew.data && <InviteOutcome email={email} link={renew.data} />}
     </Card>
   );

@@ -1,15 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { TeamMember } from '@turnlark/rules/types/team';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { Notice } from '@/components/ui/Notice';
+import { CallError } from '@/components/form/CallError';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/features/session/useSession';
-import { useIsOnline } from '@/features/sync/useIsOnline';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
+import { DangerButton } from '@/features/settings/DangerButton';
 import { useServices } from '@/services/ServicesContext';
 
 interface Props {
@@ -24,8 +20,6 @@ export function RemoveButton({ member, onRemoved }: Props): ReactElement {
   const removal = member.invite ? 'revoke' : 'remove';
   const { t } = useTranslation('team', { keyPrefix: isSelf ? 'leave' : removal });
   const { api } = useServices();
-  const isOnline = useIsOnline();
-  const [isAsking, setAsking] = useState(false);
   const remove = useMutation({
     mutationFn: () => api.call('removeMember', { id: member.id }),
     onSuccess: () => {
@@ -34,30 +28,16 @@ export function RemoveButton({ member, onRemoved }: Props): ReactElement {
     },
   });
 
-  function confirm(): void {
-    setAsking(false);
-    remove.mutate();
-  }
-
   return (
     <>
-      {remove.error && <Notice message={wordProblem(problemOf(remove.error))} />}
-      <Button
+      <CallError error={remove.error} />
+      <DangerButton
         label={t('open')}
-        variant="outline"
-        tone="danger"
-        busy={remove.isPending}
-        disabled={!isOnline}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmDialog
-        visible={isAsking}
-        tone="danger"
-        title={t('question')}
-        message={t('warning', { email: member.email })}
+        question={t('question')}
+        warning={t('warning', { email: member.email })}
         confirmLabel={t('confirm')}
-        onConfirm={confirm}
-        onCancel={() => setAsking(false)}
+        busy={remove.isPending}
+        onConfirm={remove.mutate}
       />
     </>
   );

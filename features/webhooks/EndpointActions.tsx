@@ -1,19 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import type { AttemptResult } from '@turnlark/rules/types/webhooks';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import CheckLine from 'react-native-remix-icon/src/icons/CheckLine';
 import SendPlaneLine from 'react-native-remix-icon/src/icons/SendPlaneLine';
+import { CallError } from '@/components/form/CallError';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/showToast';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
+import { DangerButton } from '@/features/settings/DangerButton';
 import { useIsOnline } from '@/features/sync/useIsOnline';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
 import { useServices } from '@/services/ServicesContext';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useWebhookCache } from './useWebhook';
 
 function TestResult({ failure, httpStatus }: AttemptResult): ReactElement {
@@ -31,7 +30,6 @@ export function EndpointActions(): ReactElement {
   const { id } = useCurrentLocation();
   const { storeWebhook, refreshLog } = useWebhookCache();
   const isOnline = useIsOnline();
-  const [isAsking, setAsking] = useState(false);
   const test = useMutation({
     mutationFn: () => api.call('testWebhook', { id }),
     onSuccess: refreshLog,
@@ -51,7 +49,6 @@ export function EndpointActions(): ReactElement {
   }
 
   function confirmRemoval(): void {
-    setAsking(false);
     test.reset();
     remove.mutate();
   }
@@ -67,26 +64,17 @@ export function EndpointActions(): ReactElement {
           disabled={!isOnline}
           onPress={sendTest}
         />
-        <Button
+        <DangerButton
           label={t('remove.open')}
-          variant="outline"
-          tone="danger"
+          question={t('remove.question')}
+          warning={t('remove.warning')}
+          confirmLabel={t('remove.confirm')}
           busy={remove.isPending}
-          disabled={!isOnline}
-          onPress={() => setAsking(true)}
+          onConfirm={confirmRemoval}
         />
       </ButtonRow>
       {test.data && <TestResult {...test.data} />}
-      {error && <Notice message={wordProblem(problemOf(error))} />}
-      <ConfirmDialog
-        visible={isAsking}
-        tone="danger"
-        title={t('remove.question')}
-        message={t('remove.warning')}
-        confirmLabel={t('remove.confirm')}
-        onConfirm={confirmRemoval}
-        onCancel={() => setAsking(false)}
-      />
+      <CallError error={error} />
     </>
   );
 }

@@ -1,29 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import EyeLine from 'react-native-remix-icon/src/icons/EyeLine';
 import EyeOffLine from 'react-native-remix-icon/src/icons/EyeOffLine';
+import { CallError } from '@/components/form/CallError';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/showToast';
 import { CopyButton } from '@/features/checkin/CopyButton';
 import { Snippet } from '@/features/display/Snippet';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
+import { DangerButton } from '@/features/settings/DangerButton';
 import { useIsOnline } from '@/features/sync/useIsOnline';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
 import { useServices } from '@/services/ServicesContext';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 
 export function SecretCard(): ReactElement {
   const { t } = useTranslation('webhooks', { keyPrefix: 'secret' });
   const { api } = useServices();
   const { id } = useCurrentLocation();
   const isOnline = useIsOnline();
-  const [isAsking, setAsking] = useState(false);
   // Not a query, so that no cache holds the secret once it is hidden.
   const request = useMutation({
     mutationFn: (route: 'revealWebhookSecret' | 'replaceWebhookSecret') => api.call(route, { id }),
@@ -33,7 +30,6 @@ export function SecretCard(): ReactElement {
   const awaited = request.isPending && request.variables;
 
   function confirmReplacement(): void {
-    setAsking(false);
     request.mutate('replaceWebhookSecret', {
       onSuccess: () => showToast({ tone: 'success', message: t('replaced') }),
     });
@@ -45,7 +41,7 @@ export function SecretCard(): ReactElement {
         {t('lead')}
       </AppText>
       {secret !== undefined && <Snippet>{secret}</Snippet>}
-      {request.error && <Notice message={wordProblem(problemOf(request.error))} />}
+      <CallError error={request.error} />
       <ButtonRow>
         {secret !== undefined && <CopyButton label={t('copy')} text={secret} />}
         <Button
@@ -56,24 +52,15 @@ export function SecretCard(): ReactElement {
           disabled={!secret && !isOnline}
           onPress={() => (secret ? request.reset() : request.mutate('revealWebhookSecret'))}
         />
-        <Button
+        <DangerButton
           label={t('replace')}
-          variant="outline"
-          tone="danger"
+          question={t('question')}
+          warning={t('warning')}
+          confirmLabel={t('confirm')}
           busy={awaited === 'replaceWebhookSecret'}
-          disabled={!isOnline}
-          onPress={() => setAsking(true)}
+          onConfirm={confirmReplacement}
         />
       </ButtonRow>
-      <ConfirmDialog
-        visible={isAsking}
-        tone="danger"
-        title={t('question')}
-        message={t('warning')}
-        confirmLabel={t('confirm')}
-        onConfirm={confirmReplacement}
-        onCancel={() => setAsking(false)}
-      />
     </Card>
   );
 }

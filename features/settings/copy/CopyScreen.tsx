@@ -3,6 +3,7 @@ import type { LocationView } from '@turnlark/rules/types/location';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import FileCopyLine from 'react-native-remix-icon/src/icons/FileCopyLine';
+import { CallError } from '@/components/form/CallError';
 import { FormPage } from '@/components/layout/FormPage';
 import { goBack } from '@/components/layout/goBack';
 import { Page } from '@/components/layout/Page';
@@ -10,13 +11,10 @@ import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/showToast';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useLocations } from '@/features/session/useLocations';
 import { useStoreLocation } from '@/features/session/useStoreLocation';
-import { wordProblem } from '@/i18n/wordProblem';
-import { problemOf } from '@/services/api/ApiError';
 import { useServices } from '@/services/ServicesContext';
 import { OnlineButton } from '../OnlineButton';
 import { SettingsGate } from '../SettingsGate';
@@ -69,7 +67,7 @@ function CopyForm({ target, others }: Props): ReactElement {
 
   const footer = (
     <>
-      {error && <Notice message={wordProblem(problemOf(error))} />}
+      <CallError error={error} />
       <OnlineButton
         label={t('submit')}
         disabled={!source}
