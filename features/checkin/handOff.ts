@@ -7,6 +7,6 @@ export async function share(message: string): Promise<void> {
   await Share.share({ message });
 }
 
-export function openLink(url: string): void {
-  void openURL(url);
+export async function openLink(url: string): Promise<void> {
+  await openURL(url);
 }

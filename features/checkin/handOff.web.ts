@@ -10,6 +10,6 @@ export async function share(text: string): Promise<void> {
 }
 
 /** In a new tab: expo-linking would put the page in place of the host's waitlist. */
-export function openLink(url: string): void {
+export async function openLink(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
 }

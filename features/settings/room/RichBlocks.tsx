@@ -1,8 +1,8 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { showToast } from '@/components/ui/showToast';
+import { openLink } from '@/features/checkin/handOff';
 import { themedStyles } from '@/theme/themedStyles';
 import type { RichNode } from './useRichText';
 
@@ -58,7 +58,7 @@ function Span({ token, children }: RichNode): ReactNode {
   const { t } = useTranslation('settings');
 
   function open(): void {
-    openURL(String(token.attrGet('href'))).catch(() =>
+    openLink(String(token.attrGet('href'))).catch(() =>
       showToast({ tone: 'warning', message: t('room.cannotOpen') }),
     );
   }
