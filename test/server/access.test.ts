@@ -1,18 +1,17 @@
 import { routes, type RouteName } from '@turnlark/rules/routes/table';
 import { DAY_MS } from '@turnlark/rules/time';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import {
   connectStaff,
   createApi,
   LOCATION,
   PASSWORD as password,
-  startTestServer,
   uniqueEmail,
   uniquePhone,
   type CallOptions,
-  type TestServer,
 } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { CALLERS, GUEST_NAME, newWorld, PIN, type Caller, type World } from './accessWorld';
 
 interface Expectation {
@@ -238,13 +237,11 @@ function refusalOf(caller: Caller) {
   return caller === 'nobody' ? 401 : caller === 'otherAccount' ? 404 : 403;
 }
 
-let server: TestServer;
+const server = serverForFile({ settings: { webhookAllowAddresses: ['127.0.0.1'] } });
 let shared: World;
 beforeAll(async () => {
-  server = await startTestServer({ settings: { webhookAllowAddresses: ['127.0.0.1'] } });
   shared = await newWorld(server);
 });
-afterAll(() => server.close());
 
 test.each([
   ...(Object.keys(routes) as RouteName[]).map((name) => [name, name, EXPECTED[name]] as const),

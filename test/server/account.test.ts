@@ -1,5 +1,5 @@
 import { io } from 'socket.io-client';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { DISPLAY_NAMESPACE } from '../../server/guest/display/protocol';
 import { openUserSession } from '../../server/src/auth/sessions';
 import {
@@ -13,15 +13,12 @@ import {
   waitUntil,
   type TestServer,
 } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openPage, openRoom, tokenOf } from './guestSupport';
 
 const CONFIRMED = { confirmation: ' juniper  kitchen ', password };
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 async function tablesWithRows({ context: { db } }: TestServer) {
   const tables = await db.rows<{ name: string }>(

@@ -1,22 +1,11 @@
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 import { callBack } from '../../dev/standIns/callbacks';
-import {
-  addMember,
-  LOCATION,
-  newBusiness,
-  newOwner,
-  startTestServer,
-  waitUntil,
-  type TestServer,
-} from '../support';
+import { addMember, LOCATION, newBusiness, newOwner, waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { plainAnalytics, randomVisits, storeVisits } from './analyticsSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = serverForFile();
 afterEach(() => server.clock.reset());
-afterAll(() => server.close());
 
 test.each([
   ['the clocks go forward', 'America/New_York', '2026-03-08', 1],

@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   addMember,
   connectStaff,
   LOCATION,
   newBusiness,
-  startTestServer,
   uniquePhone,
   waitUntil,
   type Business,
-  type TestServer,
 } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { newVet } from '../support/everyOption';
 import { problemsOf } from './checkInSupport';
 import { openPage, openRoom, tokenOf } from './guestSupport';
@@ -18,11 +17,7 @@ import { tablesHolding } from './privacySupport';
 import { callBack, createScriptedGateway, settledThread, startOwnServer } from './texting';
 
 const gateway = createScriptedGateway();
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ parts: { gateway } });
-});
-afterAll(() => server.close());
+const server = serverForFile({ parts: { gateway } });
 
 const inBulk = ({ api, locationId: id }: Business, action, entries) =>
   api.call('actInBulk', { id, input: { action, entryIds: entries.map((entry) => entry.id) } });

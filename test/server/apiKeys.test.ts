@@ -1,13 +1,10 @@
 import { LIMITS } from '@turnlark/rules/limits';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { createApi, newBusiness, PASSWORD, startTestServer, type TestServer } from '../support';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createApi, newBusiness, PASSWORD, startTestServer } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { tablesHolding } from './privacySupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 async function withKey() {
   const business = await newBusiness(server);

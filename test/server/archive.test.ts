@@ -1,22 +1,10 @@
 import { DAY_MS } from '@turnlark/rules/time';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import {
-  addMember,
-  connectStaff,
-  LOCATION,
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  waitUntil,
-  type TestServer,
-} from '../support';
+import { expect, test } from 'vitest';
+import { addMember, connectStaff, LOCATION, newBusiness, uniquePhone, waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openPage, postForm, textOf } from './guestSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 test('a location with anyone waiting, being served or booked is not archived', async () => {
   const { api, locationId: id, addGuest, act } = await newBusiness(server);

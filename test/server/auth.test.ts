@@ -1,21 +1,11 @@
 import { LIMITS } from '@turnlark/rules/limits';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { keyedHash } from '../../server/src/hashing';
 import { deleteExpired } from '../../server/src/jobs/deleteExpired';
-import {
-  createApi,
-  newOwner,
-  PASSWORD,
-  startTestServer,
-  uniqueEmail,
-  type TestServer,
-} from '../support';
+import { createApi, newOwner, PASSWORD, startTestServer, uniqueEmail } from '../support';
+import { serverForFile } from '../support/serverForFile';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 const newcomer = () => ({ email: uniqueEmail(), password: PASSWORD, businessName: 'Juniper' });
 const profileOf = (token: string) => createApi(server.url, token).call('getProfile');

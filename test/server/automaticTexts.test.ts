@@ -1,22 +1,12 @@
 import { plusMinutes, toInstant } from '@turnlark/rules/time';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
-import {
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  waitUntil,
-  type Business,
-  type TestServer,
-} from '../support';
+import { afterEach, describe, expect, test } from 'vitest';
+import { newBusiness, uniquePhone, waitUntil, type Business, type TestServer } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { callBack, settledThread, startOwnServer } from './texting';
 
-let server: TestServer;
+const server = serverForFile();
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 afterEach(() => server.clock.reset());
-afterAll(() => server.close());
 
 const inMinutes = (minutes: number) => plusMinutes(toInstant(server.clock.now()), minutes);
 const tomorrowAt = (time: string, days = 1) =>

@@ -1,20 +1,10 @@
 import { PRESET_KINDS } from '@turnlark/rules/presets';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import {
-  addMember,
-  LOCATION,
-  newBusiness,
-  newOwner,
-  startTestServer,
-  type TestServer,
-} from '../support';
+import { expect, onTestFinished, test } from 'vitest';
+import { addMember, LOCATION, newBusiness, newOwner, startTestServer } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { problemsOf, selfJoin } from './checkInSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 const outcomeOf = (join) =>
   join.then(

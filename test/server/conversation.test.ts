@@ -1,24 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import {
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  type Business,
-  type TestServer,
-} from '../support';
+import { beforeAll, expect, test } from 'vitest';
+import { newBusiness, uniquePhone, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openPage, postForm, textOf } from './guestSupport';
 import { createScriptedGateway, settledThread } from './texting';
 
 const gateway = createScriptedGateway();
-let server: TestServer;
+const server = serverForFile({ parts: { gateway } });
 let business: Business;
 
 beforeAll(async () => {
-  server = await startTestServer({ parts: { gateway } });
   business = await newBusiness(server);
 });
-afterAll(() => server.close());
 
 const change = ({ api, locationId }: Business, input: object) =>
   api.send('updateLocation', { id: locationId, input });

@@ -1,14 +1,13 @@
 import fc from 'fast-check';
 import { io } from 'socket.io-client';
-import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { DISPLAY_NAMESPACE, type Board } from '../../server/guest/display/protocol';
 import { readFront } from '../../server/guest/display/queries';
-import { addMember, newBusiness, startTestServer, waitUntil, type TestServer } from '../support';
+import { addMember, newBusiness, waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openPage, textOf } from './guestSupport';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+const server = serverForFile();
 afterEach(() => {
   vi.restoreAllMocks();
   server.clock.reset();

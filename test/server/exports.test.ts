@@ -1,22 +1,21 @@
 import { MAX_WORKBOOK_GUESTS } from '@turnlark/rules/schemas/exports';
 import { strFromU8, unzipSync } from 'fflate';
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { createApi } from '@/services/api/createApi';
 import { createHttpTransport } from '@/services/api/httpTransport';
 import type { writeWorkbook } from '../../server/src/exports/tasks/writeWorkbook';
 import { runInWorker } from '../../server/src/threads/runInWorker';
-import { newBusiness, startTestServer, type Business, type TestServer } from '../support';
+import { newBusiness, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { byHeading, readCsv, readWorkbook } from '../support/sheets';
 
 const DAY = { from: '2026-03-08', to: '2026-03-08' };
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
+const server = serverForFile();
+beforeAll(() => {
   server.clock.set('2026-03-08T23:30:00Z');
 });
 afterEach(() => void vi.restoreAllMocks());
-afterAll(() => server.close());
 
 const download = ({ api, locationId }: Business, choice: object = {}) =>
   api.send('exportFile', { id: locationId, input: { ...DAY, ...choice } });

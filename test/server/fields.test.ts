@@ -1,14 +1,11 @@
 import { newEntrySchema } from '@turnlark/rules/schemas/entry';
 import { parseInput } from '@turnlark/rules/schemas/parse';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { newBusiness, startTestServer, uniquePhone, type TestServer } from '../support';
+import { expect, test } from 'vitest';
+import { newBusiness, uniquePhone } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { problemsOf } from './checkInSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 async function newClinic() {
   const business = await newBusiness(server, {

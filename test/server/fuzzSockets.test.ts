@@ -1,6 +1,7 @@
 import { Manager } from 'socket.io-client';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
-import { newBusiness, startTestServer, type TestServer } from '../support';
+import { afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { newBusiness } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { takeErrors } from './fuzzSupport';
 import { mutationsOf, TEXTS, toJson } from './fuzzValues';
 import { tokenOf } from './guestSupport';
@@ -25,11 +26,10 @@ const EVENTS = [
   '__proto__',
 ];
 
-let server: TestServer;
+const server = serverForFile();
 let logins: Record<string, object>;
 
 beforeAll(async () => {
-  server = await startTestServer();
   const { token, locationId, location, addGuest } = await newBusiness(server);
   logins = {
     '/': { token, locationId },
@@ -38,7 +38,6 @@ beforeAll(async () => {
   };
 });
 afterEach(() => expect(takeErrors(server)).toEqual([]));
-afterAll(() => server.close());
 
 /** Writes packets by hand, since the client refuses to send most of these. */
 async function shakeHands(namespace: string, auth: unknown, packets: (string | Buffer)[] = []) {

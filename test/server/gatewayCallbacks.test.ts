@@ -1,23 +1,15 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import {
-  GATEWAY_TOKEN,
-  newBusiness,
-  startTestServer,
-  waitUntil,
-  type Business,
-  type TestServer,
-} from '../support';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { GATEWAY_TOKEN, newBusiness, waitUntil, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { callBack, createScriptedGateway, settledThread, startOwnServer } from './texting';
 
 const gateway = createScriptedGateway();
-let server: TestServer;
+const server = serverForFile({ parts: { gateway } });
 let business: Business;
 
 beforeAll(async () => {
-  server = await startTestServer({ parts: { gateway } });
   business = await newBusiness(server, { whatsappEnabled: true });
 });
-afterAll(() => server.close());
 
 async function addTexted(guest?: object) {
   const entry = await business.addGuest(guest);

@@ -1,12 +1,9 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { newBusiness, startTestServer, type TestServer } from '../support';
+import { expect, test } from 'vitest';
+import { newBusiness, startTestServer } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openPage, openRoom, tokenOf, type Room } from './guestSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 const namesOf = (room: Room) => room.events.map((event) => event.name);
 

@@ -1,19 +1,18 @@
 import { waiverVersion } from '@turnlark/rules/waiver';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
-import { newBusiness, startTestServer, uniquePhone, type TestServer } from '../support';
+import { afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { newBusiness, uniquePhone } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { newVet } from '../support/everyOption';
 import { openPage, postForm, textOf } from './guestSupport';
 
 type Vet = Awaited<ReturnType<typeof newVet>>;
 
-let server: TestServer;
+const server = serverForFile();
 let vet: Vet;
 beforeAll(async () => {
-  server = await startTestServer();
   vet = await newVet(server);
 });
 afterEach(() => server.clock.reset());
-afterAll(() => server.close());
 
 const DRAWN = '[[[10,20],[300,150]]]';
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 import type { Commit } from '../../server/src/line/types';
-import { newBusiness, startTestServer, type Business, type TestServer } from '../support';
+import { newBusiness, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openRoom, tokenOf, type Room } from './guestSupport';
 
 type Fate = 'onTime' | 'overtaken' | 'twice' | 'lost';
@@ -9,9 +10,8 @@ type Fate = 'onTime' | 'overtaken' | 'twice' | 'lost';
 /** What becomes of each location's notices, in turn. */
 const networks = new Map<string, { fates: Fate[]; sent: number; held: Commit[] }>();
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
+const server = serverForFile();
+beforeAll(() => {
   const { publish } = server.context.notices;
   vi.spyOn(server.context.notices, 'publish').mockImplementation((name, notice) => {
     const commit = notice as Commit;
@@ -24,7 +24,6 @@ beforeAll(async () => {
     if (fate === 'twice') publish('commit', commit);
   });
 });
-afterAll(() => server.close());
 
 const move = fc.record({
   what: fc.constantFrom(

@@ -1,17 +1,14 @@
 import { compareRank } from '@turnlark/rules/line/order';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { inSlices } from '../../server/guest/live/inSlices';
 import { movesOf } from '../../server/guest/live/steps';
 import { readRooms } from '../../server/guest/room/queries';
-import { newBusiness, startTestServer, type TestServer } from '../support';
+import { newBusiness } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openPage, openRoom, tokenOf } from './guestSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 async function lineOf(count: number) {
   const business = await newBusiness(server);

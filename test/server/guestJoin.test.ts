@@ -1,14 +1,11 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { newBusiness, startTestServer, uniquePhone, type TestServer } from '../support';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { newBusiness, uniquePhone } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openPage, postForm, textOf, tokenOf } from './guestSupport';
 
 const ANA = { name: 'Ana', phone: '(202) 555-0123', partySize: '2' };
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 async function formKey(joinUrl: string) {
   return /name="key" value="(\w+)"/.exec((await openPage(joinUrl)).html)![1]!;

@@ -1,12 +1,9 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { newBusiness, startTestServer, type TestServer } from '../support';
+import { expect, test } from 'vitest';
+import { newBusiness } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openPage, postForm, textOf, tokenOf } from './guestSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 test.each([
   [[], 'Your place in line 1 You’re next About 7–15 min', true],

@@ -2,18 +2,17 @@ import { readFileSync } from 'node:fs';
 import { LIMITS } from '@turnlark/rules/limits';
 import { wallTime } from '@turnlark/rules/time';
 import { zipSync } from 'fflate';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { LOCATION, newBusiness, startTestServer, type Business, type TestServer } from '../support';
+import { beforeAll, expect, test } from 'vitest';
+import { LOCATION, newBusiness, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { csv, importFile, preview, refusalOf, workbook, XLSX_TYPE } from './importSupport';
 
-let server: TestServer;
+const server = serverForFile();
 let business: Business;
 beforeAll(async () => {
-  server = await startTestServer();
   server.clock.set('2027-03-01T15:00:00Z');
   business = await newBusiness(server);
 });
-afterAll(() => server.close());
 
 const sample = (name) => readFileSync(new URL(`importFiles/${name}`, import.meta.url));
 

@@ -1,14 +1,11 @@
 import { LIMITS } from '@turnlark/rules/limits';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { newBusiness, nthPhone, startTestServer, type TestServer } from '../support';
+import { beforeEach, expect, test } from 'vitest';
+import { newBusiness, nthPhone } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { csv, importFile, preview, refusalOf } from './importSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = serverForFile();
 beforeEach(() => server.clock.set('2027-03-01T15:00:00Z'));
-afterAll(() => server.close());
 
 const namesIn = async (business) => (await business.readLine()).entries.map(({ name }) => name);
 

@@ -1,24 +1,13 @@
 import { LIMITS } from '@turnlark/rules/limits';
 import { routes, type RouteName } from '@turnlark/rules/routes/table';
-import { beforeAll, expect, test } from 'vitest';
-import {
-  addMember,
-  connectStaff,
-  LOCATION,
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  type TestServer,
-} from '../support';
+import { expect, test } from 'vitest';
+import { addMember, connectStaff, LOCATION, newBusiness, uniquePhone } from '../support';
+import { serverForFile } from '../support/serverForFile';
 
 const pin = '0482';
 const OPEN_TO_KIOSKS = ['signOut', 'startKiosk', 'leaveKiosk', 'getKiosk', 'checkInAtKiosk'];
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 async function newKiosk(settings = {}) {
   const business = await newBusiness(server);

@@ -1,25 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import {
-  addMember,
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  type Business,
-  type TestServer,
-} from '../support';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { addMember, newBusiness, uniquePhone, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { postForm, textOf } from './guestSupport';
 import { csv } from './importSupport';
 import { settledThread } from './texting';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
+const server = serverForFile();
+beforeAll(() => {
   // Far from the location's midnight, when the day's texts start again.
   server.clock.set('2027-03-01T17:00Z');
 });
-afterAll(() => server.close());
 
 const join = ({ location }: Business, phone = uniquePhone()) =>
   postForm(location.joinUrl, { name: 'Ana', phone, partySize: '1' });

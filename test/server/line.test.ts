@@ -1,24 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { plusMinutes, toInstant } from '@turnlark/rules/time';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createLineWriter } from '../../server/src/line/writer';
-import {
-  connectStaff,
-  createApi,
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  waitUntil,
-} from '../support';
+import { connectStaff, createApi, newBusiness, uniquePhone, waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 
-let server;
-let otherServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  otherServer = await startTestServer({ beside: server });
-});
-afterAll(() => Promise.all([server.close(), otherServer.close()]));
+const server = serverForFile();
+const otherServer = serverForFile({ beside: server });
 
 const guestRecords = ({ location }) =>
   server.context.db.rows(

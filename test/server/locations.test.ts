@@ -1,21 +1,10 @@
 import { LOCATION_DEFAULTS } from '@turnlark/rules/locations';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import {
-  addMember,
-  LOCATION,
-  newBusiness,
-  newOwner,
-  startTestServer,
-  type TestApi,
-  type TestServer,
-} from '../support';
+import { expect, test } from 'vitest';
+import { addMember, LOCATION, newBusiness, newOwner, type TestApi } from '../support';
+import { serverForFile } from '../support/serverForFile';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 const namesFor = async (api: TestApi) =>
   (await api.call('listLocations')).locations.map(({ name }) => name);

@@ -1,14 +1,10 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createApi, newBusiness, startTestServer, uniquePhone, type TestServer } from '../support';
+import { expect, test } from 'vitest';
+import { createApi, newBusiness, uniquePhone } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { postForm } from './guestSupport';
 
-let server: TestServer;
-let other: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  other = await startTestServer({ beside: server });
-});
-afterAll(() => Promise.all([server.close(), other.close()]));
+const server = serverForFile();
+const other = serverForFile({ beside: server });
 
 test('answers hold the stored position in a long line, whichever server changed it', async () => {
   const { api, token, addGuest, act, readEntry } = await newBusiness(server);

@@ -1,30 +1,19 @@
 import { LIMITS } from '@turnlark/rules/limits';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { MAIL_QUOTA } from '../../server/src/limits/mailQuota';
 import { sendMail } from '../../server/src/mail/sendMail';
-import {
-  createApi,
-  newOwner,
-  PASSWORD,
-  startTestServer,
-  uniqueEmail,
-  type TestServer,
-} from '../support';
+import { createApi, newOwner, PASSWORD, startTestServer, uniqueEmail } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { lastMailTo, startSmtpServer } from '../support/smtp';
 
 const NEW_PASSWORD = 'a brand new password';
 const REQUESTS = ['requestSignInLink', 'requestPasswordReset'] as const;
 
-let server: TestServer;
-let twin: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ settings: { trustProxy: 1 } });
-  twin = await startTestServer({ beside: server, settings: { trustProxy: 1 } });
-});
+const server = serverForFile({ settings: { trustProxy: 1 } });
+const twin = serverForFile({ beside: server, settings: { trustProxy: 1 } });
 beforeEach(async () => {
   await server.context.db.rows('DELETE FROM rate_limits');
 });
-afterAll(() => Promise.all([server.close(), twin.close()]));
 
 const from = (host: number) => ({ 'X-Forwarded-For': `192.0.2.${host}` });
 const either = (turn: number) => (turn % 2 ? server : twin).api;

@@ -2,31 +2,23 @@ import { Validator } from '@seriousme/openapi-schema-validator';
 import { routes, type RouteName } from '@turnlark/rules/routes/table';
 import { DAY_MS } from '@turnlark/rules/time';
 import { Ajv2020 } from 'ajv/dist/2020.js';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import {
-  createApi,
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  type CallOptions,
-  type TestServer,
-} from '../support';
+import { beforeAll, expect, test } from 'vitest';
+import { createApi, newBusiness, uniquePhone, type CallOptions } from '../support';
+import { serverForFile } from '../support/serverForFile';
 
 type Operation = { operationId: string; security: object[] };
 
 const ajv = new Ajv2020({ strict: false, validateFormats: false });
-let server: TestServer;
+const server = serverForFile();
 let document: Record<string, unknown>;
 let operations: Operation[];
 
 beforeAll(async () => {
-  server = await startTestServer();
   document = await server.api.call('getOpenApi');
   const paths = document.paths as Record<string, Record<string, Operation>>;
   operations = Object.values(paths).flatMap((methods) => Object.values(methods));
   ajv.addSchema(document, 'api');
 });
-afterAll(() => server.close());
 
 /** What the document finds wrong with a route's request body or answer. */
 function faultsIn(name: RouteName, part: string, value: unknown) {

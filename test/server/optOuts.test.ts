@@ -1,26 +1,18 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import {
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  waitUntil,
-  type Business,
-  type TestServer,
-} from '../support';
+import { beforeAll, expect, test } from 'vitest';
+import { newBusiness, uniquePhone, waitUntil, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { postForm } from './guestSupport';
 import { tablesHolding } from './privacySupport';
 import { callBack, createScriptedGateway, settledThread } from './texting';
 
 const gateway = createScriptedGateway();
-let server: TestServer;
+const server = serverForFile({ parts: { gateway } });
 let business: Business;
 let neighbour: Business;
 
 beforeAll(async () => {
-  server = await startTestServer({ parts: { gateway } });
   [business, neighbour] = await Promise.all([newBusiness(server), newBusiness(server)]);
 });
-afterAll(() => server.close());
 
 async function reply(from: string | null, body: string, id?: string) {
   expect((await callBack(server, '/inbound', { from, body, id })).status).toBe(200);

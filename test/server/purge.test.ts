@@ -1,26 +1,16 @@
 import { DAY_MS, toInstant } from '@turnlark/rules/time';
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 import { seedHistory } from '../../bench/support/seedHistory';
 import { runPurge } from '../../server/src/privacy/purge';
-import {
-  connectStaff,
-  newBusiness,
-  startTestServer,
-  waitUntil,
-  type Business,
-  type TestServer,
-} from '../support';
+import { connectStaff, newBusiness, waitUntil, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { problemsOf } from './checkInSupport';
 import { openRoom, tokenOf } from './guestSupport';
 import { tablesHolding } from './privacySupport';
 import { startOwnServer } from './texting';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
+const server = serverForFile();
 afterEach(() => server.clock.reset());
-afterAll(() => server.close());
 
 const passDays = (days) => server.clock.advanceMinutes(days * 24 * 60);
 const keepFor = ({ api, locationId: id }: Business, retentionDays) =>

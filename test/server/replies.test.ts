@@ -1,22 +1,15 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import {
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  type Business,
-  type TestServer,
-} from '../support';
+import { beforeAll, expect, test } from 'vitest';
+import { newBusiness, uniquePhone, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { callBack, settledThread } from './texting';
 
-let server: TestServer;
+const server = serverForFile();
 let business: Business;
 let neighbour: Business;
 
 beforeAll(async () => {
-  server = await startTestServer();
   [business, neighbour] = await Promise.all([newBusiness(server), newBusiness(server)]);
 });
-afterAll(() => server.close());
 
 async function reply(from: string | null, body: string, id?: string) {
   expect((await callBack(server, '/inbound', { from, body, id })).status).toBe(200);

@@ -1,22 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { localDay, plusMinutes, toInstant } from '@turnlark/rules/time';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import {
-  addMember,
-  LOCATION,
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  waitUntil,
-} from '../support';
+import { expect, test } from 'vitest';
+import { addMember, LOCATION, newBusiness, uniquePhone, waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openPage, postForm, textOf } from './guestSupport';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 const inMinutes = (minutes) => plusMinutes(toInstant(server.clock.now()), minutes);
 

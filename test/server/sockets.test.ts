@@ -1,20 +1,9 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import {
-  addMember,
-  connectStaff,
-  newBusiness,
-  startTestServer,
-  waitUntil,
-  type TestServer,
-} from '../support';
+import { expect, test } from 'vitest';
+import { addMember, connectStaff, newBusiness, waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 
-let here: TestServer;
-let there: TestServer;
-beforeAll(async () => {
-  here = await startTestServer({ settings: { logLevel: 'silent' } });
-  there = await startTestServer({ beside: here });
-});
-afterAll(() => Promise.all([here.close(), there.close()]));
+const here = serverForFile({ settings: { logLevel: 'silent' } });
+const there = serverForFile({ beside: here });
 
 type Device = Awaited<ReturnType<typeof connectStaff>>;
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@turnlark/rules/limits';
 import { INVITE_DAYS, INVITE_MAILS_PER_DAY } from '@turnlark/rules/team';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { keyedHash } from '../../server/src/hashing';
 import {
   addMember,
@@ -10,15 +10,11 @@ import {
   PASSWORD,
   startTestServer,
   uniqueEmail,
-  type TestServer,
 } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { lastMailTo } from '../support/smtp';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 type Link = { inviteUrl: string };
 const tokenOf = ({ inviteUrl }: Link) => inviteUrl.split('/').at(-1)!;

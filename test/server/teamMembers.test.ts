@@ -1,20 +1,8 @@
-import { beforeAll, expect, test } from 'vitest';
-import {
-  addMember,
-  connectStaff,
-  invite,
-  LOCATION,
-  newBusiness,
-  startTestServer,
-  uniqueEmail,
-  type TestServer,
-} from '../support';
+import { expect, test } from 'vitest';
+import { addMember, connectStaff, invite, LOCATION, newBusiness, uniqueEmail } from '../support';
+import { serverForFile } from '../support/serverForFile';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 test('a new role, new locations and a removal each apply at once', async () => {
   const business = await newBusiness(server);

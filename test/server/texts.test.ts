@@ -1,25 +1,17 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { BACKOFF_MS } from '../../server/src/texts/deadlines';
 import { LANE_WIDTH } from '../../server/src/texts/queue';
-import {
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  waitUntil,
-  type Business,
-  type TestServer,
-} from '../support';
+import { newBusiness, uniquePhone, waitUntil, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { createScriptedGateway, settledThread, startOwnServer } from './texting';
 
 const gateway = createScriptedGateway();
-let server: TestServer;
+const server = serverForFile({ parts: { gateway } });
 let business: Business;
 
 beforeAll(async () => {
-  server = await startTestServer({ parts: { gateway } });
   business = await newBusiness(server, { whatsappEnabled: true });
 });
-afterAll(() => server.close());
 
 const kindsSentTo = (guest: { phone: string | null }) =>
   gateway.sentTo(guest).map(({ kind }) => kind);

@@ -1,19 +1,10 @@
 import { waiverVersion } from '@turnlark/rules/waiver';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import {
-  connectStaff,
-  newBusiness,
-  startTestServer,
-  uniquePhone,
-  type TestServer,
-} from '../support';
+import { expect, test } from 'vitest';
+import { connectStaff, newBusiness, uniquePhone } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { problemsOf, selfJoin } from './checkInSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForFile();
 
 const waiverText = 'I paddle at my own risk.';
 const typed = { typedName: 'Ana Quillfeather', waiverVersion: waiverVersion(waiverText) };

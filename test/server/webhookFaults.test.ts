@@ -1,19 +1,16 @@
 import { HOUR_MS } from '@turnlark/rules/time';
-import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { startTestServer, waitUntil, type TestServer } from '../support';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { startOwnServer } from './texting';
 import { ALLOW_LOOPBACK, answerWith, startReceiver, verified } from './webhookReceiver';
 import { newHookedBusiness } from './webhookSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ settings: ALLOW_LOOPBACK });
-});
+const server = serverForFile({ settings: ALLOW_LOOPBACK });
 afterEach(() => {
   server.clock.reset();
   vi.unstubAllEnvs();
 });
-afterAll(() => server.close());
 
 const hang = () => {};
 const idsOf = (requests) => new Set(requests.map(({ headers }) => headers['webhook-id']));

@@ -1,19 +1,15 @@
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterEach, expect, test } from 'vitest';
 import { runPurge } from '../../server/src/privacy/purge';
 import { newSecret, sealSecret } from '../../server/src/webhooks/secret';
 import { trimDeliveries } from '../../server/src/webhooks/trim';
-import { startTestServer, type TestServer } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { tablesHolding } from './privacySupport';
 import { settledThread } from './texting';
 import { ALLOW_LOOPBACK, answerWith, verified } from './webhookReceiver';
 import { newHookedBusiness } from './webhookSupport';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer({ settings: ALLOW_LOOPBACK });
-});
+const server = serverForFile({ settings: ALLOW_LOOPBACK });
 afterEach(() => server.clock.reset());
-afterAll(() => server.close());
 
 test('a visit arrives in order and verified, without ticks, refusals or the guest’s link', async () => {
   const fields = [{ label: 'Seating', type: 'text', options: [], required: false }];

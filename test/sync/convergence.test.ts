@@ -3,16 +3,13 @@ import { plusMinutes } from '@turnlark/rules/time';
 import type { EntryAction, EntryView } from '@turnlark/rules/types/entry';
 import type { BulkAnswer } from '@turnlark/rules/types/shift';
 import fc from 'fast-check';
-import { beforeAll, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { NO_ANSWER } from '@/services/api/ApiError';
-import { newBusiness, startTestServer, type Business, type TestServer } from '../support';
+import { newBusiness, type Business } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openApp, type App } from './device';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 const FAULTS = {
   mend: ({ network }: App) => network.mend(),

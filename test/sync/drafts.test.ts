@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { draftSent, draftTyped } from '@/store/draftsSlice';
 import { selfJoin } from '../server/checkInSupport';
-import { addMember, newBusiness, startTestServer, type TestServer } from '../support';
+import { addMember, newBusiness } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openApp } from './device';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 const draft = (entryId: string, body: string) => ({ entryId, body, idempotencyKey: randomUUID() });
 

@@ -1,15 +1,12 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { detailQuery, doneQuery, doneSearchQuery } from '@/features/sync/engine/queries';
-import { LOCATION, newBusiness, startTestServer, waitUntil, type TestServer } from '../support';
+import { LOCATION, newBusiness, waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { namesOf, openApp, type App } from './device';
 import { gate } from './standIns';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 const ZELDA = { name: 'Zelda', phone: '+12025550123', notes: 'window seat' };
 const TRACES = /Zelda|2025550123|window seat/;

@@ -1,16 +1,13 @@
 import { LIMITS } from '@turnlark/rules/limits';
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { NO_ANSWER } from '@/services/api/ApiError';
-import { addMember, newBusiness, startTestServer, waitUntil, type TestServer } from '../support';
+import { addMember, newBusiness, waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { namesOf, openApp } from './device';
 
 const pin = '04829173';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 async function setUp() {
   const business = await newBusiness(server);

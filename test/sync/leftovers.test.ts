@@ -1,15 +1,12 @@
 import { DAY_MS } from '@turnlark/rules/time';
-import { beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { editsMade } from '@/store/editsSlice';
 import { refusalKept } from '@/store/refusedSlice';
-import { newBusiness, startTestServer, type TestServer } from '../support';
+import { newBusiness } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { openApp, type App } from './device';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 const stored = ({ disk }: App) =>
   [...disk.storage.values()]

@@ -1,14 +1,11 @@
 import { plusMinutes } from '@turnlark/rules/time';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
-import { newBusiness, startTestServer, type TestServer } from '../support';
+import { expect, onTestFinished, test } from 'vitest';
+import { newBusiness, startTestServer } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { namesOf, openApp } from './device';
 import { gate } from './standIns';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 test('events update another device with no refetch, and leave other entries untouched', async () => {
   const business = await newBusiness(server);

@@ -1,14 +1,11 @@
-import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { NO_ANSWER } from '@/services/api/ApiError';
-import { newBusiness, startTestServer, waitUntil, type TestServer } from '../support';
+import { newBusiness, waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { namesOf, openApp } from './device';
 import { gate } from './standIns';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 test('offline edits show at once, survive a restart and replay once, in order', async () => {
   const business = await newBusiness(server);

@@ -1,14 +1,11 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { profileQuery } from '@/features/session/accountQueries';
-import { addMember, newBusiness, startTestServer, waitUntil, type TestServer } from '../support';
+import { addMember, newBusiness, waitUntil } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { namesOf, openApp } from './device';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 test('a 401 keeps the queue for the same member and never replays it for another', async () => {
   const business = await newBusiness(server);

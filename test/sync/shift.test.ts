@@ -1,15 +1,12 @@
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { doneSearchQuery } from '@/features/sync/engine/queries';
 import { NO_ANSWER } from '@/services/api/ApiError';
 import { createSocketRealtime } from '@/services/realtime/socketRealtime';
-import { newBusiness, startTestServer, type TestServer } from '../support';
+import { newBusiness } from '../support';
+import { serverForFile } from '../support/serverForFile';
 import { namesOf, openApp } from './device';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-  return server.close;
-});
+const server = serverForFile();
 
 /** An app on a line of these guests. It hears no events, so it must manage on answers alone. */
 async function lineOf(...names: string[]) {
