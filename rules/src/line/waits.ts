@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { minutesBetween } from '../time';
 import type { Entry, Instant } from '../types/entry';
 import { endedAt } from './order';
@@ -7,7 +8,7 @@ const LATE_AFTER_MIN = 15;
 /** Whole minutes in line, which stop when the wait does. Null for a booking that never entered. */
 export function minutesWaited(entry: Entry, now: Instant): number | null {
   if (entry.joinedAt === null) return null;
-  return Math.floor(minutesBetween(entry.joinedAt, entry.startedAt ?? endedAt(entry) ?? now));
+  return Math.max(0, differenceInMinutes(entry.startedAt ?? endedAt(entry) ?? now, entry.joinedAt));
 }
 
 export function isLate(entry: Entry, now: Instant): boolean {
