@@ -23,6 +23,11 @@ interface Props extends Omit<TouchableProps, 'children'> {
   outlined?: boolean;
 }
 
+/** An email has no spaces, so it is given places to wrap: before its @ and the dots ahead of that. */
+function wrappable(words: string): string {
+  return words.replace(/@|\.(?=\S*@)/g, '\u200B$&');
+}
+
 export function MenuCard({
   icon,
   label,
@@ -42,13 +47,13 @@ export function MenuCard({
       <View style={styles.words}>
         <View style={styles.heading}>
           <AppText variant="heading" style={styles.label}>
-            {label}
+            {wrappable(label)}
           </AppText>
           {badge}
         </View>
         {detail !== undefined && (
           <AppText variant="caption" color="textMuted">
-            {detail}
+            {wrappable(detail)}
           </AppText>
         )}
         {children}

@@ -12,6 +12,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import type { ToastContent } from './showToast';
+import { useToastLift } from './toastClearance';
 
 /** Clears the tab bar and the floating button above it, so a toast never blocks the next guest. */
 const PHONE_OFFSET = size.tabBar + size.control + space.xxl;
@@ -28,6 +29,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={config}
+      type="card"
       position="bottom"
       bottomOffset={insets.bottom + offset}
       swipeable={false}
@@ -39,8 +41,9 @@ function ToastCard({ tone, message, action }: ToastContent): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
   const { t } = useTranslation();
+  const lift = useToastLift();
   return (
-    <View role="alert" style={styles.card}>
+    <View role="alert" style={[styles.card, { marginBottom: lift }]}>
       <View style={[styles.stripe, { backgroundColor: tones[tone].ink }]} />
       <AppText variant="small" style={styles.message}>
         {message}

@@ -11,6 +11,7 @@ import { useToday } from '@/features/guest/useToday';
 import { useZoneNote } from '@/features/guest/useZoneNote';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { space } from '@/theme/tokens';
+import { useIsShort } from '@/theme/useIsShort';
 import { useIsWide } from '@/theme/useIsWide';
 import { BookButton } from './BookButton';
 import { DateStrip } from './DateStrip';
@@ -26,7 +27,9 @@ export function AppointmentsScreen(): ReactElement {
 function Calendar({ today }: { today: string }): ReactElement {
   const { t } = useTranslation('appointments');
   const { name, tz } = useCurrentLocation();
-  const isWide = useIsWide();
+  const isShort = useIsShort();
+  // On a phone's side the dates take the second column, and a guest opens on their own page.
+  const isWide = useIsWide() && !isShort;
   // Null follows today, so a desk's screen that is left on turns over at midnight.
   const [chosenDay, setChosenDay] = useState<string | null>(null);
   const [timesChosen, setTimesChosen] = useState(0);
@@ -50,6 +53,7 @@ function Calendar({ today }: { today: string }): ReactElement {
     else router.navigate({ pathname: '/guests/[id]', params: { id } });
   }
 
+  const dates = <DateStrip day={day} today={today} bookings={known} onChange={showDay} />;
   return (
     <Page
       title={t('title')}
@@ -59,8 +63,9 @@ function Calendar({ today }: { today: string }): ReactElement {
       }
     >
       <View style={styles.panes}>
+        {isShort && <View style={styles.datesBeside}>{dates}</View>}
         <View style={[styles.calendar, isWide && styles.calendarBeside]}>
-          <DateStrip day={day} today={today} bookings={known} onChange={showDay} />
+          {!isShort && dates}
           {live.isLoading || live.error ? (
             <NotLoaded state={live} />
           ) : (
@@ -87,6 +92,7 @@ function Calendar({ today }: { today: string }): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: space.md },
+  datesBeside: { width: 340 },
   calendar: { flex: 1 },
   calendarBeside: { flex: 1.25 },
 });

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import Chat3Line from 'react-native-remix-icon/src/icons/Chat3Line';
 import EraserLine from 'react-native-remix-icon/src/icons/EraserLine';
 import ShuffleLine from 'react-native-remix-icon/src/icons/ShuffleLine';
+import { useToastsAbove } from '@/components/ui/toastClearance';
 import { useCan } from '@/features/auth/useCan';
 import { HOST_ACTIONS } from '@/features/guest/hostActions';
 import { AnonymizeDialog } from '@/features/privacy/AnonymizeDialog';
@@ -25,6 +26,7 @@ export function SelectionBar({ list, bulk }: { list: ListName; bulk: BulkRunner 
   const { checked } = useSelectable(list);
   const isOnline = useIsOnline();
   const canAnonymize = useCan('anonymize');
+  const onLayout = useToastsAbove();
   const [isAsking, setAsking] = useState(false);
   const [isWriting, setWriting] = useState(false);
   const named = checked.filter((entry) => !entry.anonymized);
@@ -43,7 +45,7 @@ export function SelectionBar({ list, bulk }: { list: ListName; bulk: BulkRunner 
   }
 
   return (
-    <View role="toolbar" aria-label={t('select.bar')} style={styles.bar}>
+    <View role="toolbar" aria-label={t('select.bar')} onLayout={onLayout} style={styles.bar}>
       {BULK_ACTIONS.map((action) => (
         <BarButton
           key={action}

@@ -17,9 +17,11 @@ interface Props {
   list: ListName;
   /** The tabs, which give way to the count while guests are being selected. */
   children: ReactNode;
+  /** The main button, when there is no room for it below the list. */
+  action?: ReactNode;
 }
 
-export function ToolRow({ list, children }: Props): ReactElement {
+export function ToolRow({ list, children, action }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('lineTools');
   const { isSelecting, stop } = useMultiSelect();
@@ -39,6 +41,7 @@ export function ToolRow({ list, children }: Props): ReactElement {
             {children}
           </ScrollView>
         )}
+        {action}
         {/* One button for both jobs, so that the keyboard's focus has somewhere to stay. */}
         <Touchable
           aria-label={t(isSelecting ? 'select.stop' : 'menu.title')}

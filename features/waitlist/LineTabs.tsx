@@ -6,7 +6,7 @@ import {
   useTheme as useNavigationTheme,
 } from '@react-navigation/native';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import UserAddLine from 'react-native-remix-icon/src/icons/UserAddLine';
 import { Button } from '@/components/ui/Button';
@@ -20,6 +20,7 @@ import { useLineFilter } from '@/features/lineTools/useLineFilter';
 import { useMultiSelect } from '@/features/lineTools/useMultiSelect';
 import { useLine } from '@/features/sync/useLine';
 import { themedStyles } from '@/theme/themedStyles';
+import { useIsShort } from '@/theme/useIsShort';
 import { DoneTab } from './DoneTab';
 import { WaitingTab } from './WaitingTab';
 
@@ -36,6 +37,7 @@ export function LineTabs(): ReactElement {
   const { isSelecting } = useMultiSelect();
   const filter = useLineFilter();
   const bulk = useBulkAction();
+  const isShort = useIsShort();
   const [list, setList] = useState<ListName>('waiting');
 
   function addGuest(): void {
@@ -45,12 +47,20 @@ export function LineTabs(): ReactElement {
     router.navigate('/guests/new');
   }
 
+  const addButton = !isSelecting && (
+    <Button
+      label={t('add')}
+      icon={UserAddLine}
+      onPress={addGuest}
+      style={isShort ? styles.addBeside : styles.add}
+    />
+  );
   return (
     <NavigationIndependentTree>
       <NavigationContainer ref={tabs} theme={theme} documentTitle={{ enabled: false }}>
         <Tabs.Navigator
           backBehavior="none"
-          tabBar={(props) => <TabChips {...props} />}
+          tabBar={(props) => <TabChips {...props} action={isShort && addButton} />}
           screenListeners={({ route }) => ({ focus: () => setList(route.name) })}
           screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
         >
@@ -59,22 +69,23 @@ export function LineTabs(): ReactElement {
         </Tabs.Navigator>
       </NavigationContainer>
       {/* Below the list rather than floating, where it would cover a row or the QR code. */}
-      {isSelecting ? (
-        <SelectionBar list={list} bulk={bulk} />
-      ) : (
-        <Button label={t('add')} icon={UserAddLine} onPress={addGuest} style={styles.add} />
-      )}
+      {!isShort && addButton}
+      {isSelecting && <SelectionBar list={list} bulk={bulk} />}
       <SkippedSheet bulk={bulk} />
     </NavigationIndependentTree>
   );
 }
 
-function TabChips({ state, navigation }: BottomTabBarProps): ReactElement {
+function TabChips({
+  state,
+  navigation,
+  action,
+}: BottomTabBarProps & { action: ReactNode }): ReactElement {
   const { t } = useTranslation('waitlist', { keyPrefix: 'tabs' });
   const count = useLine().ranked.length;
   const list = state.index === 0 ? 'waiting' : 'done';
   return (
-    <ToolRow list={list}>
+    <ToolRow list={list} action={action}>
       <ChipRow
         label={t('label')}
         options={[
@@ -88,6 +99,7 @@ function TabChips({ state, navigation }: BottomTabBarProps): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ radius, space }) => ({
+const useStyles = themedStyles(({ radius, size, space }) => ({
+  addBeside: { minHeight: size.target, marginHorizontal: space.sm, borderRadius: radius.pill },
   add: { marginHorizontal: space.lg, marginVertical: space.sm, borderRadius: radius.pill },
 }));
