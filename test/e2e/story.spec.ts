@@ -1,8 +1,21 @@
+import type { Page } from '@playwright/test';
 import { createApi } from '../support/api';
 import { PASSWORD, uniqueEmail } from '../support/business';
 import { button, callBack, EMPTY_LINE, field, history, row, showTab, textsTo } from './host';
 import { expect, signIn, test } from './support';
 import { scan } from './support/scan';
+
+/** Notes each screen that the owner acts on, and each field that they type in. */
+async function watchEffort(page: Page) {
+  const effort = await page.evaluateHandle(() => {
+    const seen = { screens: new Set<string>(), fields: new Set<EventTarget | null>() };
+    document.addEventListener('click', () => seen.screens.add(location.pathname), true);
+    document.addEventListener('input', ({ target }) => seen.fields.add(target), true);
+    return seen;
+  });
+  return () =>
+    effort.evaluate(({ screens, fields }) => ({ screens: [...screens], fields: fields.size }));
+}
 
 test('a new business runs its first guest from the QR code to served', async ({
   page: host,
@@ -19,8 +32,9 @@ test('a new business runs its first guest from the QR code to served', async ({
       await expect(row(device, 'Lucía Vega')).toContainText(status);
   }
 
-  await test.step('the owner signs up and creates a location', async () => {
+  await test.step('the owner gets a QR code in 3 screens and at most 6 typed fields', async () => {
     await host.goto('/sign-up');
+    const effort = await watchEffort(host);
     await field(host, 'Business name').fill('Juniper');
     await field(host, 'Email').fill(login.email);
     await host.getByLabel('Password', { exact: true }).fill(login.password);
@@ -28,11 +42,17 @@ test('a new business runs its first guest from the QR code to served', async ({
     await field(host, 'Location name').fill('Juniper Downtown');
     await button(host, 'Create location').click();
     await expect(host.getByText(EMPTY_LINE)).toBeVisible();
+    await button(host, 'Show the check-in QR code').click();
+    await expect(host.getByRole('dialog').getByRole('img', { name: 'QR code' })).toBeVisible();
+
+    const { screens, fields } = await effort();
+    expect(screens).toEqual(['/sign-up', '/setup', '/']);
+    expect(fields).toBeGreaterThan(0);
+    expect(fields).toBeLessThanOrEqual(6);
     await signIn(desk, login);
   });
 
   await test.step('a guest scans the code and joins', async () => {
-    await button(host, 'Show the check-in QR code').click();
     const sheet = host.getByRole('dialog');
     const link = await scan(sheet.getByRole('img', { name: 'QR code' }));
     const api = createApi(server.url, (await server.api.call('signIn', { input: login })).token);
