@@ -19,6 +19,7 @@ import { useBulkAction } from '@/features/lineTools/useBulkAction';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { useIsOnline } from '@/features/sync/useIsOnline';
 import { EligibleCount } from './EligibleCount';
+import { MessageTheRest } from './MessageTheRest';
 import { PastDraws } from './PastDraws';
 import { useDraw, type ShownDraw } from './useDraws';
 import { WinnersSheet } from './WinnersSheet';
@@ -81,6 +82,7 @@ export function DrawsScreen(): ReactElement {
           <EligibleCount typed={{ maxPartySize, excludeWinners }} />
         </Card>
       </SubmitContext>
+      <MessageTheRest bulk={bulk} />
       <PastDraws onOpen={showDraw} />
       {shownDraw && (
         <WinnersSheet

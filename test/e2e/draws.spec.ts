@@ -37,6 +37,14 @@ test('8. Random pick', async ({ staffPage: page, business, server }) => {
     .poll(() => new Set(guests.filter(({ phone }) => textsTo(server, phone!, 'ready').length > 0)))
     .toEqual(new Set(picked));
 
+  await button(page, 'Message the 7 not picked').click();
+  await field(page, 'Your message').fill('Sorry, we have sold out.');
+  await button(page, 'Send to 7 guests').click();
+  await expect(page.getByText('7 done, 0 skipped')).toBeVisible();
+  await expect
+    .poll(() => guests.filter(({ phone }) => textsTo(server, phone!, 'custom').length > 0))
+    .toEqual(guests.filter((guest) => !picked.includes(guest)));
+
   await page.getByRole('button', { name: '3 of 10' }).click();
   await expect(winners(page)).toContainText(['Notified', 'Notified', 'Notified']);
   await expect(page.getByRole('dialog')).toContainText(business.email);
