@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { EXPORT_FORMATS, EXPORT_TYPES, type ExportChoice } from '@turnlark/rules/schemas/exports';
-import { useLocalSearchParams } from 'expo-router';
+import type { DayRange } from '@turnlark/rules/types/analytics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,15 +21,16 @@ import { useServices } from '@/services/ServicesContext';
 import { themedStyles } from '@/theme/themedStyles';
 import { ChoiceCards } from './ChoiceCards';
 import { ExportActions } from './ExportActions';
+import { useStartingDays } from './useStartingDays';
 
 const ICONS = { guests: GroupLine, report: BarChart2Line, xlsx: FileExcel2Line, csv: FileTextLine };
 
-function ExportForm(): ReactElement {
+function ExportForm({ startingDays }: { startingDays?: Partial<DayRange> }): ReactElement {
   const { t } = useTranslation('exporting');
   const styles = useStyles();
   const { api } = useServices();
   const { id, name } = useCurrentLocation();
-  const days = useDayRange(useLocalSearchParams<{ from?: string; to?: string }>());
+  const days = useDayRange(startingDays);
   const [type, setType] = useState<ExportChoice['type']>('guests');
   const [format, setFormat] = useState<ExportChoice['format']>('xlsx');
   const { data: counted } = useQuery({
@@ -86,9 +87,10 @@ function ExportForm(): ReactElement {
 
 export function ExportScreen(): ReactElement {
   const { id } = useCurrentLocation();
+  const startingDays = useStartingDays();
   return (
     <RequirePermission key={id} to="useReports">
-      <ExportForm />
+      <ExportForm key={startingDays ? 'known' : 'loading'} startingDays={startingDays} />
     </RequirePermission>
   );
 }

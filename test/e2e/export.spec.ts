@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { newBusiness } from '../support/business';
 import { byHeading, readCsv, readWorkbook } from '../support/sheets';
 import { button } from './host';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, signIn, test } from './support';
 
 const NAMES = ['Müller', '李', 'Ana', 'Ben', 'Chloe'];
 
@@ -40,4 +41,21 @@ test('9. Export', async ({ staffPage: page, business }) => {
   expect((await readWorkbook(workbook.bytes)).Guests).toHaveLength(6);
   await expect(page.getByText(`Downloaded ${workbook.name}`)).toBeVisible();
   await expect(button(page, 'Share')).toBeHidden();
+});
+
+test('a long-term list is exported whole unless other days are chosen', async ({
+  page,
+  server,
+}) => {
+  const business = await newBusiness(server, { longTerm: true });
+  const { id } = await business.addGuest();
+  await business.addGuest();
+  await server.context.db.rows(
+    "UPDATE entries SET joined_at = joined_at - interval '270 days' WHERE id = $1 RETURNING id",
+    [id],
+  );
+  await signIn(page, business);
+  await page.goto('/export');
+  await expect(page.getByRole('radio', { name: 'Custom' })).toBeChecked();
+  await expect(page.getByText('· 2 guests')).toBeVisible();
 });
