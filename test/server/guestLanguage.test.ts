@@ -104,3 +104,15 @@ test('the API answers a Spanish browser in English', async () => {
   const url = `${server.url}/api/nowhere`;
   expect((await open(url)).html).toBe((await openPage(url)).html);
 });
+
+test('a long-term list offers a place, in both languages, and calls nobody to the front', async () => {
+  const { addGuest, act } = await newBusiness(server, { longTerm: true });
+  const { id, guestUrl } = await addGuest();
+  await act(id, 'notify');
+  const offer = textOf(await openPage(guestUrl));
+  expect(offer).toMatch(/We have a place for you.*I want the place/);
+  expect(offer).not.toMatch(/front|more time/);
+
+  await post(`${guestUrl}/confirm`);
+  expect(textOf(await open(guestUrl))).toContain('Gracias por confirmar');
+});

@@ -11,17 +11,18 @@ export interface RepliesProps extends StandingProps {
 /** What a guest who still awaits their turn can tell the staff. Each button is a plain form. */
 export function Replies({ words: { room }, state, roomPath, askToCancel }: RepliesProps): VNode {
   const { stage, spot } = state.entry;
+  const { longTerm } = state.venue;
   return (
     <div class={stage === 'notified' ? 'replies card' : 'replies'}>
       {stage === 'notified' && (
         <form action={`${roomPath}/confirm`} method="post">
           <button class="button">
-            <Icon name="walk" />
-            {room.onMyWay}
+            <Icon name={longTerm ? 'check' : 'walk'} />
+            {longTerm ? room.offer.accept : room.onMyWay}
           </button>
         </form>
       )}
-      {spot && (
+      {spot && !longTerm && (
         <form action={`${roomPath}/more-time`} method="post">
           <button class="button outline">{room.moreTime}</button>
         </form>

@@ -5,7 +5,7 @@ import { Icon } from '../page/Icon';
 import { fill } from '../page/words';
 import { Replies, type RepliesProps } from './Replies';
 import { Room, type RoomProps } from './Room';
-import type { StandingProps } from './Standing';
+import { wordStage, type StandingProps } from './Standing';
 
 export interface Freshness {
   /** "still" is the page as the server drew it. */
@@ -25,7 +25,7 @@ export function roomTitle({ words, state: { entry, position, venue } }: Standing
   const standing =
     entry.stage === 'waiting'
       ? fill(words.room.placeTitle, { position: position ?? '' })
-      : words.room.states[entry.stage].title;
+      : wordStage(words, venue, entry.stage).title;
   return `${standing} · ${venue.name}`;
 }
 

@@ -3,7 +3,7 @@ import { formatInZone } from '@turnlark/rules/time';
 import type { VNode } from 'preact';
 import { Headline, type Emblem } from '../page/Headline';
 import { fill, wordRange, type Words } from '../page/words';
-import type { OwnEntry, RoomState } from './state';
+import type { OwnEntry, RoomState, Venue } from './state';
 
 export type RoomWords = Pick<Words, 'language' | 'wait' | 'room'>;
 
@@ -15,7 +15,9 @@ export interface StandingProps {
 const STEPS = ['joined', 'close', 'turn'] as const;
 const CLOSE_FROM_POSITION = 3;
 
-const EMBLEMS: Record<Exclude<OwnEntry['stage'], 'waiting'>, Emblem> = {
+type HeadlineStage = Exclude<OwnEntry['stage'], 'waiting'>;
+
+const EMBLEMS: Record<HeadlineStage, Emblem> = {
   upcoming: { icon: 'calendar', tone: 'brand' },
   notified: { icon: 'bell', tone: 'calling' },
   confirmed: { icon: 'walk', tone: 'success' },
@@ -61,6 +63,16 @@ function wordAdvice({ words: { room }, state }: StandingProps, isClose: boolean)
   return isClose ? room.stayClose : room.willText;
 }
 
+/** On a long-term list a call is an offer to someone at home, not a summons to the front. */
+export function wordStage(
+  { room }: RoomWords,
+  { longTerm }: Venue,
+  stage: HeadlineStage,
+): { title: string; body: string } {
+  const isCalled = stage === 'notified' || stage === 'confirmed';
+  return longTerm && isCalled ? room.offer[stage] : room.states[stage];
+}
+
 function Place({ words, state, position }: StandingProps & { position: number }): VNode {
   const outlook = wordOutlook({ words, state }, position);
   const isClose = position <= CLOSE_FROM_POSITION;
@@ -90,7 +102,7 @@ export function Standing({ words, state }: StandingProps): VNode | null {
   const isCalled = stage === 'notified' || stage === 'confirmed';
   return (
     <>
-      <Headline {...EMBLEMS[stage]} {...words.room.states[stage]}>
+      <Headline {...EMBLEMS[stage]} {...wordStage(words, venue, stage)}>
         {stage === 'upcoming' && appointmentAt && (
           <p class="key-fact">
             {formatInZone(appointmentAt, venue.tz, 'dayAndTime', words.language)}
