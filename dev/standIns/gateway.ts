@@ -9,7 +9,7 @@ export interface SentText extends SendDetails {
   providerId: string;
 }
 
-export interface RecordingGateway extends TextGateway {
+interface RecordingGateway extends TextGateway {
   sent: SentText[];
 }
 

@@ -36,7 +36,7 @@ interface Timed {
   appointmentAt: Instant;
 }
 
-export interface Placed<Item> {
+interface Placed<Item> {
   booking: Item;
   column: number;
   /** How many columns share the width where this booking is. */

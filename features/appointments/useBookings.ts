@@ -11,7 +11,7 @@ import { useServices } from '@/services/ServicesContext';
 
 export type Booking = Entry & { appointmentAt: Instant };
 
-export interface Bookings {
+interface Bookings {
   /** Every live booking, the day's finished ones, and any others that the device has. */
   known: Booking[];
   /** The live bookings come with the line, so they are there offline too. */

@@ -10,7 +10,7 @@ import { locationsQuery } from './accountQueries';
 const TOPIC = 'leftovers';
 const KEPT_MS = 30 * DAY_MS;
 
-export interface Leftovers {
+interface Leftovers {
   /** Drops an account's edits when it is deleted from this device. */
   start(): () => void;
   /** Drops the old edits of everyone but this member. */

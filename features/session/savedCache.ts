@@ -22,7 +22,7 @@ const KEPT_OFFLINE: unknown[] = ['account', 'line', 'done'];
 
 const FREE_OF_GUESTS: unknown[] = ['account', 'kiosk'];
 
-export interface SavedCache {
+interface SavedCache {
   /** Loads what this member left on the device, and keeps it current from then on. */
   open(memberId: string): Promise<void>;
   close(): void;

@@ -8,7 +8,7 @@ import type { SessionStatus } from '@/store/sessionSlice';
 import { profileQuery } from './accountQueries';
 import type { Session } from './createSession';
 
-export interface SessionView {
+interface SessionView {
   status: SessionStatus;
   profile: Profile | undefined;
   /** Signs in with a token from the server. Resolves with the profile and locations loaded. */

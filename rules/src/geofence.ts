@@ -28,7 +28,7 @@ export type GeofenceRefusal =
   | { reason: PositionFailure | 'missing' | 'invalid' | 'imprecise' }
   | { reason: 'tooFar'; distanceM: number };
 
-export function haversineM(a: Point, b: Point): number {
+function haversineM(a: Point, b: Point): number {
   const radians = (degrees: number): number => (degrees * Math.PI) / 180;
   const halfChord = Math.sqrt(
     Math.sin(radians(b.lat - a.lat) / 2) ** 2 +

@@ -3,7 +3,7 @@ import type { EntryAction } from './types/entry';
 import type { LocationEdit } from './types/location';
 
 /** A sign-in that is locked as a kiosk acts as `kiosk`, whatever its member's role. */
-export type ActingRole = Role | 'kiosk' | 'apiKey';
+type ActingRole = Role | 'kiosk' | 'apiKey';
 
 const EVERYONE = ['owner', 'manager', 'host'] as const;
 const MANAGERS = ['owner', 'manager'] as const;

@@ -13,7 +13,7 @@ export const PRESET_KINDS = [
 export type PresetKind = (typeof PRESET_KINDS)[number];
 
 /** Has no waiver, geofence or hours: only the owner may decide to turn guests away. */
-export interface Preset extends Pick<
+interface Preset extends Pick<
   Location,
   'defaultServiceMin' | 'onePlacePerPhone' | 'joinsPerAddress' | 'displayTicketsOnly' | 'templates'
 > {

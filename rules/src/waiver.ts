@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
 import type { Stroke } from './signatureShape';
 import type { Instant } from './types/entry';
 
-export { SIGNATURE_BOX, strokePath, type Stroke } from './signatureShape';
+export { SIGNATURE_BOX, type Stroke } from './signatureShape';
 
 const VERSION_LENGTH = 16;
 

@@ -30,7 +30,7 @@ import { startSender } from './texts/sender';
 const SHARED_POOL_SIZE = 4;
 const FAILED_START_MS = 5_000;
 
-export interface ServerOptions extends Additions {
+interface ServerOptions extends Additions {
   /** Standard output unless given. */
   logTo?: DestinationStream;
 }

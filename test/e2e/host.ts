@@ -16,7 +16,7 @@ export function showTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
-export async function fromMenu(page: Page, name: string) {
+async function fromMenu(page: Page, name: string) {
   await button(page, 'Waitlist options').click();
   await page.getByRole('button', { name }).click();
 }

@@ -80,5 +80,3 @@ export async function openHost({ url }: { url: string }, { token, location }: Bu
     },
   };
 }
-
-export type Host = Awaited<ReturnType<typeof openHost>>;

@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import type { TestServer } from '../support';
 import { damage, draw, mutationsOf, oddHeader } from './fuzzValues';
 
-export interface RawRequest {
+interface RawRequest {
   method: string;
   path: string;
   headers?: Record<string, string>;

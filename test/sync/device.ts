@@ -14,8 +14,6 @@ import { selectOwnEdits, selectOwnRefusals } from '@/store/selectors';
 import { uniquePhone, waitUntil } from '../support';
 import { deviceServices, Network, newDisk, type Backend } from './standIns';
 
-export { newDisk };
-
 export const namesOf = (entries: Entry[]) => entries.map((entry) => entry.name);
 
 interface Options {

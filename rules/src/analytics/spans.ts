@@ -7,7 +7,7 @@ import type { Instant } from '../types/entry';
 const STRIDE_MS = 5 * DAY_MS;
 
 /** A stretch of time, up to but not including `ends`, in which the clocks don't change. */
-export interface ClockSpan {
+interface ClockSpan {
   starts: Instant;
   ends: Instant;
   offsetSeconds: number;

@@ -11,7 +11,7 @@ import { findTable, withoutMidnights, type SheetRow } from './table';
 
 const PROBLEMS_PER_ROW = 4;
 
-export interface SheetReading extends Pick<
+interface SheetReading extends Pick<
   ImportPreview,
   'columns' | 'headerRow' | 'titleRows' | 'dateQuestion'
 > {

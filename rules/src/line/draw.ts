@@ -14,7 +14,7 @@ export function shuffle(ids: string[], seed: string): string[] {
     .map(({ id }) => id);
 }
 
-export type DrawTerms = Partial<Pick<DrawRequest, 'maxPartySize' | 'excludeWinners'>>;
+type DrawTerms = Partial<Pick<DrawRequest, 'maxPartySize' | 'excludeWinners'>>;
 
 /** Whether a guest in the line can be picked. */
 export function isEligible(entry: Entry, { maxPartySize, excludeWinners }: DrawTerms): boolean {

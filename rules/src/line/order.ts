@@ -38,7 +38,7 @@ export function compareRank(a: RankKey, b: RankKey): number {
   );
 }
 
-export interface ArrangedLine<Item> {
+interface ArrangedLine<Item> {
   ranked: Item[];
   serving: Item[];
   upcoming: Item[];

@@ -19,7 +19,7 @@ const options = listOf(
     test: (list, { parent }) => (parent as { type?: string }).type !== 'select' || list.length > 0,
   });
 
-export const fieldDefSchema = yup
+const fieldDefSchema = yup
   .object({
     id: uuid(),
     label: singleLine(LIMITS.labelLength).required(problem('required')),

@@ -21,5 +21,3 @@ export const personSchema = newLocationSchema.pick(['country']).shape({
         .required(problem('phoneInvalid', { example: examplePhone(country) }));
     }),
 });
-
-export type Person = yup.InferType<typeof personSchema>;

@@ -6,7 +6,7 @@ import { clockTime } from './hours';
 import { multiLine, problem, uuidList } from './parts';
 
 /** The wording of a text, with placeholders. */
-export const templateSchema = multiLine(LIMITS.messageLength)
+const templateSchema = multiLine(LIMITS.messageLength)
   .min(1, problem('required'))
   .test((body, { createError }) => {
     const placeholder = unknownPlaceholder(body ?? '');
@@ -45,5 +45,4 @@ export const messageGuestsSchema = messageSchema.shape({
   entryIds: uuidList(LIMITS.bulkEntries).required(problem('required')),
 });
 
-export type MessageRequest = yup.InferType<typeof messageSchema>;
 export type MessageGuestsRequest = yup.InferType<typeof messageGuestsSchema>;

@@ -9,7 +9,7 @@ export interface ReplyCandidate extends Pick<Entry, 'id' | 'status' | 'notifiedA
   createdAt: Instant;
 }
 
-export interface ReplyRoute<Candidate> {
+interface ReplyRoute<Candidate> {
   /** The only entry that stores the reply, so it never shows in two accounts. */
   entry: Candidate;
   ambiguous: boolean;

@@ -7,7 +7,7 @@ const GSM_EXTENDED = new Set('\f^{}\\[~]|€');
 /** Units in a text that goes alone, and in each part of a longer one. */
 const ROOM = { gsm7: { alone: 160, part: 153 }, ucs2: { alone: 70, part: 67 } };
 
-export interface SegmentCount {
+interface SegmentCount {
   /** How many SMS a carrier bills. */
   segments: number;
   /** The length as carriers count it. */

@@ -2,7 +2,7 @@ import type { ComponentChildren, InputHTMLAttributes, VNode } from 'preact';
 import { Icon } from '../page/Icon';
 import type { FieldState } from './state';
 
-export interface FieldProps extends FieldState {
+interface FieldProps extends FieldState {
   label: ComponentChildren;
   hint?: string;
   required?: boolean;

@@ -10,12 +10,12 @@ import { isRecord } from '@turnlark/rules/schemas/parts';
 import { meets, statusFor, textAt, valuesAt, type Conditions } from './payload';
 import type { CallbackProfile } from './profile';
 
-export interface Callback {
+interface Callback {
   query: object;
   body: unknown;
 }
 
-export interface Reading<Item> {
+interface Reading<Item> {
   items: Item[];
   /** One for each event that passed the filter and could not be read. */
   refusals: Refusal[];

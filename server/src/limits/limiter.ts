@@ -7,7 +7,7 @@ import {
 import type { ServerContext } from '../context';
 import { keyedHash } from '../hashing';
 
-export interface Limit {
+interface Limit {
   /** Limiters of one name share their counts. */
   name: string;
   max: number;

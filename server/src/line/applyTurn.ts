@@ -18,7 +18,7 @@ import type { WriterContext } from './writerContext';
 const SECRET_LENGTH = 22;
 
 /** What the turns of one transaction share. */
-export interface Sitting extends WriterContext {
+interface Sitting extends WriterContext {
   transaction: Transaction;
   ranks: StoredRanks;
   receipts: ReceiptBook;

@@ -8,7 +8,7 @@ import type { Database } from '../db/database';
 import { writeOnce } from '../http/writeOnce';
 import { readTeam } from './queries';
 
-export interface OwnerRequest {
+interface OwnerRequest {
   member: Member;
   idempotencyKey?: string;
 }

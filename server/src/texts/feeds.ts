@@ -12,7 +12,7 @@ const BOOK_AHEAD_MS = 50;
 const LEAD_MS = 25;
 
 /** Hands the sender the texts of some channels, as fast as their gateway takes them. */
-export interface Feed {
+interface Feed {
   claim(inFlight: Map<string, number>): Promise<ClaimedText[]>;
   noteOutcome?(text: ClaimedText, outcome: SendOutcome): void;
 }

@@ -7,7 +7,7 @@ import type { Recorder } from './recorder';
 /** After a database outage, other servers get this long to store the outcomes they kept. */
 const GRACE_MS = 5_000;
 
-export interface OverdueSweep {
+interface OverdueSweep {
   /** While an account's sends get through, its backlog may take as long as it needs. */
   noteOutcome(locationId: string, outcome: SendOutcome): void;
   /** Fails texts which are past a deadline, except those being sent from here. */

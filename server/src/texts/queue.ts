@@ -27,7 +27,7 @@ export interface ClaimedText extends Pick<
   slotAt?: number;
 }
 
-export interface OverdueText extends Pick<Message, 'id' | 'locationId'> {
+interface OverdueText extends Pick<Message, 'id' | 'locationId'> {
   /** A server claimed it and never said what came of it. */
   abandoned: boolean;
 }

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export interface Login {
+interface Login {
   email: string;
   password: string;
 }
