@@ -72,6 +72,36 @@ module.exports = defineConfig([
     },
   },
   {
+    // Jest runs on Node, so only this catches what a phone's engine, Hermes, lacks.
+    files: ['index.tsx', '{app,features,components,services,store,theme,i18n,rules}/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}', 'features/waitlist/rovingFocus.ts'],
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...`window self document navigator location history localStorage sessionStorage indexedDB
+          caches crypto matchMedia addEventListener getComputedStyle BroadcastChannel MessageChannel
+          Worker DOMParser CustomEvent EventTarget EventSource MutationObserver ResizeObserver
+          IntersectionObserver CompressionStream DecompressionStream WebAssembly SharedArrayBuffer
+          FinalizationRegistry Iterator Buffer __dirname __filename`.split(/\s+/),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          '[object.name="process"][property.name!="env"]',
+          '[object.name="AbortSignal"]',
+          '[object.name="Intl"][property.name=/^(Segmenter|(List|RelativeTime|Duration)Format|supportedValuesOf)$/]',
+          '[object.name=/^(Object|Map|Array|Promise|RegExp)$/][property.name=/^(groupBy|fromAsync|withResolvers|try|escape)$/]',
+          '[callee.property.name=/^(toSorted|(is|to)WellFormed|throwIfAborted|union|intersection|difference|isSubsetOf)$/]',
+          // Iterator helpers, as in map.values().filter().
+          '[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+          '[object.callee.property.name="matchAll"]',
+          '[regex.flags=/v/]',
+        ].map((selector) => ({ selector, message: 'Hermes lacks this.' })),
+      ],
+    },
+  },
+  {
     // Preact takes HTML's own attribute names.
     files: ['server/**', 'dev/phone/**'],
     rules: { 'react/no-unknown-property': 'off' },
