@@ -13,8 +13,14 @@ function onSchemeChange(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+// Asked only once: Chromium drops the change event if the new scheme is read before it fires.
+let scheme = Appearance.getColorScheme();
+Appearance.addChangeListener(({ colorScheme }) => {
+  scheme = colorScheme;
+});
+
 function currentTheme(): Theme {
-  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return scheme === 'dark' ? darkTheme : lightTheme;
 }
 
 /** The web's `useColorScheme` subscribes anew on each render, and can miss the change meanwhile. */
