@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { MenuSection } from '@/components/ui/MenuSection';
 import { Notice } from '@/components/ui/Notice';
+import { useLocations } from '@/features/session/useLocations';
 import { useIsOnline } from '@/features/sync/useIsOnline';
 import { wordProblem } from '@/i18n/wordProblem';
 import { problemOf } from '@/services/api/ApiError';
@@ -48,8 +49,12 @@ function ArchivedCard({ id, name, retentionDays: count }: LocationSummary): Reac
 export function ArchivedLocations(): ReactElement | null {
   const { t } = useTranslation('locations');
   const { data, error } = useSummaries();
+  const { data: active = [] } = useLocations();
   if (!data) return error && <Notice tone="warning" message={wordProblem(problemOf(error))} />;
-  const archived = data.filter((summary) => summary.archived);
+  // The two lists refresh apart, and a location must not show in both meanwhile.
+  const archived = data.filter(
+    (summary) => summary.archived && !active.some(({ id }) => id === summary.id),
+  );
   if (archived.length === 0) return null;
   return (
     <MenuSection title={t('archived.title')}>
