@@ -55,6 +55,7 @@ export function useHandover(isReady: boolean, viewport: Viewport): boolean {
       watching.abort();
       clearInterval(timer);
     };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- React forbids listing an effect event.
   }, [stage]);
 
   return stage !== 'waiting';

@@ -1,5 +1,4 @@
 import { requireInAccount, whyForbidden } from '@turnlark/rules/access';
-import type { Permission } from '@turnlark/rules/permissions';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { Member } from '@turnlark/rules/types/account';
 import type { ServerContext } from '../context';
