@@ -29,6 +29,8 @@ import { startSender } from './texts/sender';
 
 const SHARED_POOL_SIZE = 4;
 const FAILED_START_MS = 5_000;
+/** A whole crowd reconnects at once after a restart. The system may allow fewer. */
+const BACKLOG = 20_000;
 
 interface ServerOptions extends Additions {
   /** Standard output unless given. */
@@ -93,7 +95,7 @@ export async function startServer(
     );
     stops.push(await startJobs(context));
 
-    await once(httpServer.listen(settings.port, settings.host), 'listening');
+    await once(httpServer.listen(settings.port, settings.host, BACKLOG), 'listening');
     stops.push(startSender(context), startWaking(context));
 
     let closing: Promise<void> | undefined;

@@ -1,21 +1,26 @@
 import { LIMITS } from '@turnlark/rules/limits';
 import type { Location } from '@turnlark/rules/types/location';
-import DataLoader from 'dataloader';
 import type { ServerContext } from '../../src/context';
+import { sharedRuns } from '../../src/db/sharedRuns';
 import { sharedLimiter, type Usage } from '../../src/limits/limiter';
 
 const windowMin = LIMITS.joinWindowMin;
 
+interface Join {
+  location: Location;
+  address: string | undefined;
+}
+
 /** Counts a self-join against its address. */
-export type JoinCounter = (location: Location, address: string | undefined) => Promise<Usage>;
+export type JoinCounter = (join: Join) => Promise<Usage>;
 
 /** Staff hear once a window that a limit has tripped. */
 async function countJoins(
   context: ServerContext,
-  { id, joinsPerAddress: max }: Location,
-  address: string | undefined,
+  { location, address }: Join,
   tries: number,
 ): Promise<Usage[]> {
+  const { id, joinsPerAddress: max } = location;
   const joins = sharedLimiter(context, { name: 'joins', max, windowMin });
   const key = `${id} ${address}`;
   const usages = await joins.takeEach(key, tries);
@@ -30,22 +35,10 @@ async function countJoins(
   return usages;
 }
 
-/** A venue's joins all count on one row, so those of one event-loop turn share a statement. */
+/** A venue's joins all count on one row, so those that come together share a statement. */
 export function createJoinCounter(context: ServerContext): JoinCounter {
-  const gathering = new Map<string, DataLoader<Location, Usage>>();
-
-  return (location, address) => {
-    const crowd = `${location.id} ${location.joinsPerAddress} ${address}`;
-    const loader =
-      gathering.get(crowd) ??
-      new DataLoader<Location, Usage>(
-        (tries) => {
-          gathering.delete(crowd);
-          return countJoins(context, location, address, tries.length);
-        },
-        { cache: false },
-      );
-    gathering.set(crowd, loader);
-    return loader.load(location);
-  };
+  return sharedRuns(
+    ({ location, address }: Join) => `${location.id} ${location.joinsPerAddress} ${address}`,
+    (joins) => countJoins(context, joins[0], joins.length),
+  );
 }

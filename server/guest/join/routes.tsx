@@ -51,7 +51,7 @@ async function tryJoin(
     return { status: REFUSAL_STATUS.forbidden, errors: { general } };
   }
 
-  const usage = await countJoin(location, ip);
+  const usage = await countJoin({ location, address: ip });
   if (!usage.allowed) {
     response.set('Retry-After', String(Math.ceil(usage.retryInMs / 1000)));
     const limit = { max: location.joinsPerAddress, windowMin: LIMITS.joinWindowMin };

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-/** Writing to this many sockets takes a few milliseconds. */
-const SLICE = 200;
+/** Writing to this many sockets takes about a millisecond. A tap waits for a slice per statement. */
+const SLICE = 32;
 
 /** Works through a crowd a little at a time, so that other requests are answered in between. */
 export async function inSlices<Item>(items: Item[], work: (slice: Item[]) => void): Promise<void> {

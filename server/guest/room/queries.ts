@@ -2,6 +2,7 @@ import { STARTING_PACE } from '@turnlark/rules/line/quotes';
 import type { EntryStatus } from '@turnlark/rules/types/entry';
 import type { Pace } from '@turnlark/rules/types/line';
 import type { Database } from '../../src/db/database';
+import { gatherCrowd } from '../../src/db/gather';
 import { sharedLookup } from '../../src/db/sharedLookup';
 import { POSITION_SQL } from '../../src/line/positions';
 import { GUEST_PATHS } from '../../src/links';
@@ -52,12 +53,14 @@ export interface LineHead {
 
 export interface RoomsSnapshot extends Omit<LineHead, 'locationId'> {
   pace: Pace;
+  waitingRoomMd: string;
   /** By token. A link that no longer works is left out. */
   rooms: Map<string, RoomState>;
 }
 
 interface SnapshotRow extends Omit<LineHead, 'locationId'> {
   pace: Pace | null;
+  waitingRoomMd: string;
   guests: (OwnEntrySource & { token: string; position: number | null })[] | null;
 }
 
@@ -70,6 +73,7 @@ const lookUpLink = sharedLookup<{ token: string }, GuestLink>(
   `SELECT guest_token AS token, entries.id AS "entryId", location_id AS "locationId", status,
      waiver_pending AS "waiverPending", public_slug AS "publicSlug"
    FROM entries JOIN locations ON locations.id = location_id WHERE guest_token = asked.token`,
+  gatherCrowd,
 );
 
 export async function findGuestLink(db: Database, token: unknown): Promise<GuestLink | null> {
@@ -94,7 +98,7 @@ export async function readRooms(
   const fromTheFront = tokens.length <= COUNT_EACH_UP_TO ? POSITION_SQL : NUMBERED_PLACE_SQL;
   const [row] = await db.rows<SnapshotRow>(
     `WITH back AS MATERIALIZED (${FROM_THE_BACK_SQL})
-     SELECT revision, ${VENUE_SQL} AS venue, tally->'pace' AS pace, (
+     SELECT revision, ${VENUE_SQL} AS venue, tally->'pace' AS pace, waiting_room_md AS "waitingRoomMd", (
        SELECT json_agg(guest) FROM (
          SELECT ${db.raw.entries.columnsWithout(unneeded)}, guest_token AS token,
            CASE WHEN ranked THEN coalesce((tally->>'ranked')::int - behind, ${fromTheFront}) END AS position
@@ -112,5 +116,5 @@ export async function readRooms(
       { ...line, entry: ownEntry(guest), position: guest.position },
     ]),
   );
-  return { ...line, rooms };
+  return { ...line, waitingRoomMd: row.waitingRoomMd, rooms };
 }

@@ -2,34 +2,49 @@ import { renderRichText } from '@turnlark/rules/richText';
 import { toInstant } from '@turnlark/rules/time';
 import { Router } from 'express';
 import type { ServerContext } from '../../src/context';
+import type { Database } from '../../src/db/database';
+import { sharedRuns } from '../../src/db/sharedRuns';
 import { GUEST_PATHS } from '../../src/links';
-import { findLocation } from '../join/findLocation';
 import { wordsFor } from '../page/language';
 import { sendPage } from '../page/sendPage';
 import { GUEST_ACTIONS } from './guestActions';
-import { findGuestLink, roomPathOf } from './queries';
+import { findGuestLink, readRooms, roomPathOf, type GuestLink } from './queries';
 import { RoomPage, roomTitle, type RoomPageProps } from './RoomPage';
-import { createRoomReader } from './roomReader';
+
+type RoomContent = Pick<RoomPageProps, 'state' | 'contentHtml'>;
+
+/** For links to one location. One that has just stopped working gets nothing. */
+async function readContents(
+  db: Database,
+  links: [GuestLink, ...GuestLink[]],
+): Promise<(RoomContent | undefined)[]> {
+  const tokens = links.map((link) => link.token);
+  const snapshot = await readRooms(db, links[0].locationId, tokens);
+  const contentHtml = renderRichText(snapshot?.waitingRoomMd ?? '');
+  return tokens.map((token) => {
+    const state = snapshot?.rooms.get(token);
+    return state && { state, contentHtml };
+  });
+}
 
 export function roomRoutes(context: ServerContext): Router {
   const { db, parts } = context;
   const router = Router();
-  const readRoom = createRoomReader(db);
+  const readContent = sharedRuns(
+    (link: GuestLink) => link.locationId,
+    (links) => readContents(db, links),
+  );
 
   router.get('/:token', async (request, response, next) => {
     const link = await findGuestLink(db, request.params.token);
     if (!link) return next();
-    const [location, state] = await Promise.all([
-      findLocation(db, link.publicSlug),
-      readRoom(link),
-    ]);
-    if (!state) return next();
+    const content = await readContent(link);
+    if (!content) return next();
 
     const words = wordsFor(request);
     const props: RoomPageProps = {
-      state,
+      ...content,
       words: { language: words.language, wait: words.wait, room: words.room },
-      contentHtml: renderRichText(location.waitingRoomMd),
       roomPath: roomPathOf(link),
       joinPath: `${GUEST_PATHS.join}/${link.publicSlug}`,
       askToCancel: request.query.ask === 'cancel',

@@ -23,9 +23,12 @@ export interface Additions {
   after?: (context: ServerContext) => RequestHandler;
 }
 
-/** Pages and JSON shrink well at the fastest level. One entry's answer stays below the threshold. */
+/**
+ * JSON shrinks well at the fastest level. Below the threshold an answer fits TCP's first flight, so
+ * compressing it saves no round trip, and costs more than drawing a guest page.
+ */
 const QUICK_COMPRESSION = {
-  threshold: '2kb',
+  threshold: '12kb',
   level: 1,
   brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 };

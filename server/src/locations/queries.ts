@@ -4,6 +4,7 @@ import type { Member } from '@turnlark/rules/types/account';
 import type { LocationSummary, LocationView } from '@turnlark/rules/types/location';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { gatherCrowd } from '../db/gather';
 import type { LocationRow } from '../db/models/locations';
 import { sharedLookup } from '../db/sharedLookup';
 import { guestPageUrl } from '../links';
@@ -12,16 +13,17 @@ import { locationColumns } from './columns';
 
 type Lookup = (db: Database, key: { value: string }) => Promise<LocationRow | null>;
 
-function lookupBy(column: string, type: string): Lookup {
+function lookupBy(column: string, type: string, gather?: () => Promise<void>): Lookup {
   return sharedLookup(
     `value ${type}`,
     (db) => `SELECT ${locationColumns(db)} FROM locations WHERE ${column} = asked.value`,
+    gather,
   );
 }
 
 const LOOKUPS = {
   id: lookupBy('id', 'uuid'),
-  publicSlug: lookupBy('public_slug', 'text'),
+  publicSlug: lookupBy('public_slug', 'text', gatherCrowd),
   displayToken: lookupBy('display_token', 'text'),
 };
 

@@ -27,11 +27,14 @@ export function openAdapterPool(url: string, log: Logger): Pool {
 }
 
 export function createSocketServer(httpServer: HttpServer, adapterPool: Pool, log: Logger): Server {
-  return new Server(httpServer, {
+  const io = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
     adapter: createAdapter(adapterPool, {
       errorHandler: (err) => log.warn({ err }, 'A notice between servers was lost'),
     }),
   });
+  // Socket.IO would keep each socket's first request for as long as it is open.
+  io.engine.on('connection', (socket: { request: unknown }) => (socket.request = null));
+  return io;
 }
