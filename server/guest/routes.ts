@@ -1,19 +1,14 @@
 import { Refusal, REFUSAL_STATUS } from '@turnlark/rules/refusal';
 import { Router, type ErrorRequestHandler, type RequestHandler } from 'express';
-import expressStaticGzip from 'express-static-gzip';
 import type { ServerContext } from '../src/context';
 import { asRefusal, statusOf } from '../src/http/errors';
 import { GUEST_PATHS } from '../src/links';
 import { joinRoutes } from './join/routes';
 import { pageHeaders } from './page/headers';
 import { sendNotice } from './page/sendNotice';
-import { ASSETS_PATH } from './page/sendPage';
 import { previewRoutes } from './room/preview';
 import { roomRoutes } from './room/routes';
 import { waiverRoutes } from './waiver/routes';
-
-/** Compressing the scripts anew for each guest would cost more than their check-in. */
-const READY_COMPRESSED = { enableBrotli: true, orderPreference: ['br'], index: false };
 
 export const refuseUnknownLink: RequestHandler = () => {
   throw new Refusal('missing', 'notFound');
@@ -34,7 +29,6 @@ export function showError({ log }: ServerContext): ErrorRequestHandler {
 export function guestPages(context: ServerContext): Router {
   const pages = [GUEST_PATHS.join, GUEST_PATHS.waitingRoom];
   return Router()
-    .use(ASSETS_PATH, expressStaticGzip(context.parts.guestAssetsDir, READY_COMPRESSED))
     .use(pages, pageHeaders(context.settings.publicUrl))
     .use(GUEST_PATHS.join, joinRoutes(context), previewRoutes(context))
     .use(GUEST_PATHS.waitingRoom, roomRoutes(context), waiverRoutes(context))

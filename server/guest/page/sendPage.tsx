@@ -1,8 +1,7 @@
 import type { Response } from 'express';
 import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
-
-export const ASSETS_PATH = '/guest-assets';
+import { assetUrl } from './assets';
 
 interface Page {
   language: string;
@@ -27,9 +26,9 @@ export function sendPage(
         <meta name="color-scheme" content="light dark" />
         <meta name="robots" content="noindex" />
         <title>{title}</title>
-        <link rel="icon" href={`${ASSETS_PATH}/favicon.png`} />
-        <link rel="stylesheet" href={`${ASSETS_PATH}/${stylesheet}.css`} />
-        {script && <script type="module" src={`${ASSETS_PATH}/${script}.js`} />}
+        <link rel="icon" href={assetUrl(response, 'favicon.png')} />
+        <link rel="stylesheet" href={assetUrl(response, `${stylesheet}.css`)} />
+        {script && <script type="module" src={assetUrl(response, `${script}.js`)} />}
       </head>
       <body>
         <div id="page" data-start={data && JSON.stringify(data)}>

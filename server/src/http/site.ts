@@ -3,6 +3,7 @@ import { Refusal } from '@turnlark/rules/refusal';
 import compression from 'compression';
 import type { Express, RequestHandler } from 'express';
 import { displayPages } from '../../guest/display/routes';
+import { mountAssets } from '../../guest/page/assets';
 import { posterPage } from '../../guest/poster/routes';
 import { guestPages } from '../../guest/routes';
 import type { ServerContext } from '../context';
@@ -50,6 +51,7 @@ export function mountSite(
   if (log.isLevelEnabled('debug')) app.use(logRequests(log));
   if (before) app.use(before(context));
   app.use(securityHeaders(settings));
+  mountAssets(app, parts.guestAssetsDir);
   app.use(compression(QUICK_COMPRESSION));
   app.use(apiRouter(context, allHandlers));
   app.use('/api', notFound);
