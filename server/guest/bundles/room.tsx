@@ -3,13 +3,14 @@ import { hydrate, render } from 'preact';
 import { chime, vibrate } from '../browser/alarm';
 import { connect } from '../browser/connect';
 import { followRoom } from '../live/protocol';
+import { SAFE_CHOICE_ID } from '../room/CancelPlace';
 import { RoomPage, roomTitle, type Freshness, type RoomPageProps } from '../room/RoomPage';
 import type { RoomState } from '../room/state';
 
 const root = document.getElementById('page') as HTMLElement;
 const start = JSON.parse(root.dataset.start ?? '') as { token: string; props: RoomPageProps };
 const clockErrorMs = Date.now() - Date.parse(start.props.freshness.updatedAt);
-let props = start.props;
+let props: RoomPageProps = { ...start.props, toggleAsking };
 
 function show(change: Partial<RoomPageProps>): void {
   props = { ...props, ...change };
@@ -23,6 +24,11 @@ function liveNow(): Freshness {
 
 function showReconnecting(): void {
   show({ freshness: { ...props.freshness, connection: 'reconnecting' } });
+}
+
+function toggleAsking(): void {
+  show({ askToCancel: !props.askToCancel });
+  document.getElementById(SAFE_CHOICE_ID)?.focus();
 }
 
 function setRinging(on: boolean): void {

@@ -39,8 +39,8 @@ export function FieldError({ name, error }: Pick<FieldState, 'name' | 'error'>):
   );
 }
 
-function Labelled(props: FieldProps & { children: ComponentChildren }): VNode {
-  const { name, label, hint, error, children } = props;
+function Labelled({ field, children }: { field: FieldProps; children: ComponentChildren }): VNode {
+  const { name, label, hint, error } = field;
   return (
     <div class="field">
       <label for={name}>{label}</label>
@@ -63,9 +63,9 @@ interface InputFieldProps extends FieldProps {
 
 export function InputField({ input, before, after, ...field }: InputFieldProps): VNode {
   return (
-    <Labelled {...field}>
+    <Labelled field={field}>
       {before}
-      <input {...input} {...controlOf(field)} value={field.value} />
+      <input value={field.value} {...input} {...controlOf(field)} />
       {after}
     </Labelled>
   );
@@ -78,7 +78,7 @@ interface SelectFieldProps extends FieldProps {
 
 export function SelectField({ prompt, options, ...field }: SelectFieldProps): VNode {
   return (
-    <Labelled {...field}>
+    <Labelled field={field}>
       <select {...controlOf(field)}>
         <option value="">{prompt}</option>
         {options.map((option) => (

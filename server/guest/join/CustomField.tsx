@@ -22,8 +22,8 @@ export function CustomField({ words, definition, ...state }: CustomFieldProps): 
       {definition.label} {!required && <span class="optional">{words.optional}</span>}
     </>
   );
-  const field = { ...state, label, required };
+  const field = { label, required, ...state };
   if (type === 'checkbox') return <CheckboxField {...field} />;
-  if (type === 'select') return <SelectField {...field} prompt={words.choose} options={options} />;
-  return <InputField {...field} input={INPUTS[type]} />;
+  if (type === 'select') return <SelectField prompt={words.choose} options={options} {...field} />;
+  return <InputField input={INPUTS[type]} {...field} />;
 }

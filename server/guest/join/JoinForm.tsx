@@ -19,6 +19,13 @@ export interface JoinFormProps extends FormState {
   formKey: string;
 }
 
+const countryNames: Record<string, Intl.DisplayNames> = {};
+
+function nameCountry(language: string, country: string): string {
+  countryNames[language] ??= new Intl.DisplayNames(language, { type: 'region' });
+  return countryNames[language].of(country) ?? country;
+}
+
 function StepButton({ step, label }: { step: 1 | -1; label: string }): VNode {
   return (
     <button type="button" class="step" data-step={step} aria-label={label} hidden>
@@ -55,7 +62,7 @@ function summarize(
 export function JoinForm({ words, location, formKey, sent, errors }: JoinFormProps): VNode {
   const { join, language } = words;
   const { country, geofenceM, waiverText } = location;
-  const countryName = new Intl.DisplayNames(language, { type: 'region' }).of(country) ?? country;
+  const countryName = nameCountry(language, country);
   const labels = labelsOf(words, location);
   const summary = summarize(words, labels, errors);
   const form = { sent: { partySize: '1', ...sent }, errors };
@@ -77,37 +84,37 @@ export function JoinForm({ words, location, formKey, sent, errors }: JoinFormPro
       )}
       <input type="hidden" name="key" value={formKey} />
       <InputField
-        {...field('name')}
         label={join.name}
         input={{ autocomplete: 'name', autocapitalize: 'words', spellcheck: false }}
+        {...field('name')}
       />
       <InputField
-        {...field('phone')}
         required
         label={join.phone}
         hint={fill(join.phoneHint, { country: countryName, code: callingCode(country) })}
         input={{ type: 'tel', autocomplete: 'tel' }}
+        {...field('phone')}
       />
-      {location.whatsappEnabled && <ChannelField {...field('channel')} words={join} />}
+      {location.whatsappEnabled && <ChannelField words={join} {...field('channel')} />}
       <InputField
-        {...field('partySize')}
         label={join.partySize}
         input={{ inputmode: 'numeric', autocomplete: 'off', class: 'count' }}
         before={<StepButton step={-1} label={join.fewer} />}
         after={<StepButton step={1} label={join.more} />}
+        {...field('partySize')}
       />
       {liveFields(location).map((definition) => (
         <CustomField
           key={definition.id}
-          {...field(answerName(definition.id))}
           words={join}
           definition={definition}
+          {...field(answerName(definition.id))}
         />
       ))}
       {waiverText && (
         <>
           <h3 class="section-title">{words.waiver.title}</h3>
-          <WaiverField {...field('signature')} words={words.waiver} text={waiverText} sent={sent} />
+          <WaiverField words={words.waiver} text={waiverText} sent={sent} {...field('signature')} />
         </>
       )}
       {geofenceM > 0 && (

@@ -29,7 +29,7 @@ function sendForm(response: Response, props: Omit<JoinPageProps, 'formKey'>): vo
     language: words.language,
     title: `${words.join.title} · ${location.name}`,
     script: 'join',
-    content: <JoinPage {...props} formKey={newFormKey()} />,
+    content: <JoinPage formKey={newFormKey()} {...props} />,
   });
 }
 

@@ -1,31 +1,27 @@
 import type { VNode } from 'preact';
-import { useLayoutEffect, useRef, useState } from 'preact/hooks';
+
+/** The button that takes the focus when the question opens or closes. */
+export const SAFE_CHOICE_ID = 'safe-choice';
 import type { Words } from '../page/words';
 
 interface CancelPlaceProps {
   words: Words['room']['cancelPlace'];
   roomPath: string;
-  startAsking: boolean;
+  asking: boolean;
+  onToggle?: () => void;
 }
 
 /** Asks before cancelling. Without scripts each button loads the page in its next state. */
-export function CancelPlace({ words, roomPath, startAsking }: CancelPlaceProps): VNode {
-  const [choseToAsk, setChoseToAsk] = useState<boolean>();
-  const asking = choseToAsk ?? startAsking;
-  const safeButton = useRef<HTMLButtonElement>(null);
-  useLayoutEffect(() => {
-    if (choseToAsk !== undefined) safeButton.current?.focus();
-  }, [choseToAsk]);
-
+export function CancelPlace({ words, roomPath, asking, onToggle }: CancelPlaceProps): VNode {
   const toggle = (event: Event): void => {
     event.preventDefault();
-    setChoseToAsk(!asking);
+    onToggle?.();
   };
 
   if (!asking)
     return (
       <form action={roomPath} onSubmit={toggle}>
-        <button ref={safeButton} class="button outline danger" name="ask" value="cancel">
+        <button id={SAFE_CHOICE_ID} class="button outline danger" name="ask" value="cancel">
           {words.open}
         </button>
       </form>
@@ -39,7 +35,7 @@ export function CancelPlace({ words, roomPath, startAsking }: CancelPlaceProps):
       </div>
       <div class="choices">
         <form action={roomPath} onSubmit={toggle}>
-          <button ref={safeButton} class="button">
+          <button id={SAFE_CHOICE_ID} class="button">
             {words.keep}
           </button>
         </form>

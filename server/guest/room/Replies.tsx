@@ -6,10 +6,13 @@ import type { StandingProps } from './Standing';
 export interface RepliesProps extends StandingProps {
   roomPath: string;
   askToCancel: boolean;
+  toggleAsking?: () => void;
 }
 
 /** What a guest who still awaits their turn can tell the staff. Each button is a plain form. */
-export function Replies({ words: { room }, state, roomPath, askToCancel }: RepliesProps): VNode {
+export function Replies(props: RepliesProps): VNode {
+  const { state, roomPath, askToCancel, toggleAsking } = props;
+  const { room } = props.words;
   const { stage, spot } = state.entry;
   const { longTerm } = state.venue;
   return (
@@ -30,7 +33,8 @@ export function Replies({ words: { room }, state, roomPath, askToCancel }: Repli
       <CancelPlace
         words={spot ? room.cancelPlace : room.cancelBooking}
         roomPath={roomPath}
-        startAsking={askToCancel}
+        asking={askToCancel}
+        onToggle={toggleAsking}
       />
     </div>
   );

@@ -45,7 +45,7 @@ export function RoomPage(props: RoomPageProps): VNode {
   const { words, state, joinPath, ringer } = props;
   const { stage } = state.entry;
   return (
-    <Room {...props} replies={<Replies {...props} />}>
+    <Room replies={<Replies {...props} />} {...props}>
       {(stage === 'cancelled' || stage === 'no_show') && (
         <a class="button outline" href={joinPath}>
           {words.room.joinAgain}

@@ -113,8 +113,8 @@ export async function readRooms(
   const rooms = new Map(
     row.guests?.map((guest) => [
       guest.token,
-      { ...line, entry: ownEntry(guest), position: guest.position },
+      { entry: ownEntry(guest), position: guest.position, ...line },
     ]),
   );
-  return { ...line, waitingRoomMd: row.waitingRoomMd, rooms };
+  return { rooms, waitingRoomMd: row.waitingRoomMd, ...line };
 }

@@ -43,12 +43,12 @@ export function roomRoutes(context: ServerContext): Router {
 
     const words = wordsFor(request);
     const props: RoomPageProps = {
-      ...content,
       words: { language: words.language, wait: words.wait, room: words.room },
       roomPath: roomPathOf(link),
       joinPath: `${GUEST_PATHS.join}/${link.publicSlug}`,
       askToCancel: request.query.ask === 'cancel',
       freshness: { connection: 'still', updatedAt: toInstant(parts.clock()) },
+      ...content,
     };
     sendPage(response, {
       language: words.language,

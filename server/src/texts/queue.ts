@@ -105,7 +105,7 @@ export async function claimTexts(
   // The wall clock, since the steady one stops while a machine is suspended.
   const lapsesAt = Date.now() + LONGEST_CLAIM_MS - SEND_TIMEOUT_MS;
   const texts = await db.rows<Omit<ClaimedText, 'lapsesAt'>>(CLAIM_SQL, bind, transaction);
-  return texts.map((text) => ({ ...text, lapsesAt }));
+  return texts.map((text) => ({ lapsesAt, ...text }));
 }
 
 export interface Postponement {
