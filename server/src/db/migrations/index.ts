@@ -14,6 +14,7 @@ import { gateway } from './013-gateway';
 import { conversation } from './014-conversation';
 import { webhooks } from './015-webhooks';
 import { apiKeys } from './016-api-keys';
+import { evenPlans } from './017-even-plans';
 
 /** In the order they run. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -33,4 +34,5 @@ export const MIGRATIONS: Record<string, string> = {
   '014-conversation': conversation,
   '015-webhooks': webhooks,
   '016-api-keys': apiKeys,
+  '017-even-plans': evenPlans,
 };
