@@ -45,6 +45,23 @@ test('places are right all along a long line, read together or alone', async () 
   expect(pages.map(({ html }) => Number(/<title>\D*(\d+)/.exec(html)?.[1]))).toEqual(places);
 });
 
+test('a page links each of its files under an address that can be cached for good', async () => {
+  const { html } = await openPage((await newBusiness(server)).location.joinUrl);
+  const paths = html.match(/\/guest-assets\/[^"]+/g)!;
+  const files = await Promise.all(paths.map((path) => fetch(server.url + path)));
+  expect(files.map(({ headers }) => headers.get('Content-Type')?.split(';')[0])).toEqual([
+    'image/png',
+    'text/css',
+    'text/javascript',
+  ]);
+  for (const { headers } of files) expect(headers.get('Cache-Control')).toContain('immutable');
+
+  const otherVersion = await fetch(`${server.url}/guest-assets/guest.css?v=other`);
+  expect(otherVersion.headers.get('Cache-Control')).toBe('no-store');
+  expect(await otherVersion.text()).toBe(await files[1]!.text());
+  expect((await fetch(`${server.url}/guest-assets/absent.js`)).status).toBe(404);
+});
+
 test('a bulk action costs each page behind it one small message, and those ahead none', async () => {
   const { entries, locationId, api, act } = await lineOf(200);
   const guests = [entries[0]!, entries[100]!, entries[198]!];

@@ -19,7 +19,7 @@ beforeAll(async () => {
   webAppDir = await mkdtemp(join(tmpdir(), 'turnlark-web-'));
   await mkdir(join(webAppDir, '_expo/static'), { recursive: true });
   await writeFile(join(webAppDir, 'index.html'), '<title>Staff app</title>');
-  await writeFile(join(webAppDir, '_expo/static/app-1a2b.js'), 'void 0;'.repeat(1_000));
+  await writeFile(join(webAppDir, '_expo/static/app-1a2b.js'), 'void 0;'.repeat(10_000));
   await writeFile(join(webAppDir, '_expo/static/rest-3c4d.js'), 'plain');
   await writeFile(join(webAppDir, '_expo/static/rest-3c4d.js.br'), brotliCompressSync('copy'));
   server = await startTestServer({ webAppDir });

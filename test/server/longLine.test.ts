@@ -28,6 +28,31 @@ test('answers hold the stored position in a long line, whichever server changed 
   expect((await readEntry(ids[120]!)).history.at(-1)?.detail).toEqual({ from: 120, to: 31 });
 });
 
+test('a long line reads whole, and keeps its positions through a large bulk action', async () => {
+  const { api, locationId, addGuest, act, readLine } = await newBusiness(server);
+  const added = await Promise.all(
+    Array.from({ length: 520 }, (_, index) =>
+      addGuest({ name: `Zoë "]} ${index}`, noPhone: true }),
+    ),
+  );
+  const ids = added.sort((a, b) => a.position! - b.position!).map(({ id }) => id);
+  expect(await readLine()).toMatchObject({
+    entries: added.map(({ id, name, position }) => ({ id, name, position })),
+    serving: [],
+    nextCursor: null,
+  });
+
+  expect((await act(ids[400]!, 'moreTime')).position).toBe(401);
+  const entryIds = ids.filter((_, index) => index % 2);
+  for (const [action, position] of [
+    ['cancel', 201],
+    ['restore', 401],
+  ] as const) {
+    await api.call('actInBulk', { id: locationId, input: { action, entryIds } });
+    expect((await act(ids[400]!, 'moreTime')).position).toBe(position);
+  }
+});
+
 test('of a crowd that joins at once, exactly as many get in as their address may', async () => {
   const { location } = await newBusiness(server, { joinsPerAddress: 7 });
   const answers = await Promise.all(

@@ -9,7 +9,7 @@ type Place = Pick<Location, 'id' | 'tz'>;
 
 const ID_BYTES = 16;
 /** Few enough to be turned into text between two other requests. */
-const BATCH_ROWS = 500;
+const BATCH_ROWS = 250;
 
 /**
  * An entry belongs to one day: the one it joined on or, until it has, the one it is booked for.

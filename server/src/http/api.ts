@@ -13,6 +13,7 @@ import { localLimiter } from '../limits/limiter';
 import { bearerToken } from './bearerToken';
 import { readUpload, sendDownload, type Download } from './files';
 import type { Handlers } from './handlers';
+import { sendJson } from './sendJson';
 
 /** `Handlers` has already matched each handler to its route. */
 type AnyHandler = (context: ServerContext, request: object) => Promise<unknown>;
@@ -72,7 +73,7 @@ export function apiRouter(context: ServerContext, handlers: Handlers<Routes>): R
         ...upload,
       });
       if (route.answer.isFile) await sendDownload(response, answer as Download);
-      else response.status(route.answer.status).json(answer);
+      else await sendJson(response.status(route.answer.status), answer);
     };
   }
 

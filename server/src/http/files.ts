@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { Refusal } from '@turnlark/rules/refusal';
 import { fileTooLarge } from '@turnlark/rules/routes/define';
 import express, { type Request, type Response } from 'express';
+import { sendStream } from './sendStream';
 
 export interface Upload {
   /** Empty if the request had no body. */
@@ -35,7 +35,6 @@ export async function readUpload(
   return { file, contentType: request.get('Content-Type') ?? '' };
 }
 
-/** A stream that fails midway breaks the connection, so that a part never passes for the whole. */
 export async function sendDownload(response: Response, { name, content }: Download): Promise<void> {
   if (content instanceof Uint8Array) {
     response.attachment(name).send(content);
@@ -43,8 +42,5 @@ export async function sendDownload(response: Response, { name, content }: Downlo
   }
   // Until there is something to send, a failure can still be answered in words.
   await once(content, 'readable');
-  await pipeline(content, response.attachment(name)).catch((error: NodeJS.ErrnoException) => {
-    // The reader left, which is no fault of ours.
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-  });
+  await sendStream(response.attachment(name), content);
 }

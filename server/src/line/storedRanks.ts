@@ -59,7 +59,7 @@ export function createStoredRanks({ db, notices }: WriterContext): StoredRanks {
     }
     for (const { payload } of events) {
       if ('entries' in payload)
-        for (const entry of payload.entries) copy.keys.set(entry.id, rankKey(entry));
+        copy.keys.update(payload.entries.map((entry) => ({ id: entry.id, key: rankKey(entry) })));
     }
     copy.revision = revision;
   });
