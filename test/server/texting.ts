@@ -9,7 +9,8 @@ import {
   type TestServerOptions,
 } from '../support';
 
-type Script = (text: SentText) => Partial<SendResult> | void | Promise<void>;
+type Answer = Partial<SendResult> | void;
+type Script = (text: SentText) => Answer | Promise<Answer>;
 
 /** Records texts and accepts them, unless the running test scripts another answer. */
 export function createScriptedGateway() {
@@ -28,9 +29,9 @@ export function createScriptedGateway() {
   }
 
   /** Leaves the matching sends unanswered until the returned function is called. */
-  function hold(matches: (text: SentText) => boolean = () => true) {
+  function hold(matches: (text: SentText) => boolean = () => true, then?: Partial<SendResult>) {
     let release = () => {};
-    const released = new Promise<void>((resolve) => (release = () => resolve()));
+    const released = new Promise<Answer>((resolve) => (release = () => resolve(then)));
     answer((text) => (matches(text) ? released : undefined));
     onTestFinished(release);
     return release;

@@ -17,6 +17,8 @@ const kindsSentTo = (guest: { phone: string | null }) =>
   gateway.sentTo(guest).map(({ kind }) => kind);
 const addCrowd = (size: number) =>
   Promise.all(Array.from({ length: size }, () => business.addGuest({ name: 'Crowd' })));
+const correctPhone = ({ id }: { id: string }, at = business) =>
+  at.api.call('editEntry', { id, input: { phone: uniquePhone() } });
 const queueEmptied = () =>
   waitUntil(
     async () => (await server.context.db.Message.count({ where: { status: 'queued' } })) === 0,
@@ -160,9 +162,71 @@ test('without a gateway a text fails and says why', async () => {
 
 test('a corrected number is not sent the waiting text with the old, dead link', async () => {
   const { release } = await jamWithJoinTexts();
-  const { id } = await business.addGuest();
-  const ana = await business.api.call('editEntry', { id, input: { phone: uniquePhone() } });
+  const ana = await correctPhone(await business.addGuest());
   release();
   await queueEmptied();
   expect(gateway.sentTo(ana)).toMatchObject([{ body: expect.stringContaining(ana.guestUrl!) }]);
+});
+
+test('a corrected number gets one ready text, though another was still queued', async () => {
+  const release = gateway.hold();
+  const mistyped = await business.addGuest();
+  await waitUntil(() => gateway.sentTo(mistyped)[0]);
+  const ana = await correctPhone(await business.act(mistyped.id, 'notify'));
+  release();
+  const thread = await settledThread(business, ana);
+  expect([mistyped, ana].map(kindsSentTo)).toEqual([['join'], ['ready']]);
+  expect(thread.map(({ status }) => status)).toEqual(['sent', 'skipped', 'sent']);
+});
+
+test.each([
+  ['arrives', 'sms', 'sent'],
+  ['is due another try', 'sms', 'unreachable'],
+  ['falls back to SMS', 'whatsapp', 'failed'],
+] as const)(
+  'a corrected number gets one ready text when the one under way to the old number %s',
+  async (_, channel, status) => {
+    const mistyped = await business.addGuest({ channel });
+    await settledThread(business, mistyped);
+    const release = gateway.hold(({ to }) => to === mistyped.phone, { status });
+    await business.act(mistyped.id, 'notify');
+    await waitUntil(() => gateway.sentTo(mistyped)[1]);
+    const ana = await correctPhone(mistyped);
+    release();
+    await settledThread(business, ana);
+    expect(kindsSentTo(ana)).toEqual(['ready']);
+  },
+);
+
+test('a corrected number gets one join text, also if it holds no link', async () => {
+  const terse = await newBusiness(server, { templates: { join: 'You are in.' } });
+  const phone = uniquePhone();
+  const release = gateway.hold(({ to }) => to === phone, { status: 'unreachable' });
+  const ana = await correctPhone(await terse.addGuest({ phone }), terse);
+  release();
+  await settledThread(terse, ana);
+  expect(kindsSentTo(ana)).toEqual(['join']);
+});
+
+test('a rescheduled guest is not sent the waiting text with the old time', async () => {
+  const { release } = await jamWithJoinTexts();
+  const ana = await business.addGuest({ appointmentAt: '2099-03-05T18:15' });
+  await business.api.call('editEntry', {
+    id: ana.id,
+    input: { appointmentAt: '2099-03-05T19:45' },
+  });
+  release();
+  await queueEmptied();
+  expect(gateway.sentTo(ana)).toMatchObject([{ body: expect.stringContaining('7:45') }]);
+});
+
+test('a newer text that failed does not stand in the way of Retry', async () => {
+  gateway.answer(() => ({ status: 'failed' }));
+  const ana = await business.act((await business.addGuest()).id, 'notify');
+  const [, first] = await settledThread(business, ana);
+  await settledThread(business, await business.act(ana.id, 'notifyAgain'));
+  gateway.answer(() => ({}));
+  await business.api.call('retryMessage', { id: first!.id });
+  const thread = await settledThread(business, ana);
+  expect(thread.map(({ status }) => status)).toEqual(['failed', 'sent', 'failed']);
 });

@@ -28,3 +28,8 @@ export function isPointless(kind: MessageKind, entry: { status: EntryStatus }): 
       return false;
   }
 }
+
+/** Whether a guest needs only the newest such text. A corrected number or time queues another. */
+export function isReplaceable(kind: MessageKind): boolean {
+  return kind === 'join' || kind === 'booking' || kind === 'ready';
+}
