@@ -1,8 +1,9 @@
 import { waiverVersion } from '@turnlark/rules/waiver';
 import { expect, test } from 'vitest';
-import { connectStaff, newBusiness, uniquePhone } from '../support';
+import { addMember, connectStaff, newBusiness, uniquePhone } from '../support';
 import { serverForFile } from '../support/serverForFile';
 import { problemsOf, selfJoin } from './checkInSupport';
+import { postForm, textOf } from './guestSupport';
 
 const server = serverForFile();
 
@@ -64,14 +65,39 @@ test('a guest whom staff add unsigned cannot be served until they sign', async (
   expect((await act(entry.id, 'serve')).status).toBe('served');
 });
 
-test('self check-in needs a signature, which also signs a place already held', async () => {
-  const business = await newBoathouse();
-  await expect(selfJoin(server, business)).rejects.toMatchObject({
+test('self check-in needs a signature', async () => {
+  await expect(selfJoin(server, await newBoathouse())).rejects.toMatchObject({
     fields: { signature: { code: 'signatureNeeded' } },
   });
-  const { id, phone } = await business.addGuest();
-  await selfJoin(server, business, { phone, signature: typed });
-  expect((await business.readLine()).entries).toMatchObject([{ id, waiverPending: false }]);
+});
+
+test.each(['', '?via=qr'])(
+  'a name and phone on the join page%s sign nothing: the guest is texted their link to sign',
+  async (via) => {
+    const { addGuest, location, readEntry, waiverOf } = await newBoathouse();
+    const ana = await addGuest();
+    const form = { name: ana.name, phone: ana.phone!, 'signature.typedName': 'A stranger' };
+    expect(textOf(await postForm(location.joinUrl + via, form))).toContain('already in line');
+    expect(await waiverOf(ana)).toBeNull();
+    const { waiverPending, messages } = await readEntry(ana.id);
+    expect(waiverPending).toBe(true);
+    expect(messages.at(-1)!.body).toContain(`sign the waiver here: ${ana.guestUrl}`);
+
+    await postForm(`${ana.guestUrl}/waiver`, { 'signature.typedName': typed.typedName });
+    expect((await waiverOf(ana)).signature).toEqual({ typedName: typed.typedName });
+  },
+);
+
+test('the kiosk is a staff device, so its signature signs a place already held', async () => {
+  const business = await newBoathouse();
+  const { locationId, addGuest, readEntry, waiverOf } = business;
+  const { id, name, phone } = await addGuest();
+  const { api: kiosk } = await addMember(server, business, 'host');
+  await business.api.call('setKioskPin', { id: locationId, input: { pin: '2468' } });
+  await kiosk.call('startKiosk', { id: locationId, input: {} });
+  await kiosk.call('checkInAtKiosk', { id: locationId, input: { name, phone, signature: typed } });
+  expect((await waiverOf({ id })).signature).toEqual({ typedName: typed.typedName });
+  expect((await readEntry(id)).messages.at(-1)!.body).not.toContain('waiver');
 });
 
 test("a signature for an outdated text is refused, but a device's queued work is kept", async () => {

@@ -30,9 +30,11 @@ function noteConsent(draft: Draft, id: string): void {
 }
 
 /** Anyone can type a guest's name and phone, so this fills gaps and overwrites nothing. */
-function rejoin(draft: Draft, own: Entry, { fields, signature }: SelfJoin): Outcome {
-  requireSignature(draft, signature);
-  const answers = checkAnswers(draft.location.fields, fields);
+function rejoin(draft: Draft, own: Entry, input: SelfJoin, source: EntrySource): Outcome {
+  requireSignature(draft, input.signature);
+  const answers = checkAnswers(draft.location.fields, input.fields);
+  // Staff can correct an answer but not a signature, so that needs their device or the guest's link.
+  const signature = source === 'kiosk' ? input.signature : undefined;
   edit(draft, own.id, { fields: { ...answers, ...own.fields }, signature });
   if (!whyNot(own, 'arrive', draft.at)) takeAction(draft, own.id, 'arrive');
   noteConsent(draft, own.id);
@@ -46,7 +48,7 @@ export function selfJoin(draft: Draft, input: SelfJoin, source: EntrySource): Ou
     .filter((entry) => entry.phone === input.phone && holdsPlaceToday(draft, entry));
 
   const own = places.find((entry) => foldName(entry.name) === foldName(input.name));
-  if (own) return rejoin(draft, own, input);
+  if (own) return rejoin(draft, own, input, source);
 
   const closed = whyClosed(draft.location, draft.tally.ranked, draft.at);
   if (closed) throw new Refusal('conflict', closed);

@@ -8,6 +8,8 @@ import { DEFAULT_TEMPLATES } from './templates';
 
 const LINK_AGAIN_AFTER_MIN = 2;
 const LINK_TEXT = '{business}: Hi {name}, see or give up your place here: {link}';
+const UNSIGNED_LINK_TEXT =
+  '{business}: Hi {name}, we still need your signature. See your place and sign the waiver here: {link}';
 
 const SELF_SOURCES: readonly Entry['source'][] = ['qr', 'link', 'kiosk'];
 
@@ -91,8 +93,8 @@ export function queueWelcome(draft: Draft, entryId: string): void {
 
 /** Throttled, because a stranger can ask for it as often as they like. */
 export function textLink(draft: Draft, entryId: string): void {
-  const { linkTextedAt } = draft.entry(entryId);
+  const { linkTextedAt, waiverPending } = draft.entry(entryId);
   if (linkTextedAt && minutesBetween(linkTextedAt, draft.at) < LINK_AGAIN_AFTER_MIN) return;
   draft.update(entryId, { linkTextedAt: draft.at });
-  queueTemplate(draft, entryId, 'link', LINK_TEXT);
+  queueTemplate(draft, entryId, 'link', waiverPending ? UNSIGNED_LINK_TEXT : LINK_TEXT);
 }

@@ -9,6 +9,7 @@ type NoticeName = keyof Words['notices'];
 
 const EMBLEMS: Record<NoticeName, Emblem> = {
   repeated: { icon: 'message', tone: 'success' },
+  repeatedWithWaiver: { icon: 'message', tone: 'warning' },
   linePaused: { icon: 'clock', tone: 'warning' },
   lineClosed: { icon: 'clock', tone: 'neutral' },
   locationArchived: { icon: 'clock', tone: 'neutral' },
