@@ -17,6 +17,18 @@ const goesWithSurname = oneOf(`mr mrs ms miss mx mister madam dr dra doctor prof
   familia famille familie famiglia party group table`);
 const isParticle = oneOf('da das de del della den der di do dos du el la le mac mc st ter van von');
 const isSuffix = oneOf('jr sr ii iii iv md phd dds dvm esq');
+/** Of the commonest surnames, those that are seldom first names. */
+const isCommonSurname = oneOf(`smith johnson williams brown jones miller davis wilson anderson moore
+  white harris thompson robinson young wright hill green adams baker hall campbell roberts phillips
+  evans turner edwards collins murphy cook rogers peterson davies hughes wood
+  garcia torres flores rivera diaz cruz reyes morales ortiz ramos ruiz mendoza castillo moreno romero
+  herrera medina aguilar vargas castro guzman munoz silva santos souza sousa oliveira pereira ferreira
+  muller schmidt schneider fischer weber dubois dupont rossi russo nagy kovacs toth szabo horvath
+  nguyen tran pham huynh phan vo bui ngo wang zhang liu chen yang huang zhao wu zhou xu zhu wong chan
+  chang park choi kang sato suzuki takahashi tanaka watanabe yamamoto nakamura kobayashi
+  patel singh kaur sharma gupta shah khan cohen`);
+const SURNAME_PREFIX = /^(?:[OoDd]['’]|[Mm][Cc]|Mac\p{Lu}|[AaEe][Ll]-)\p{L}/u;
+const SURNAME_ENDING = /\p{L}{3}(?:ez|ova?|sk[aiy]|enko|escu|poulos|[ое]ва?|ский|ская|енко)$/iu;
 
 const DECORATION = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Variation_Selector}|\p{Cf}/gu;
 /** Digits and signs mean a phone, an email or a note. */
@@ -39,6 +51,13 @@ function hasTellingCapitals([first = '', ...rest]: string[]): boolean {
     : /^\P{Ll}+\p{Lu}$/u.test(first) && /\p{Ll}/u.test(rest.join(''));
 }
 
+function looksLikeSurname(word: string): boolean {
+  return (
+    SURNAME_PREFIX.test(word) ||
+    word.split('-').some((half) => isCommonSurname(half) || SURNAME_ENDING.test(half))
+  );
+}
+
 /** The first name and last initial, or null when the first name cannot be told from the rest. */
 function shorten(typed: string): string | null {
   const name = typed.replace(DECORATION, '').normalize('NFKC');
@@ -53,9 +72,13 @@ function shorten(typed: string): string | null {
   // A comma puts the surname first: "García, Lucía".
   const [given = [], beforeComma] = parts.reverse();
   const [first, ...rest] = given;
-  if (!first || isParticle(first) || hasTellingCapitals(given)) return null;
+  if (!first || isParticle(first) || looksLikeSurname(first) || hasTellingCapitals(given))
+    return null;
 
   const surname = beforeComma ? beforeComma.find((word) => !isParticle(word)) : rest.at(-1);
+  // What is left of "Quill," or "Quill Jr." is the surname.
+  if (!beforeComma && (name.trim().endsWith(',') || (!surname && wordsOf(name).length > 1)))
+    return null;
   const shown = first.length === 1 ? initialOf(first) : first;
   return surname ? `${shown} ${initialOf(surname)}` : shown;
 }

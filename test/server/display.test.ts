@@ -38,6 +38,15 @@ function loseNotices() {
   vi.spyOn(server.context.notices, 'publish').mockImplementation(() => undefined);
 }
 
+test('a name that can be told to start with its surname is shown as a ticket', async () => {
+  const { location, addGuest } = await newBusiness(server);
+  for (const name of ['Smith', 'Nguyễn Văn An', 'McQuill Sean', 'Quill,', 'Quill Jr.', 'Ana'])
+    await addGuest({ name });
+  const { html } = await openPage(location.displayUrl);
+  expect(html).not.toMatch(/Smith|Nguy|Quill/);
+  expect(textOf({ html })).toContain(' Ana ');
+});
+
 test('page and socket hold no surname, phone, note, id or guest link', async () => {
   const { location, addGuest, act, api } = await newBusiness(server);
   const screen = await openScreen(location);
