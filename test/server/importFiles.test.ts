@@ -85,6 +85,22 @@ test("a workbook's 1904 calendar is followed, and an error cell is not taken for
   });
 });
 
+test.each([
+  [1900, 46114],
+  [1904, 44652],
+])("a date without its format is counted from the workbook's own year %i", async (year, serial) => {
+  const rows = [
+    ['Name', 'Joined', 'Notes'],
+    ['Ana', serial, serial],
+    ['Ben', serial + 0.75],
+  ];
+  const file = workbook({ rows }, { date1904: year === 1904 });
+  expect((await preview(business, file)).rows).toMatchObject([
+    { joinedAt: '2026-04-02T16:00:00.000Z', notes: String(serial) },
+    { joinedAt: '2026-04-02T22:00:00.000Z' },
+  ]);
+});
+
 test("a workbook's date in a note gains no time", async () => {
   const rows = [
     ['Name', 'Notes'],

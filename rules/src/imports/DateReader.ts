@@ -1,6 +1,6 @@
 import type { Problem } from '../refusal';
-import type { Instant } from '../types/entry';
 import type { DateOrder, DateQuestion } from '../types/imports';
+import type { ImportSetting } from './setting';
 import { readWrittenTime, type WrittenTime } from './writtenTime';
 
 export interface DayAndClock {
@@ -21,10 +21,10 @@ export class DateReader {
   private readonly yearLast = new Set<string | undefined>();
   private readonly answer: DateOrder | undefined;
 
-  constructor(everyDate: string[], now: Instant, answer: DateOrder | undefined) {
+  constructor(everyDate: string[], setting: ImportSetting, answer: DateOrder | undefined) {
     this.answer = answer;
     for (const text of new Set(everyDate)) {
-      const reading = readWrittenTime(text, now);
+      const reading = readWrittenTime(text, setting);
       this.readings.set(text, reading);
       if (reading?.shortYear === 'last') this.yearLast.add(reading.separator);
       if (!reading?.proves) continue;

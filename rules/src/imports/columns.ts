@@ -33,8 +33,9 @@ function sampleColumn({ body }: Table, column: number): string[] {
 function guessTargets(
   headers: string[],
   samples: string[][],
-  { country, fields, now }: ImportSetting,
+  setting: ImportSetting,
 ): ColumnTarget[] {
+  const { country, fields } = setting;
   const targets = matchHeaders(headers, fields);
   function claim(target: ColumnTarget, fits: (cell: string) => unknown): void {
     if (targets.includes(target)) return;
@@ -47,7 +48,7 @@ function guessTargets(
   claim('phone', (cell) => normalizePhone(cell, country));
   // Under a header that we don't know, a date may be a birthday and a number an age.
   if (!headers.some(Boolean)) {
-    claim('joinedAt', (cell) => readWrittenTime(cell, now)?.days);
+    claim('joinedAt', (cell) => readWrittenTime(cell, setting)?.days);
     claim('partySize', (cell) => /^\d\d?$/.test(cell));
   }
   if (targets.includes('phone') && !targets.includes('firstName') && !targets.includes('lastName'))

@@ -55,7 +55,7 @@ export function readGuests(
 
   const dates = new DateReader(
     aligned.flatMap((cells) => dated.map((targets) => cells.value(...targets))),
-    setting.now,
+    setting,
     options.dateOrder,
   );
   const guests = aligned.flatMap((cells) => readRow(cells, dates, setting) ?? []);

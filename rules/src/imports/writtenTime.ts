@@ -2,6 +2,7 @@ import { DAY_MS, isIsoTime, toInstant } from '../time';
 import { readAnswer } from '../typedAnswers';
 import type { Instant } from '../types/entry';
 import type { DateOrder } from '../types/imports';
+import type { ImportSetting } from './setting';
 
 /** A date, a time of day or both, as a cell spells them. */
 export interface WrittenTime {
@@ -19,7 +20,8 @@ export interface WrittenTime {
 const LONGEST = 80;
 /** A two-digit year further ahead than this is of the last century. */
 const YEARS_AHEAD = 5;
-const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+const EPOCH_1900_MS = Date.UTC(1899, 11, 30);
+const EPOCH_1904_MS = Date.UTC(1904, 0, 1);
 
 const CLOCK =
   /(^|[\s,]|\dt)(\d\d?)(?=:|(?:\.\d\d)? ?[ap]\.?m)(?:[:.](\d\d)(?::(\d\d)(?:[.,]\d+)?)?)? ?(?:([ap])\.?m\.?)? ?(z|utc|gmt)?(?:([+-]\d\d):?(\d\d)?)?$/;
@@ -33,10 +35,10 @@ export function spellSheetTime(wallMs: number): string {
 }
 
 /** A date that lost its format, and shows as the count of days behind it. */
-function spellSerial(text: string): string {
+function spellSerial(text: string, epochMs: number): string {
   if (!/^[2-6]\d{4}([.,]\d+)?$/.test(text)) return text;
   const days = Number(text.replace(',', '.'));
-  return spellSheetTime(SERIAL_EPOCH_MS + days * DAY_MS).replace(/ 00:00$/, '');
+  return spellSheetTime(epochMs + days * DAY_MS).replace(/ 00:00$/, '');
 }
 
 function readClock(match: RegExpExecArray): string | null {
@@ -82,7 +84,10 @@ function readDays(date: string): WrittenTime['days'] {
 }
 
 /** Null if the text is neither a date nor a time. */
-export function readWrittenTime(cell: string, now: Instant): WrittenTime | null {
+export function readWrittenTime(
+  cell: string,
+  { now, date1904 }: ImportSetting,
+): WrittenTime | null {
   if (cell.length > LONGEST) return null;
   const text = spellSerial(
     cell
@@ -92,6 +97,7 @@ export function readWrittenTime(cell: string, now: Instant): WrittenTime | null 
       .replace(/[\s年月日]+/g, ' ')
       .toLowerCase()
       .trim(),
+    date1904 ? EPOCH_1904_MS : EPOCH_1900_MS,
   );
   const time = CLOCK.exec(text);
   const clock = time && readClock(time);

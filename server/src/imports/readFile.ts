@@ -37,12 +37,12 @@ export async function readFile(
   const isWorkbook =
     contentType.includes('spreadsheetml') ||
     String.fromCharCode(...file.subarray(0, 4)) === ZIP_SIGNATURE;
-  const sheets = isWorkbook ? await readWorkbook(file) : [];
+  const { sheets, date1904 } = isWorkbook ? await readWorkbook(file) : { sheets: [] };
   const sheet = options.sheet ?? likeliestSheet(sheets);
   if (sheet > 0 && !sheets[sheet]) throw new Refusal('invalid', 'importNoSuchSheet');
   const rows = isWorkbook ? (sheets[sheet]?.rows ?? []) : readCsv(file);
 
-  const { guests, problems, ...layout } = readGuests(rows, setting, options);
+  const { guests, problems, ...layout } = readGuests(rows, { ...setting, date1904 }, options);
   return {
     ...layout,
     candidates: identify(guests, toId),

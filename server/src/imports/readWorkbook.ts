@@ -5,7 +5,7 @@ import { Refusal } from '@turnlark/rules/refusal';
 import { DAY_MS } from '@turnlark/rules/time';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
-import { respell } from './respell';
+import { DATE_1904, respell } from './respell';
 
 /** Deflate expands at most a thousandfold, so the limit is passed by at most 8 MB. */
 const CHUNK_BYTES = 8_192;
@@ -15,12 +15,18 @@ export interface NamedSheet {
   rows: SheetRow[];
 }
 
+interface Workbook {
+  /** Those that hold anything. */
+  sheets: NamedSheet[];
+  date1904?: boolean;
+}
+
 /**
- * The same archive without compression. The sizes an archive declares can be false, so its bytes
- * are counted as they come out, and the reader is handed only those.
+ * The archive's parts by name. The sizes an archive declares can be false, so its bytes are
+ * counted as they come out, and the reader is handed only those.
  */
-function unpackWithinLimit(file: Uint8Array): Uint8Array {
-  const parts = new Map<string, Uint8Array>();
+function unpackWithinLimit(file: Uint8Array): Map<string, Buffer> {
+  const parts = new Map<string, Buffer>();
   let unpacked = 0;
   const archive = new Unzip((part) => {
     const chunks: Uint8Array[] = [];
@@ -39,7 +45,7 @@ function unpackWithinLimit(file: Uint8Array): Uint8Array {
   archive.register(UnzipInflate);
   for (let start = 0; start < file.length; start += CHUNK_BYTES)
     archive.push(file.subarray(start, start + CHUNK_BYTES), start + CHUNK_BYTES >= file.length);
-  return zipSync(Object.fromEntries(parts), { level: 0 });
+  return parts;
 }
 
 /** A workbook stores a date alone as its midnight, so only a column with other times shows any. */
@@ -58,16 +64,16 @@ function spellCells(data: (CellValue | null)[][]): string[][] {
   );
 }
 
-/** The sheets that hold anything. */
-export async function readWorkbook(file: Uint8Array): Promise<NamedSheet[]> {
+export async function readWorkbook(file: Uint8Array): Promise<Workbook> {
   try {
-    const sheets = await readXlsxFile(unpackWithinLimit(file));
-    return sheets
+    const parts = unpackWithinLimit(file);
+    const sheets = (await readXlsxFile(zipSync(Object.fromEntries(parts), { level: 0 })))
       .map(({ sheet, data }) => ({
         name: sheet,
         rows: spellCells(data).flatMap((cells, index) => toSheetRow(index + 1, cells) ?? []),
       }))
       .filter(({ rows }) => rows.length > 0);
+    return { sheets, date1904: parts.get('xl/workbook.xml')?.includes(DATE_1904) };
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('invalid', 'importBrokenWorkbook');
   }

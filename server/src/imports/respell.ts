@@ -1,3 +1,6 @@
+/** How a respelled workbook says that it counts its days from 1904. */
+export const DATE_1904 = 'date1904="1"';
+
 /** The reader takes an error such as #REF! for an empty cell. */
 function errorsAsText(xml: string): string {
   return xml.replace(/(<(?:\w+:)?c\b[^<>]*\st=)"e"/g, '$1"str"');
@@ -5,7 +8,7 @@ function errorsAsText(xml: string): string {
 
 /** It misses a 1904 calendar declared as "true", which puts every date four years early. */
 function calendarAsDigit(xml: string): string {
-  return xml.replace('date1904="true"', 'date1904="1"');
+  return xml.replace(/date1904\s*=\s*(["'])(?:true|1)\1/, DATE_1904);
 }
 
 /** It ignores custom formats numbered under 100, as SheetJS writes them, and gives no dates. */
