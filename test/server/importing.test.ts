@@ -89,6 +89,22 @@ test('namesakes without a phone are told apart by a time alone', async () => {
   expect(await importFile(business, file)).toMatchObject({ added: 0, onList: 2 });
 });
 
+test('phoneless namesakes who came for one past appointment are both added, once', async () => {
+  const business = await newBusiness(server);
+  const header = 'Name,Appointment,Joined,Status';
+  const johns = ['8:50', '8:55'].map((time) => `John,2027-03-01 9:00,2027-03-01 ${time},Waiting`);
+  expect(await importFile(business, csv(header, ...johns))).toMatchObject({ added: 2, onList: 0 });
+  expect(await importFile(business, csv(header, ...johns))).toMatchObject({ added: 0, onList: 2 });
+
+  for (const { id } of (await business.readLine()).entries) await business.act(id, 'anonymize');
+  server.clock.advanceMinutes(2 * 24 * 60);
+  for (const rows of [johns, johns.toReversed(), johns.slice(1)])
+    expect(await importFile(business, csv(header, ...rows))).toMatchObject({
+      added: 0,
+      importedBefore: rows.length,
+    });
+});
+
 test('a guest added in an earlier step does not keep out a namesake from the same file', async () => {
   const business = await newBusiness(server);
   const between = Array.from({ length: 250 }, (_, index) => `Guest ${index},9:40`);

@@ -12,8 +12,8 @@ export const APPOINTMENT: ColumnTarget[] = ['appointmentAt', 'appointmentTime'];
 export interface RowTimes extends Pick<ImportRow, 'joinedAt' | 'appointmentAt'> {
   /** The time that the file gives for this visit, the same whenever it is read. */
   writtenAt: Instant | null;
-  /** The time of day they joined, which tells namesakes apart where there is no date. */
-  writtenClock: string | null;
+  /** As much as the file says of when they joined, which tells namesakes apart. */
+  writtenJoin: string | null;
 }
 
 function readMoment(
@@ -43,8 +43,8 @@ export function readTimes(
   if (joined && Date.parse(joined.at) < 0) cells.refuse({ code: 'importJoinedLongAgo' }, ...JOINED);
   const writtenAt = booked?.at ?? (joined?.day ? joined.at : null);
   const joinedAt = joined && (joined.at > now ? now : joined.at);
-  const writtenClock = joined?.clock ?? null;
-  const walkIn = { joinedAt, appointmentAt: null, writtenAt, writtenClock };
+  const writtenJoin = joined && [joined.day, joined.clock].filter(Boolean).join(' ');
+  const walkIn = { joinedAt, appointmentAt: null, writtenAt, writtenJoin };
   if (!booked) return walkIn;
 
   if (!booked.day || !booked.clock) cells.refuse({ code: 'importNeedsDayAndTime' }, ...APPOINTMENT);
@@ -53,5 +53,5 @@ export function readTimes(
     if (ended || (joined && cells.value('status'))) return walkIn;
     cells.refuse({ code: 'bookingInPast' }, ...APPOINTMENT);
   }
-  return { joinedAt: null, appointmentAt: booked.at, writtenAt, writtenClock };
+  return { joinedAt: null, appointmentAt: booked.at, writtenAt, writtenJoin };
 }

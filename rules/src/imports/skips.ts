@@ -26,11 +26,22 @@ export interface KnownGuests {
 export function identify(guests: ReadRow[], toId: (identity: string) => string): Candidate[] {
   const people = guests.map(personKey);
   const list = toId([...people].sort().join('\n'));
-  return guests.map(({ writtenAt, writtenClock, ...guest }, index) => ({
+  const rows = guests.map(({ writtenAt, writtenJoin, ...guest }, index) => ({
     guest,
-    id: toId(`${writtenAt ?? `${list} ${writtenClock}`} ${people[index]}`),
+    visit: `${writtenAt ?? `${list} ${writtenJoin}`} ${people[index]}`,
+    writtenJoin,
     place: placeKey(guest),
     dated: writtenAt !== null,
+  }));
+
+  // Phoneless namesakes can share a past appointment. The first to join keeps the id that the
+  // booking alone would have, and the others are told apart by when they joined.
+  const firstPlaces = new Map<string, string>();
+  for (const { visit, place } of rows)
+    if (place <= (firstPlaces.get(visit) ?? place)) firstPlaces.set(visit, place);
+  return rows.map(({ visit, writtenJoin, ...row }) => ({
+    ...row,
+    id: toId(row.place === firstPlaces.get(visit) ? visit : `${visit}\n${writtenJoin}`),
   }));
 }
 
