@@ -1,3 +1,5 @@
+import { monitorEventLoopDelay } from 'node:perf_hooks';
+import { LIMITS } from '@turnlark/rules/limits';
 import { expect, test } from 'vitest';
 import { GATEWAY_TOKEN, newBusiness } from '../support';
 import { answering, gatewayFrom, listenAsGateway } from './gatewaySupport';
@@ -59,6 +61,12 @@ async function connect(
 const form = (fields: Record<string, string>) => ({
   method: 'POST',
   body: new URLSearchParams(fields),
+});
+
+const json = (body: unknown) => ({
+  method: 'POST',
+  headers: { 'Content-Type': 'application/json' },
+  body: JSON.stringify(body),
 });
 
 test('a form gateway delivers and brings a reply, beside the plain callbacks', async () => {
@@ -198,4 +206,41 @@ test('a guest who said STOP gets no test text', async () => {
   expect(
     await business.api.call('sendTestText', { id: business.locationId, input: { phone } }),
   ).toEqual({ status: 'failed', failure: 'optedOut' });
+});
+
+test('the largest batch holds up no other request, and loses no reply', async () => {
+  const { business, call } = await connect({ sms });
+  const ana = await business.addGuest();
+  const picture = { From: '+12025550199', Media: 1 };
+  const count = Math.floor((LIMITS.jsonBytes - 100) / (JSON.stringify(picture).length + 1));
+  const [first, last] = ['First', 'Last'].map((Body) => ({ From: ana.phone, Body }));
+  const batch = json([first, ...Array(count).fill(picture), last]);
+
+  const stalls = monitorEventLoopDelay({ resolution: 1 });
+  stalls.enable();
+  const startedAt = performance.now();
+  expect((await call('/inbound/sms', {}, batch)).status).toBe(200);
+  stalls.disable();
+  // As a share of the whole, which holds on a machine of any speed.
+  expect(stalls.max / 1e6 / (performance.now() - startedAt)).toBeLessThan(0.5);
+  const { messages } = await business.readEntry(ana.id);
+  expect(messages.slice(1)).toMatchObject([{ body: 'First' }, { body: 'Last' }]);
+});
+
+test('a batch whose gateway hangs up is stored whole, and once if it comes again', async () => {
+  const { business, call } = await connect({ sms });
+  const ana = await business.addGuest();
+  const bodies = Array.from({ length: 100 }, (_, index) => `Part ${index}`);
+  const batch = json(bodies.map((Body) => ({ From: ana.phone, Body, Sid: Body })));
+  const stored = async () =>
+    (await business.readEntry(ana.id)).messages.slice(1).map(({ body }) => body);
+
+  const gateway = new AbortController();
+  const calling = call('/inbound/sms', {}, { ...batch, signal: gateway.signal });
+  await expect.poll(stored, { interval: 5 }).not.toEqual([]);
+  gateway.abort();
+  await expect(calling).rejects.toThrow('aborted');
+  await expect.poll(stored).toEqual(bodies);
+  await call('/inbound/sms', {}, batch);
+  expect(await stored()).toEqual(bodies);
 });

@@ -19,8 +19,8 @@ async function storeEvents(
   { inbound, status }: CallbackProfile,
   request: Request,
 ): Promise<void> {
-  const replies = inbound && readReplies(request, inbound);
-  const statuses = status && readStatuses(request, status);
+  const replies = inbound && (await readReplies(request, inbound));
+  const statuses = status && (await readStatuses(request, status));
   // In turn, because a guest's replies count in the order they were sent.
   for (const reply of replies?.items ?? []) await receiveInbound(context, reply);
   const limit = pLimit(STATUSES_AT_ONCE);
@@ -28,7 +28,7 @@ async function storeEvents(
     (statuses?.items ?? []).map((update) => limit(receiveStatus, context, update, channel)),
   );
 
-  const refusal = replies?.refusals[0] ?? statuses?.refusals[0];
+  const refusal = replies?.refusal ?? statuses?.refusal;
   if (!refusal) return;
   // A refused batch would come again and again, for the sake of one picture or sticker.
   if (inbound?.each || status?.each || Array.isArray(request.body))

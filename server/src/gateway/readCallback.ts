@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '@turnlark/rules/refusal';
 import {
   inboundSchema,
@@ -10,6 +11,9 @@ import { isRecord } from '@turnlark/rules/schemas/parts';
 import { meets, statusFor, textAt, valuesAt, type Conditions } from './payload';
 import type { CallbackProfile } from './profile';
 
+/** A few milliseconds of checking. One body can hold a third of a million events. */
+const EVENTS_PER_TURN = 25;
+
 interface Callback {
   query: object;
   body: unknown;
@@ -17,24 +21,26 @@ interface Callback {
 
 interface Reading<Item> {
   items: Item[];
-  /** One for each event that passed the filter and could not be read. */
-  refusals: Refusal[];
+  /** Of the first event that passed the filter and could not be read. */
+  refusal?: Refusal;
 }
 
-function readEvents<Item>(
+async function readEvents<Item>(
   { query, body }: Callback,
   { each = '', when }: { each?: string; when?: Conditions },
   read: (event: object) => Item | undefined,
-): Reading<Item> {
-  const reading: Reading<Item> = { items: [], refusals: [] };
-  for (const found of valuesAt(body ?? {}, each).filter(isRecord)) {
+): Promise<Reading<Item>> {
+  const reading: Reading<Item> = { items: [] };
+  const events = valuesAt(body ?? {}, each).filter(isRecord);
+  for (const [index, found] of events.entries()) {
+    if (index > 0 && index % EVENTS_PER_TURN === 0) await nextTurn();
     const event = { ...query, ...found };
     try {
       const item = meets(event, when) && read(event);
       if (item) reading.items.push(item);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      reading.refusals.push(error);
+      reading.refusal ??= error;
     }
   }
   return reading;
@@ -43,7 +49,7 @@ function readEvents<Item>(
 export function readReplies(
   callback: Callback,
   profile: NonNullable<CallbackProfile['inbound']>,
-): Reading<Inbound> {
+): Promise<Reading<Inbound>> {
   return readEvents(callback, profile, (event) =>
     parseInput(inboundSchema, {
       from: textAt(event, profile.from),
@@ -56,7 +62,7 @@ export function readReplies(
 export function readStatuses(
   callback: Callback,
   profile: NonNullable<CallbackProfile['status']>,
-): Reading<StatusUpdate> {
+): Promise<Reading<StatusUpdate>> {
   return readEvents(callback, profile, (event) => {
     const word = textAt(event, profile.value);
     const status = word && statusFor(word, profile.map);
