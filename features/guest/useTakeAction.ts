@@ -31,7 +31,7 @@ export function useTakeAction(): TakeAction {
       showToast({ tone: 'success', message: t('toast.restored', { name }) });
     } else if (endsVisit(action)) {
       const status = ENDINGS[action];
-      const undo = (): void => void actions.act({ ...entry, status }, 'restore');
+      const undo = (): void => void actions.undo(entry, status);
       showToast({
         tone: action === 'serve' ? 'success' : 'neutral',
         message: t(`toast.${status}`, { name }),

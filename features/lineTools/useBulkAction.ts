@@ -31,7 +31,6 @@ interface Job {
   actions: LineActions;
   entries: Entry[];
   action: BulkAction;
-  isUndo?: boolean;
 }
 
 export interface BulkRunner {
@@ -57,7 +56,7 @@ export function useBulkAction(): BulkRunner {
   const lineActions = useLineActions();
   const [report, setReport] = useState<BulkReport>();
 
-  async function perform({ actions, entries, action, isUndo }: Job): Promise<void> {
+  async function perform({ actions, entries, action }: Job): Promise<void> {
     // As on their own row: nobody is told that it is their turn days before their booking.
     const isEarly = (entry: Entry): boolean => action === 'notify' && isUpcoming(entry);
     const answer = await actions.bulk(
@@ -68,20 +67,27 @@ export function useBulkAction(): BulkRunner {
     const skips = withGuests([...answer.skips, ...early], entries);
     const skipped = new Set(skips.map(({ entry }) => entry));
     const status = ENDS_AS[action];
-    const ended = entries.flatMap((entry) =>
-      status && !skipped.has(entry) ? { ...entry, status } : [],
-    );
-    const undo = (): void =>
-      void perform({ actions, entries: ended, action: 'restore', isUndo: true }).catch(
-        announceFailure,
-      );
+    const ended = entries.filter((entry) => !skipped.has(entry));
+    const undo =
+      status && ((): void => void takeBack(actions, ended, status).catch(announceFailure));
     announce({
-      summary:
-        isUndo && skips.length === 0
-          ? t('bulk.undone', { count: answer.done })
-          : t('bulk.summary', { done: answer.done, skipped: skips.length }),
+      summary: t('bulk.summary', { done: answer.done, skipped: skips.length }),
       skips,
       undo: ended.length > 0 ? undo : undefined,
+    });
+  }
+
+  async function takeBack(
+    actions: LineActions,
+    entries: Entry[],
+    endedAs: EntryStatus,
+  ): Promise<void> {
+    const { done, skipped, skips } = await actions.undoAll(entries, endedAs);
+    announce({
+      summary:
+        skipped === 0 ? t('bulk.undone', { count: done }) : t('bulk.summary', { done, skipped }),
+      skips: withGuests(skips, entries),
+      undo: undefined,
     });
   }
 

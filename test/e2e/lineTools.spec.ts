@@ -32,6 +32,7 @@ test('bulk actions say who was skipped and why, and can be undone', async ({
   await expect(page.getByText('3 done, 0 skipped')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(page.getByText('3 guests are back on the list')).toBeVisible();
+  await expect(row(page, 'Ana')).toContainText('Notified');
 
   await selectAll(page);
   await button(page, 'Cancel').click();

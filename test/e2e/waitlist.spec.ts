@@ -51,6 +51,7 @@ test('Undo and Restore put a guest back in their place', async ({ staffPage: pag
   await button(page, 'Serve Ana').click();
   await button(page, 'Undo').click();
   await expect(row(page, 'Ana').getByLabel('Position 1')).toBeVisible();
+  await expect(row(page, 'Ana')).toContainText('Notified');
 
   await button(page, 'Open Ana').click();
   await button(page, 'Cancel').click();
@@ -59,6 +60,7 @@ test('Undo and Restore put a guest back in their place', async ({ staffPage: pag
   await button(page, 'Restore Ana').click();
   await showTab(page, 'Waiting');
   await expect(row(page, 'Ana').getByLabel('Position 1')).toBeVisible();
+  await expect(row(page, 'Ana')).toContainText('Waiting');
   await expect
     .poll(async () => (await business.readEntry(ana.id)).history.map(({ action }) => action))
     .toEqual(['add', 'notify', 'serve', 'restore', 'cancel', 'restore']);

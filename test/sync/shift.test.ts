@@ -56,6 +56,36 @@ test('online, a bulk action is one call after the earlier edits, and shows when 
   expect([app.calls('actInBulk').length, app.calls('actOnEntry').length]).toEqual([1, 0]);
 });
 
+test.each(['online', 'offline'])(
+  '%s, Undo gives each guest back their own status',
+  async (mode) => {
+    const business = await newBusiness(server);
+    for (const steps of [[], ['notify'], ['notify', 'confirm'], ['start']]) {
+      const { id } = await business.addGuest({ noPhone: true });
+      for (const step of steps) await business.act(id, step);
+    }
+    const app = await openApp(server, business);
+    const before = [...app.line().byId.values()];
+    const statuses = before.map(({ id, status }) => ({ id, status }));
+    app.network.setUp(mode === 'online');
+
+    await app.actions.bulk(before, 'serve');
+    expect(await app.actions.undoAll(before, 'served')).toEqual({ done: 4, skipped: 0, skips: [] });
+    for (const entry of before) {
+      await app.actions.act(entry, 'cancel');
+      await app.actions.undo(entry, 'cancelled');
+    }
+    expect(before.map(({ id }) => app.line().byId.get(id))).toMatchObject(statuses);
+
+    app.network.setUp(true);
+    await app.sent();
+    expect(app.notices).toEqual([]);
+    expect(await Promise.all(before.map(({ id }) => business.readEntry(id)))).toMatchObject(
+      statuses,
+    );
+  },
+);
+
 test('offline, a bulk action queues what is allowed, and neither texts nor ends the day', async () => {
   const { app, stored } = await lineOf('Ana', 'Ben', 'Cy');
   app.network.setUp(false);

@@ -2,7 +2,12 @@ import { textsGuest } from '@turnlark/rules/line/moves';
 import type { Problem } from '@turnlark/rules/refusal';
 import type { ActionRequest } from '@turnlark/rules/schemas/entry';
 import { toInstant } from '@turnlark/rules/time';
-import type { Entry, EntryAction } from '@turnlark/rules/types/entry';
+import {
+  LIVE_STATUSES,
+  type Entry,
+  type EntryAction,
+  type LiveStatus,
+} from '@turnlark/rules/types/entry';
 import type { EditCommand, PendingEdit } from '@/store/editsSlice';
 import { selectIsOnline, selectMemberId } from '@/store/selectors';
 import type { EditQueue } from './editQueue';
@@ -34,11 +39,14 @@ function actionRequest(entry: Entry, action: EntryAction): ActionRequest {
   return { action, expectedStatus: entry.status, expectedNotifiedAt };
 }
 
-export function actionOn(entry: Entry, action: EntryAction): Intent {
-  return {
-    entry,
-    command: { type: 'act', entryId: entry.id, input: actionRequest(entry, action) },
-  };
+export function actionOn(entry: Entry, action: EntryAction, restoreTo?: LiveStatus): Intent {
+  const input = { ...actionRequest(entry, action), restoreTo };
+  return { entry, command: { type: 'act', entryId: entry.id, input } };
+}
+
+/** Where Undo takes a guest, given as they were before their visit was ended. */
+export function undoStatusOf(before: Entry): LiveStatus {
+  return LIVE_STATUSES.find((status) => status === before.status) ?? 'waiting';
 }
 
 export function createEditMaker(

@@ -8,11 +8,11 @@ import {
 } from '@turnlark/rules/schemas/entry';
 import { parseInput } from '@turnlark/rules/schemas/parse';
 import { toInstant } from '@turnlark/rules/time';
-import type { Entry, EntryAction } from '@turnlark/rules/types/entry';
+import type { Entry, EntryAction, EntryStatus } from '@turnlark/rules/types/entry';
 import type { Location } from '@turnlark/rules/types/location';
 import { toApiError } from '@/services/api/ApiError';
 import { createBulkActions, type BulkActions } from './bulkActions';
-import { actionOn, isText, type EditMaker, type Intent } from './editMaker';
+import { actionOn, isText, undoStatusOf, type EditMaker, type Intent } from './editMaker';
 import { createMessageActions, type MessageActions } from './messageActions';
 import type { Sender } from './sender';
 import type { EngineParts } from './types';
@@ -26,6 +26,8 @@ interface GuestActions {
   add(input: NewEntry): Promise<Entry>;
   edit(entry: Entry, changedFields: EntryEdit): Promise<void>;
   act(entry: Entry, action: EntryAction): Promise<boolean>;
+  /** Takes back a Serve, Cancel or No-show. `before` is the guest as they were until then. */
+  undo(before: Entry, endedAs: EntryStatus): Promise<boolean>;
   /** Puts the guest directly behind another, or first. */
   move(entry: Entry, afterId: string | null): Promise<boolean>;
   retryMessage(entry: Entry, messageId: string): Promise<boolean>;
@@ -45,7 +47,7 @@ export function createLineActions(
   location: Location,
 ): LineActions {
   const { services, clock, notices } = parts;
-  const { bulk, endDay } = createBulkActions(parts, maker, sender, location);
+  const { bulk, undoAll, endDay } = createBulkActions(parts, maker, sender, location);
 
   const formAt = location.fieldsTightenedAt ?? toInstant(0);
 
@@ -80,6 +82,8 @@ export function createLineActions(
     add: (input) => add(input).catch(rethrowAsApiError),
     edit: (entry, changedFields) => edit(entry, changedFields).catch(rethrowAsApiError),
     act: (entry, action) => submit(actionOn(entry, action)),
+    undo: (before, status) =>
+      submit(actionOn({ ...before, status }, 'restore', undoStatusOf(before))),
     move: (entry, afterId) =>
       submit({ entry, command: { type: 'move', entryId: entry.id, input: { afterId } } }),
     retryMessage: (entry, messageId) =>
@@ -87,6 +91,7 @@ export function createLineActions(
     retryLastMessage: (entry) =>
       submit({ entry, command: { type: 'retryLastText', entryId: entry.id } }),
     bulk: (entries, action) => bulk(entries, action).catch(rethrowAsApiError),
+    undoAll,
     endDay,
     ...createMessageActions(parts, sender, location.id),
   };

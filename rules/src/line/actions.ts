@@ -2,7 +2,7 @@ import { Refusal } from '../refusal';
 import type { ActionRequest } from '../schemas/entry';
 import { followUpTime } from '../texts/followUp';
 import { queueText } from '../texts/outbox';
-import type { Entry, EntryAction } from '../types/entry';
+import type { Entry, EntryAction, LiveStatus } from '../types/entry';
 import { ANONYMIZED_ENTRY } from './anonymize';
 import { admitIfDue, enterLine } from './bookings';
 import type { Draft } from './Draft';
@@ -12,12 +12,23 @@ import { issueTicket } from './tickets';
 
 const MORE_TIME_MIN = 10;
 
+type ActionOptions = Pick<ActionRequest, 'restoreTo'>;
+
 function notify(draft: Draft, { id }: Entry): void {
   draft.update(id, { status: 'notified', notifiedAt: draft.at });
   queueText(draft, id, 'ready');
 }
 
-function restore(draft: Draft, entry: Entry): void {
+/** Whether an ended entry had got as far as this status. */
+function hadReached(entry: Entry, status: LiveStatus): boolean {
+  if (status === 'serving') return entry.startedAt !== null;
+  // Ending a visit drops a ready text that was still queued, so that guest was never told.
+  if (status === 'notified' && entry.lastMessageStatus === 'skipped') return false;
+  return status === 'waiting' || entry.notifiedAt !== null;
+}
+
+function restore(draft: Draft, entry: Entry, { restoreTo = 'waiting' }: ActionOptions): void {
+  const status = hadReached(entry, restoreTo) ? restoreTo : 'waiting';
   const ended = endedAt(entry);
   if (ended) draft.requireRoom();
   const { restartedAt } = draft.tally.tickets;
@@ -25,14 +36,17 @@ function restore(draft: Draft, entry: Entry): void {
   const ticketLapsed =
     entry.ticket !== null && ended !== null && restartedAt !== null && ended <= restartedAt;
   draft.update(entry.id, {
-    status: 'waiting',
+    status,
     ticket: ticketLapsed ? issueTicket(draft) : entry.ticket,
-    startedAt: null,
     servedAt: null,
     cancelledAt: null,
-    serviceMin: null,
     followUpAt: null,
     waiverPending: entry.waiverPending && draft.location.waiverText !== '',
+  });
+  if (status === 'serving') return;
+  draft.update(entry.id, {
+    startedAt: null,
+    serviceMin: null,
     // A booking that entered the line only by being served goes back to being expected.
     ...(entry.dueAt && !entry.arrivedAt && { joinedAt: null, ticket: null }),
   });
@@ -43,7 +57,7 @@ function anonymize(draft: Draft, entry: Entry): void {
   draft.update(entry.id, ANONYMIZED_ENTRY);
 }
 
-const EFFECTS: Record<EntryAction, (draft: Draft, entry: Entry) => void> = {
+const EFFECTS: Record<EntryAction, (draft: Draft, entry: Entry, options: ActionOptions) => void> = {
   notify,
   notifyAgain: notify,
   gettingClose: (draft, { id }) => {
@@ -78,10 +92,15 @@ const EFFECTS: Record<EntryAction, (draft: Draft, entry: Entry) => void> = {
 };
 
 /** Takes an action that `whyNot` has allowed. */
-export function takeAction(draft: Draft, id: string, action: EntryAction): void {
+export function takeAction(
+  draft: Draft,
+  id: string,
+  action: EntryAction,
+  options: ActionOptions = {},
+): void {
   // Before, in case the booking came due a moment ago; after, in case it was just restored.
   admitIfDue(draft, id);
-  EFFECTS[action](draft, draft.entry(id));
+  EFFECTS[action](draft, draft.entry(id), options);
   if (action !== 'markRead') draft.audit(id, action);
   admitIfDue(draft, id);
 }
@@ -98,5 +117,5 @@ export function act(draft: Draft, id: string, request: ActionRequest): void {
     (expectedStatus && expectedStatus !== entry.status) ||
     (expectedNotifiedAt && Date.parse(expectedNotifiedAt) !== Date.parse(entry.notifiedAt ?? ''));
   if (stale) throw new Refusal('conflict', 'statusChanged', { entryId: id });
-  takeAction(draft, id, action);
+  takeAction(draft, id, action, request);
 }

@@ -21,8 +21,8 @@ export function forEachEntry(entryIds: string[], step: (entryId: string) => void
   return { entryIds: [], done: ids.size - skips.length, skips };
 }
 
-export function bulk(draft: Draft, { action, entryIds }: BulkRequest): Outcome {
-  return forEachEntry(entryIds, (entryId) => act(draft, entryId, { action }));
+export function bulk(draft: Draft, { entryIds, ...request }: BulkRequest): Outcome {
+  return forEachEntry(entryIds, (entryId) => act(draft, entryId, request));
 }
 
 export function endDay(draft: Draft): Outcome {

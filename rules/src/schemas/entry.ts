@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
 import { examplePhone, normalizePhone } from '../phones';
-import { ENTRY_ACTIONS, ENTRY_STATUSES } from '../types/entry';
+import { ENTRY_ACTIONS, ENTRY_STATUSES, LIVE_STATUSES } from '../types/entry';
 import type { Country } from '../types/location';
 import { CHANNELS } from '../types/message';
 import { answers } from './answers';
@@ -94,6 +94,8 @@ export const actionSchema = yup.object({
   expectedStatus: choice(ENTRY_STATUSES),
   /** Lets two devices tap Notify again at once and send one text. */
   expectedNotifiedAt: isoTime(),
+  /** Makes Restore an Undo: the status that the guest had before their visit was ended. */
+  restoreTo: choice(LIVE_STATUSES),
   madeAt: isoTime(),
 });
 

@@ -1,8 +1,7 @@
 import * as yup from 'yup';
 import { LIMITS } from '../limits';
-import { ENTRY_ACTIONS } from '../types/entry';
 import { CHECK_IN_STATES } from '../types/location';
-import { selfJoinSchema } from './entry';
+import { actionSchema, selfJoinSchema } from './entry';
 import {
   choice,
   flag,
@@ -21,8 +20,7 @@ export const moveSchema = yup.object({
   madeAt: isoTime(),
 });
 
-export const bulkSchema = yup.object({
-  action: choice(ENTRY_ACTIONS).required(problem('required')),
+export const bulkSchema = actionSchema.pick(['action', 'restoreTo']).shape({
   entryIds: uuidList(LIMITS.bulkEntries).required(problem('required')),
 });
 

@@ -3,15 +3,10 @@ import type { Channel, Message, MessageStatus } from './message';
 /** An ISO 8601 time in UTC with milliseconds, so that two of them compare as text. */
 export type Instant = string;
 
-export const ENTRY_STATUSES = [
-  'waiting',
-  'notified',
-  'confirmed',
-  'serving',
-  'served',
-  'cancelled',
-  'no_show',
-] as const;
+export const LIVE_STATUSES = ['waiting', 'notified', 'confirmed', 'serving'] as const;
+export type LiveStatus = (typeof LIVE_STATUSES)[number];
+
+export const ENTRY_STATUSES = [...LIVE_STATUSES, 'served', 'cancelled', 'no_show'] as const;
 export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 
 export const ENTRY_ACTIONS = [

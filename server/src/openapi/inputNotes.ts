@@ -39,6 +39,9 @@ const NOTES: Record<string, JsonSchema> = {
   action: { description: `An API key may take any but ${STAFF_ACTIONS.join(', ')}.` },
   expectedStatus: { description: 'The answer is 409 if the entry has another status by now.' },
   expectedNotifiedAt: { description: "The entry's `notifiedAt`, so that two calls send one text." },
+  restoreTo: {
+    description: 'With `restore`, the earlier status to go back to in place of `waiting`.',
+  },
   entryIds: { ...listOf(id()), maxItems: LIMITS.bulkEntries },
   view: { description: '`done` lists those who were served, cancelled or did not show.' },
   cursor: { description: 'The `nextCursor` of the page before.' },
