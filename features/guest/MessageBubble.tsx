@@ -1,3 +1,4 @@
+import { LIMITS } from '@turnlark/rules/limits';
 import { whyNotText } from '@turnlark/rules/line/moves';
 import type { Entry } from '@turnlark/rules/types/entry';
 import type { Message } from '@turnlark/rules/types/message';
@@ -55,7 +56,7 @@ export function MessageBubble({
       )}
       {message.failure && (
         <AppText variant="badge" tone="danger">
-          {t(`failure.${message.failure}`)}
+          {t(`failure.${message.failure}`, LIMITS)}
         </AppText>
       )}
       {failed && !whyNotText(entry) && (

@@ -1,3 +1,4 @@
+import { LIMITS } from '@turnlark/rules/limits';
 import { selfJoin } from '../server/checkInSupport';
 import { uniquePhone } from '../support/phones';
 import { button, callBack, field, messages, row, selectAll, textsTo } from './host';
@@ -115,4 +116,17 @@ test('one message goes to all selected guests who can get texts', async ({
   await expect
     .poll(() => textsTo(server, ben.phone!, 'custom'))
     .toMatchObject([{ body: expect.stringContaining('Sorry Ben, we are running late.') }]);
+});
+
+test('a text past a daily limit names the limit', async ({ staffPage: page, business, server }) => {
+  const ana = await business.act((await business.addGuest()).id, 'notify');
+  await expect.poll(() => business.readEntry(ana.id)).toMatchObject({ lastMessageStatus: 'sent' });
+  await server.context.db.rows(
+    `UPDATE messages SET status = 'failed',
+       failure = CASE kind WHEN 'join' THEN 'dailyLimit' ELSE 'foreignLimit' END WHERE entry_id = $1`,
+    [ana.id],
+  );
+  await button(page, 'Open Ana').click();
+  for (const limit of [LIMITS.textsPerDay, LIMITS.foreignTextsPerDay])
+    await expect(page.getByText(`used all ${limit.toLocaleString('en')} of today`)).toBeVisible();
 });

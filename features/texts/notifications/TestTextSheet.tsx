@@ -1,3 +1,4 @@
+import { LIMITS } from '@turnlark/rules/limits';
 import { testTextSchema } from '@turnlark/rules/schemas/gateway';
 import type { Channel } from '@turnlark/rules/types/message';
 import type { ReactElement } from 'react';
@@ -35,7 +36,7 @@ export function TestTextSheet({ visible, channels, onClose }: Props): ReactEleme
   const submit = submitWith(form, async (input) => {
     const { status, failure } = await api.call('sendTestText', { id: location.id, input });
     if (status === 'failed')
-      form.setError('root', { message: t(`test.failure.${failure ?? 'refused'}`) });
+      form.setError('root', { message: t(`test.failure.${failure ?? 'refused'}`, LIMITS) });
   });
 
   function close(): void {
