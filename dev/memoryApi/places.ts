@@ -1,6 +1,6 @@
 import { reviseFields, tightens } from '@turnlark/rules/fields';
 import { checkLocation, LOCATION_DEFAULTS } from '@turnlark/rules/locations';
-import { PRESETS } from '@turnlark/rules/presets';
+import { presetFor } from '@turnlark/rules/presets';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { RouteInput } from '@turnlark/rules/routes/table';
 import { replacingAllTemplates } from '@turnlark/rules/texts/templates';
@@ -78,7 +78,7 @@ export function addPlace(
     store.places.get(id) ??
     emptyPlace(store, { ...LOCATION_DEFAULTS, id, accountId, name, tz, country });
   if (place.location.accountId !== accountId) throw new Refusal('conflict', 'locationIdTaken');
-  const filled = preset && PRESETS[preset];
+  const filled = preset && presetFor(preset, chosen);
   const templates = replacingAllTemplates({ ...filled?.templates, ...chosen.templates });
   saveSettings(store, place, { ...filled, ...chosen, templates });
   store.places.set(id, place);

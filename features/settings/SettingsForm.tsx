@@ -31,7 +31,7 @@ interface Props<Draft extends FieldValues, Schema extends AnyObjectSchema> {
   draftOf: (location: LocationView) => Draft;
   /** With `toEdit`, for a draft that is shaped differently from what the API takes. */
   schema?: Schema;
-  toEdit?: (clean: InferType<Schema>) => SettingsEdit;
+  toEdit?: (clean: InferType<Schema>, location: LocationView) => SettingsEdit;
   /** Where a save leads. Back, unless given. */
   onSaved?: () => void;
   children: (form: SchemaForm<Draft, InferType<Schema>>, location: LocationView) => ReactNode;
@@ -72,7 +72,8 @@ function TopicForm<Draft extends FieldValues, Schema extends AnyObjectSchema>({
   const { isSubmitting } = useFormState({ control });
 
   const submit = submitWith(form, async (clean) => {
-    const input = changedSettings(toEdit(rules.cast(opened, { assert: false })), toEdit(clean));
+    const before = toEdit(rules.cast(opened, { assert: false }), location);
+    const input = changedSettings(before, toEdit(clean, location));
     storeLocation(await api.call('updateLocation', { id: location.id, input }));
     showToast({ tone: 'success', message: t('saved') });
     onSaved();

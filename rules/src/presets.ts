@@ -83,3 +83,8 @@ export const PRESETS: Record<PresetKind, Preset> = {
   },
   other: PLAIN,
 };
+
+/** A preset's ready text is for a guest who waits nearby, so a long-term list keeps its default. */
+export function presetFor(kind: PresetKind, { longTerm }: { longTerm?: boolean }): Preset {
+  return longTerm ? { ...PRESETS[kind], templates: {} } : PRESETS[kind];
+}

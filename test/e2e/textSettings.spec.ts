@@ -130,3 +130,20 @@ test('an owner sends a test text, and switches on WhatsApp and quiet hours', asy
   await card(page, 'Integrations').click();
   await expect(page).toHaveURL(/settings\/integrations$/);
 });
+
+test('a list that is made long-term resets to its own ready text', async ({
+  staffPage: page,
+  business,
+}) => {
+  await business.api.call('updateLocation', {
+    id: business.locationId,
+    input: { longTerm: true, templates: { ready: DEFAULT_TEMPLATES.ready } },
+  });
+  await page.reload();
+  await openTopic(page, 'Message templates');
+  await page.getByRole('button').filter({ hasText: '10 more minutes' }).click();
+  await button(page, 'Reset to default').click();
+  await expect(field(page, 'Message')).toHaveValue(/we have a place for you/);
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await stored(business)).templates).toEqual({});
+});

@@ -1,6 +1,10 @@
 import { PRESETS } from '@turnlark/rules/presets';
 import { countSegments } from '@turnlark/rules/texts/segments';
-import { DEFAULT_TEMPLATES, unknownPlaceholder } from '@turnlark/rules/texts/templates';
+import {
+  DEFAULT_TEMPLATES,
+  defaultTemplate,
+  unknownPlaceholder,
+} from '@turnlark/rules/texts/templates';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -20,7 +24,11 @@ test.each([
 });
 
 test('the ready-made texts are GSM-7, have known placeholders and never advertise CANCEL', () => {
-  const sets = [DEFAULT_TEMPLATES, ...Object.values(PRESETS).map(({ templates }) => templates)];
+  const sets = [
+    DEFAULT_TEMPLATES,
+    { ready: defaultTemplate('ready', { longTerm: true }) },
+    ...Object.values(PRESETS).map(({ templates }) => templates),
+  ];
   for (const template of sets.flatMap((set) => Object.values(set))) {
     expect(countSegments(template).unusual).toEqual([]);
     expect(unknownPlaceholder(template)).toBeUndefined();

@@ -230,3 +230,17 @@ test('a newer text that failed does not stand in the way of Retry', async () => 
   const thread = await settledThread(business, ana);
   expect(thread.map(({ status }) => status)).toEqual(['failed', 'sent', 'failed']);
 });
+
+test.each([undefined, 'healthcare'])(
+  'a long-term list (preset %s) offers a place, and no extra minutes',
+  async (preset) => {
+    const list = await newBusiness(server, { longTerm: true, preset });
+    const [, ready] = await settledThread(
+      list,
+      await list.act((await list.addGuest()).id, 'notify'),
+    );
+    expect(ready!.body).toBe(
+      'Main Street: Hi Ana, we have a place for you! Reply Y if you still want it or C to leave the list.',
+    );
+  },
+);

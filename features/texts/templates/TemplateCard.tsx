@@ -1,3 +1,4 @@
+import { wordingOf } from '@turnlark/rules/texts/templates';
 import type { TemplateKind } from '@turnlark/rules/types/message';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -14,7 +15,6 @@ import type { Glyph } from '@/components/ui/Icon';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { themedStyles } from '@/theme/themedStyles';
-import { wordingOf } from './templateDraft';
 import { isAutomatic, isOn, triggerOf } from './triggers';
 import { useDuration } from './useDuration';
 import { useSampleText } from './useSampleText';

@@ -1,4 +1,4 @@
-import { DEFAULT_TEMPLATES } from '@turnlark/rules/texts/templates';
+import { defaultTemplate } from '@turnlark/rules/texts/templates';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { useCursorBinding } from '@/components/form/useCursorBinding';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
+import { useCurrentLocation } from '@/features/session/useCurrentLocation';
 import { insertPlaceholder } from './insertPlaceholder';
 import { PlaceholderChips } from './PlaceholderChips';
 import { plainPunctuation } from './plainPunctuation';
@@ -18,7 +19,8 @@ export function WordingCard({ control, kind }: TemplateProps): ReactElement {
   const [input, edit] = useCursorBinding({ control, name: 'body' });
   const body = useWatch({ control, name: 'body' });
   const [beforeReset, setBeforeReset] = useState('');
-  const isDefault = body === DEFAULT_TEMPLATES[kind];
+  const defaultBody = defaultTemplate(kind, useCurrentLocation());
+  const isDefault = body === defaultBody;
   const plain = plainPunctuation(body);
 
   function rewrite(text: string): void {
@@ -26,7 +28,7 @@ export function WordingCard({ control, kind }: TemplateProps): ReactElement {
   }
 
   function toggleReset(): void {
-    rewrite(isDefault ? beforeReset : DEFAULT_TEMPLATES[kind]);
+    rewrite(isDefault ? beforeReset : defaultBody);
     setBeforeReset(isDefault ? '' : body);
   }
 

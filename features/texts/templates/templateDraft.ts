@@ -1,7 +1,7 @@
 import { locationEditSchema } from '@turnlark/rules/schemas/location';
 import { problem } from '@turnlark/rules/schemas/parts';
 import { messageSchema } from '@turnlark/rules/schemas/texts';
-import { DEFAULT_TEMPLATES } from '@turnlark/rules/texts/templates';
+import { defaultTemplate, wordingOf } from '@turnlark/rules/texts/templates';
 import type { Location } from '@turnlark/rules/types/location';
 import type { TemplateKind } from '@turnlark/rules/types/message';
 import { boolean, mixed, reach, type InferType, type NumberSchema } from 'yup';
@@ -25,10 +25,6 @@ export interface TemplateProps<Kind = TemplateKind> extends TopicProps<
   kind: Kind;
 }
 
-export function wordingOf(kind: TemplateKind, { templates }: Location): string {
-  return templates[kind] ?? DEFAULT_TEMPLATES[kind];
-}
-
 export function templateDraftOf(kind: TemplateKind, location: Location): TemplateDraft {
   return {
     kind,
@@ -49,9 +45,12 @@ export const templateDraftSchema = messageSchema.shape({
   }),
 });
 
-export function toTemplateEdit({ kind, ...clean }: CleanTemplate): SettingsEdit {
+export function toTemplateEdit(
+  { kind, ...clean }: CleanTemplate,
+  location: Location,
+): SettingsEdit {
   // The default is never stored, so that the location gets later improvements to it.
-  const templates = { [kind]: clean.body === DEFAULT_TEMPLATES[kind] ? null : clean.body };
+  const templates = { [kind]: clean.body === defaultTemplate(kind, location) ? null : clean.body };
   if (!isAutomatic(kind)) return { templates };
   const { setting, off } = TRIGGERS[kind];
   return { templates, [setting]: clean.isOn ? clean.trigger : off };

@@ -4,7 +4,7 @@ import { isForeignPhone } from '../phones';
 import { minutesBetween } from '../time';
 import type { Entry } from '../types/entry';
 import type { Message, MessageKind, TemplateKind } from '../types/message';
-import { DEFAULT_TEMPLATES } from './templates';
+import { wordingOf } from './templates';
 
 const LINK_AGAIN_AFTER_MIN = 2;
 const LINK_TEXT = '{business}: Hi {name}, see or give up your place here: {link}';
@@ -72,7 +72,7 @@ export function queueTemplate(
 }
 
 export function queueText(draft: Draft, entryId: string, kind: TemplateKind): void {
-  queueTemplate(draft, entryId, kind, draft.location.templates[kind] ?? DEFAULT_TEMPLATES[kind]);
+  queueTemplate(draft, entryId, kind, wordingOf(kind, draft.location));
 }
 
 /** Whether the texts that nobody asked for go to this guest: getting close, reminder, follow-up. */

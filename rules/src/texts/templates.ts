@@ -47,6 +47,21 @@ export const DEFAULT_TEMPLATES: Record<TemplateKind, string> = {
   reminder: '{business}: Hi {name}, see you on {time}. Details: {link} Reply C if you cannot come.',
 };
 
+/** After a wait of weeks, a turn is an offer to take or leave, and ten minutes mean nothing. */
+const LONG_TERM_READY =
+  '{business}: Hi {name}, we have a place for you! Reply Y if you still want it or C to leave the list.';
+
+export function defaultTemplate(
+  kind: TemplateKind,
+  { longTerm }: Pick<Location, 'longTerm'>,
+): string {
+  return longTerm && kind === 'ready' ? LONG_TERM_READY : DEFAULT_TEMPLATES[kind];
+}
+
+export function wordingOf(kind: TemplateKind, location: Location): string {
+  return location.templates[kind] ?? defaultTemplate(kind, location);
+}
+
 /** An edit after which only these texts differ from the defaults. */
 export function replacingAllTemplates(templates: TemplateEdit): TemplateEdit {
   return Object.fromEntries(TEMPLATE_KINDS.map((kind) => [kind, templates[kind] ?? null]));

@@ -1,6 +1,6 @@
 import { reviseFields, tightens } from '@turnlark/rules/fields';
 import { checkLocation, LOCATION_DEFAULTS } from '@turnlark/rules/locations';
-import { PRESETS } from '@turnlark/rules/presets';
+import { presetFor } from '@turnlark/rules/presets';
 import { Refusal } from '@turnlark/rules/refusal';
 import type { RouteInput } from '@turnlark/rules/routes/table';
 import { replacingAllTemplates } from '@turnlark/rules/texts/templates';
@@ -120,7 +120,7 @@ export async function addLocation(
   });
   const owned = await db.Location.count({ where: { id, accountId }, transaction });
   if (!owned) throw new Refusal('conflict', 'locationIdTaken');
-  const filled = preset && PRESETS[preset];
+  const filled = preset && presetFor(preset, chosen);
   const templates = replacingAllTemplates({ ...filled?.templates, ...chosen.templates });
   return editLocation(db, transaction, id, { ...filled, ...chosen, templates }, null);
 }
