@@ -18,8 +18,10 @@ async function earlierDatabase() {
   }
   const { rows } = await sql.query(
     `WITH account AS (INSERT INTO accounts (id, name) VALUES (gen_random_uuid(), 'Juniper') RETURNING id)
-     INSERT INTO locations (id, account_id, name, tz, country, public_slug, display_token)
-     SELECT gen_random_uuid(), id, 'Juniper', 'UTC', 'US', 'slug', 'token' FROM account RETURNING id`,
+     INSERT INTO locations (id, account_id, name, tz, country, public_slug, display_token, geofence_m,
+       default_service_min, joins_per_address, long_term, whatsapp_enabled, one_place_per_phone)
+     SELECT gen_random_uuid(), id, 'Juniper', 'UTC', 'US', 'slug', 'token', 0, 5, 300, false, false, false
+     FROM account RETURNING id`,
   );
   await seedHistory(sql, rows[0].id, { count: 3_000 });
   return { databaseUrl, sql };

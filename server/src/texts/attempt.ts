@@ -1,5 +1,5 @@
 import type { DeliveryReport } from '@turnlark/rules/line/commands';
-import { isPointless, isReplaceable } from '@turnlark/rules/texts/pointless';
+import { isPointless } from '@turnlark/rules/texts/pointless';
 import type { MessageFailure } from '@turnlark/rules/types/message';
 import type { ServerContext } from '../context';
 import { traitsOf } from '../gateway/channels';
@@ -8,7 +8,6 @@ import type { SendDetails, SendResult } from '../parts';
 import type { Settings } from '../settings';
 import { BACKOFF_MS } from './deadlines';
 import type { ClaimedText, Postponement } from './queue';
-import { findReplacement } from './replaced';
 import { sleepUntil } from './slots';
 import { readVariables } from './variables';
 
@@ -36,18 +35,10 @@ function outcomeOf(
   return pauseMs === undefined ? failed(id, 'unreachable') : { id, claimedAt, pauseMs };
 }
 
-function holdsLink(settings: Settings, body: string): boolean {
-  return body.includes(guestPageUrl(settings, 'waitingRoom', ''));
-}
-
 /** Correcting a guest's number replaces their link, which an earlier text may still hold. */
 function holdsDeadLink(settings: Settings, { body, guestToken }: ClaimedText): boolean {
-  return holdsLink(settings, body) && (guestToken === null || !body.includes(guestToken));
-}
-
-function mayBeReplaced(settings: Settings, { kind, body }: ClaimedText): boolean {
-  // Only a new number replaces a join text, and a live link rules that out without a lookup.
-  return isReplaceable(kind) && !(kind === 'join' && holdsLink(settings, body));
+  const holdsLink = body.includes(guestPageUrl(settings, 'waitingRoom', ''));
+  return holdsLink && (guestToken === null || !body.includes(guestToken));
 }
 
 /** The outcome of a text that must not, or cannot, go to a gateway. */
@@ -83,12 +74,10 @@ export async function attemptSend(context: ServerContext, text: ClaimedText): Pr
 
   const details: SendDetails = { ref: id, kind };
   try {
-    if (mayBeReplaced(context.settings, text) && (await findReplacement(context.db, { id })))
-      return { messageId: id, status: 'skipped' };
     if (traitsOf(context.parts, channel)?.needsVariables?.(kind))
       details.variables = await readVariables(context, text);
   } catch (error) {
-    context.log.error({ err: error, messageId: id }, 'Could not prepare a text');
+    context.log.error({ err: error, messageId: id }, 'Could not read the variables of a text');
     return outcomeOf(text, { providerId: null, status: 'unreachable' });
   }
 
