@@ -77,7 +77,7 @@ test.each(['', '?via=qr'])(
     const { addGuest, location, readEntry, waiverOf } = await newBoathouse();
     const ana = await addGuest();
     const form = { name: ana.name, phone: ana.phone!, 'signature.typedName': 'A stranger' };
-    expect(textOf(await postForm(location.joinUrl + via, form))).toContain('already in line');
+    expect(textOf(await postForm(location.joinUrl + via, form))).toContain('wasn’t saved');
     expect(await waiverOf(ana)).toBeNull();
     const { waiverPending, messages } = await readEntry(ana.id);
     expect(waiverPending).toBe(true);

@@ -63,7 +63,8 @@ async function tryJoin(
 
   const command = { type: 'selfJoin', input, source: query.via === 'qr' ? 'qr' : 'link' } as const;
   const guestUrl = await joinLine(line, location.id, command, sent.key);
-  if (!guestUrl) return sendNotice(response, 'repeated', location.name);
+  const repeated = location.waiverText ? 'repeatedWithWaiver' : 'repeated';
+  if (!guestUrl) return sendNotice(response, repeated, location.name);
   rememberVisit(response, location, guestUrl);
   response.redirect(303, guestUrl);
 }
