@@ -1,5 +1,5 @@
 import type { DeliveryReport } from '@turnlark/rules/line/commands';
-import { isPointless } from '@turnlark/rules/texts/pointless';
+import { isPointless, isReplaceable } from '@turnlark/rules/texts/pointless';
 import type { MessageFailure } from '@turnlark/rules/types/message';
 import type { ServerContext } from '../context';
 import { traitsOf } from '../gateway/channels';
@@ -50,6 +50,7 @@ export function withhold(
   if (
     phone === null ||
     isPointless(kind, { status: text.entryStatus }) ||
+    (text.hasNewer && isReplaceable(kind)) ||
     holdsDeadLink(settings, text)
   )
     return { messageId: id, status: 'skipped' };

@@ -20,6 +20,8 @@ export interface ClaimedText extends Pick<
   entryStatus: EntryStatus;
   guestToken: string | null;
   optedOut: boolean;
+  /** A later text of its kind to the same guest has gone out, or is about to. */
+  hasNewer: boolean;
   lane: string;
   /** A ready text, or one that a ready text is waiting behind. */
   urgent: boolean;
@@ -81,7 +83,10 @@ const CLAIM_SQL = `
     WHERE id = ANY(ARRAY(SELECT id FROM locked WHERE free)) RETURNING *
   )
   SELECT id, location_id AS "locationId", entry_id AS "entryId", kind, channel, body, attempts, lane, urgent,
-    claimed_at::text AS "claimedAt", guest.*
+    claimed_at::text AS "claimedAt", guest.*, EXISTS (
+      SELECT FROM messages newer WHERE entry_id = claimed.entry_id AND seq > claimed.seq
+        AND kind = claimed.kind AND status NOT IN ('failed', 'skipped')
+    ) AS "hasNewer"
   FROM claimed JOIN locked USING (id),
     LATERAL (SELECT phone, status AS "entryStatus", guest_token AS "guestToken", opted_out AS "optedOut"
       FROM entries WHERE id = entry_id LIMIT 1) guest
