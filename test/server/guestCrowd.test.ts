@@ -1,9 +1,9 @@
 import { compareRank } from '@turnlark/rules/line/order';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { inSlices } from '../../server/guest/live/inSlices';
 import { movesOf } from '../../server/guest/live/steps';
 import { readRooms } from '../../server/guest/room/queries';
+import { inSlices } from '../../server/src/inSlices';
 import { newBusiness } from '../support';
 import { serverForFile } from '../support/serverForFile';
 import { openPage, openRoom, tokenOf } from './guestSupport';
@@ -111,7 +111,7 @@ test('other work runs while a crowd is told, and nobody is left out', async () =
   const crowd = Array.from({ length: 1_001 }, (_, index) => index);
   const told: number[] = [];
   const toldMeanwhile = new Promise<number>((resolve) => setImmediate(() => resolve(told.length)));
-  await inSlices(crowd, (slice) => told.push(...slice));
+  for await (const slice of inSlices(crowd, 100)) told.push(...slice);
   expect(told).toEqual(crowd);
   expect(await toldMeanwhile).toBeLessThan(crowd.length);
 });

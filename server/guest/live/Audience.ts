@@ -2,11 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Entry } from '@turnlark/rules/types/entry';
 import type { Pace } from '@turnlark/rules/types/line';
 import type { DefaultEventsMap, Namespace, Socket } from 'socket.io';
+import { inSlices } from '../../src/inSlices';
 import { ownEntry, type OwnEntry, type RoomState, type Venue } from '../room/state';
 import { Groups } from './Groups';
-import { inSlices } from './inSlices';
 import type { GuestEvents } from './protocol';
 import { movesOf, type Placed, type Step } from './steps';
+
+const PAGES_A_SLICE = 32;
 
 type Identity = { token: string; entryId: string; locationId: string };
 
@@ -65,23 +67,21 @@ export class Audience {
     for (const socket of this.inStep.keys()) this.markStale(socket);
   }
 
-  sendSnapshots(sockets: GuestSocket[], byToken?: Map<string, RoomState>): Promise<void> {
-    return inSlices(sockets, (slice) => {
+  async sendSnapshots(sockets: GuestSocket[], byToken?: Map<string, RoomState>): Promise<void> {
+    for await (const slice of inSlices(sockets, PAGES_A_SLICE))
       for (const socket of slice) this.sendSnapshot(socket, byToken?.get(socket.data.token));
-    });
   }
 
-  sendOwnChanges(changes: { entry: Entry; revision: number }[]): Promise<void> {
-    return inSlices(changes, (slice) => {
+  async sendOwnChanges(changes: { entry: Entry; revision: number }[]): Promise<void> {
+    for await (const slice of inSlices(changes, PAGES_A_SLICE))
       for (const { entry, revision } of slice) this.sendOwnChange(entry, revision);
-    });
   }
 
-  sendMoves({ revision, steps, pace, paceChanged }: LineNews): Promise<void> {
+  async sendMoves({ revision, steps, pace, paceChanged }: LineNews): Promise<void> {
     const unaware = [...this.inStep].filter(([, shown]) => shown.revision < revision);
     const places = unaware.map(([, shown]) => shown.place).filter((place) => place !== null);
     const moves = movesOf(places, steps);
-    return inSlices(unaware, (slice) => {
+    for await (const slice of inSlices(unaware, PAGES_A_SLICE)) {
       // Pages that move alike share a message, which is then encoded once.
       const idsByMove = new Map<number, string[]>();
       for (const [socket, { place }] of slice) {
@@ -92,7 +92,7 @@ export class Audience {
       }
       for (const [by, ids] of idsByMove)
         this.namespace.local.to(ids).emit('entry.reordered', { revision, by, pace });
-    });
+    }
   }
 
   sendVenue(venue: Venue): void {

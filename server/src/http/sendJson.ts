@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Response } from 'express';
+import { inSlices } from '../inSlices';
 import { sendStream } from './sendStream';
 
 /** This many entries take about a millisecond to write. */
@@ -17,9 +17,10 @@ function isLongListing(answer: unknown): answer is Listing {
 
 async function* jsonParts({ entries, ...rest }: Listing): AsyncGenerator<string> {
   yield JSON.stringify({ ...rest, entries: [] }).slice(0, -']}'.length);
-  for (let start = 0; start < entries.length; start += PART) {
-    yield (start > 0 ? ',' : '') + JSON.stringify(entries.slice(start, start + PART)).slice(1, -1);
-    await nextTurn();
+  let separator = '';
+  for await (const part of inSlices(entries, PART)) {
+    yield separator + JSON.stringify(part).slice(1, -1);
+    separator = ',';
   }
   yield ']}';
 }

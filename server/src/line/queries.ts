@@ -14,10 +14,12 @@ import type { LineView } from '@turnlark/rules/types/line';
 import type { Message } from '@turnlark/rules/types/message';
 import type { ServerContext } from '../context';
 import { jsonRows } from '../db/jsonRows';
+import { inSlices } from '../inSlices';
 import { POSITION_SQL } from './positions';
 import { presentEntry } from './present';
 import { readSnapshot } from './snapshot';
 
+const PRESENTED_A_SLICE = 500;
 const HISTORY_PAGE = 50;
 /** A page of search results holds the matches among this many entries. */
 const SEARCHED_PAGE = 2_000;
@@ -25,11 +27,15 @@ const SEARCHED_PAGE = 2_000;
 export async function readLine(context: ServerContext, locationId: string): Promise<LineView> {
   const snapshot = await context.liveLines.read(locationId);
   const { ranked, serving, upcoming } = arrangeLine(snapshot.entries);
+  const entries: EntryView[] = [];
+  for await (const slice of inSlices(ranked, PRESENTED_A_SLICE))
+    for (const entry of slice)
+      entries.push(presentEntry(context.settings, entry, entries.length + 1));
   const unranked = (entry: Entry): EntryView => presentEntry(context.settings, entry, null);
   return {
     ...snapshot,
     now: toInstant(context.parts.clock()),
-    entries: ranked.map((entry, index) => presentEntry(context.settings, entry, index + 1)),
+    entries,
     serving: serving.map(unranked),
     upcoming: upcoming.map(unranked),
     nextCursor: null,
