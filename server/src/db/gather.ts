@@ -1,27 +1,17 @@
-import { performance } from 'node:perf_hooks';
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
-const LINGER_MS = 12;
-/** The share of its time that the event loop spends working. */
-const BUSY_FROM = 0.6;
-const SAMPLE_MS = 100;
-
-let sample = performance.eventLoopUtilization();
-let utilization = 0;
-
-function isBusy(): boolean {
-  const since = performance.eventLoopUtilization(sample);
-  if (since.idle + since.active >= SAMPLE_MS) {
-    sample = performance.eventLoopUtilization();
-    utilization = since.utilization;
-  }
-  return utilization >= BUSY_FROM;
-}
+const LONGEST_WAIT_MS = 20;
+/** A turn of the event loop that is over this soon found nothing to do. */
+const IDLE_TURN_MS = 0.1;
 
 /**
- * Waits for other guests who need the same statement. An idle server does not wait. On a busy one
- * they would queue anyway, and staff are answered meanwhile.
+ * Waits for other guests who need the same statement, until the server has nothing else to do. So
+ * the busier it is, the more of them share one.
  */
-export function gatherCrowd(): Promise<void> {
-  return isBusy() ? sleep(LINGER_MS) : nextTurn();
+export async function gatherCrowd(): Promise<void> {
+  const deadline = performance.now() + LONGEST_WAIT_MS;
+  for (let start = performance.now(); start < deadline; start = performance.now()) {
+    await nextTurn();
+    if (performance.now() - start < IDLE_TURN_MS) return;
+  }
 }
