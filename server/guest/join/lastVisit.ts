@@ -20,9 +20,9 @@ function scopeOf({ publicSlug }: LocationRow): CookieOptions {
 
 export function rememberVisit(response: Response, location: LocationRow, guestUrl: string): void {
   response.cookie(COOKIE, guestUrl.split('/').at(-1), {
-    ...scopeOf(location),
     secure: guestUrl.startsWith('https:'),
     maxAge: REMEMBER_MS,
+    ...scopeOf(location),
   });
 }
 
