@@ -18,17 +18,20 @@ const goesWithSurname = oneOf(`mr mrs ms miss mx mister madam dr dra doctor prof
 const isParticle = oneOf('da das de del della den der di do dos du el la le mac mc st ter van von');
 const isSuffix = oneOf('jr sr ii iii iv md phd dds dvm esq');
 /** Of the commonest surnames, those that are seldom first names. */
-const isCommonSurname = oneOf(`smith johnson williams brown jones miller davis wilson anderson moore
+const isCommonSurname = oneOf(`smith johnson williams brown jones miller davis moore
   white harris thompson robinson young wright hill green adams baker hall campbell roberts phillips
   evans turner edwards collins murphy cook rogers peterson davies hughes wood
-  garcia torres flores rivera diaz cruz reyes morales ortiz ramos ruiz mendoza castillo moreno romero
+  garcia torres flores rivera diaz reyes morales ortiz ramos ruiz mendoza castillo moreno romero
   herrera medina aguilar vargas castro guzman munoz silva santos souza sousa oliveira pereira ferreira
   muller schmidt schneider fischer weber dubois dupont rossi russo nagy kovacs toth szabo horvath
   nguyen tran pham huynh phan vo bui ngo wang zhang liu chen yang huang zhao wu zhou xu zhu wong chan
   chang park choi kang sato suzuki takahashi tanaka watanabe yamamoto nakamura kobayashi
   patel singh kaur sharma gupta shah khan cohen`);
-const SURNAME_PREFIX = /^(?:[OoDd]['’]|[Mm][Cc]|Mac\p{Lu}|[AaEe][Ll]-)\p{L}/u;
-const SURNAME_ENDING = /\p{L}{3}(?:ez|ova?|sk[aiy]|enko|escu|poulos|[ое]ва?|ский|ская|енко)$/iu;
+const SURNAME_SHAPE =
+  /^(?:o['’]|al-)\p{L}|\p{L}{3}(?:sk[iy]|enko|escu|poulos|[ое]ва?|ский|ская|енко)$/iu;
+/** These fit first names too (Wilson, McKenzie, Parvez), so they count only in a lone word. */
+const isSharedName = oneOf('wilson anderson cruz');
+const SHARED_SHAPE = /^(?:mc|d['’]|el-)\p{L}|\p{L}{3}(?:ez|ova?|ska)$/iu;
 
 const DECORATION = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Variation_Selector}|\p{Cf}/gu;
 /** Digits and signs mean a phone, an email or a note. */
@@ -51,10 +54,11 @@ function hasTellingCapitals([first = '', ...rest]: string[]): boolean {
     : /^\P{Ll}+\p{Lu}$/u.test(first) && /\p{Ll}/u.test(rest.join(''));
 }
 
-function looksLikeSurname(word: string): boolean {
+function looksLikeSurname(word: string, isAlone: boolean): boolean {
+  if (isCommonSurname(word) || SURNAME_SHAPE.test(word)) return true;
   return (
-    SURNAME_PREFIX.test(word) ||
-    word.split('-').some((half) => isCommonSurname(half) || SURNAME_ENDING.test(half))
+    isAlone &&
+    (isSharedName(word) || SHARED_SHAPE.test(word) || word.split('-').some(isCommonSurname))
   );
 }
 
@@ -72,7 +76,8 @@ function shorten(typed: string): string | null {
   // A comma puts the surname first: "García, Lucía".
   const [given = [], beforeComma] = parts.reverse();
   const [first, ...rest] = given;
-  if (!first || isParticle(first) || looksLikeSurname(first) || hasTellingCapitals(given))
+  const isAlone = parts.flat().length === 1;
+  if (!first || isParticle(first) || looksLikeSurname(first, isAlone) || hasTellingCapitals(given))
     return null;
 
   const surname = beforeComma ? beforeComma.find((word) => !isParticle(word)) : rest.at(-1);

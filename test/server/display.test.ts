@@ -40,7 +40,7 @@ function loseNotices() {
 
 test('a name that can be told to start with its surname is shown as a ticket', async () => {
   const { location, addGuest } = await newBusiness(server);
-  for (const name of ['Smith', 'Nguyễn Văn An', 'McQuill Sean', 'Quill,', 'Quill Jr.', 'Ana'])
+  for (const name of ['Smith', 'Nguyễn Văn An', 'O’Quill Sean', 'Quill,', 'Quill Jr.', 'Ana'])
     await addGuest({ name });
   const { html } = await openPage(location.displayUrl);
   expect(html).not.toMatch(/Smith|Nguy|Quill/);
