@@ -55,12 +55,17 @@ test('Restore goes to waiting, and so does an undo to a status that was never re
   expect(await act(id, 'restore')).toMatchObject({ status: 'waiting', startedAt: null });
 });
 
-test('a guest whose ready text was dropped meanwhile waits to be notified again', async () => {
-  const business = await newBusiness(server);
-  const release = gateway.hold();
-  const ana = await business.addGuest();
-  for (const action of ['notify', 'cancel']) await business.act(ana.id, action);
-  release();
-  await settledThread(business, ana);
-  expect((await business.act(ana.id, 'restore', { restoreTo: 'notified' })).status).toBe('waiting');
-});
+test.each(['notified', 'confirmed'])(
+  'a guest whose ready text was dropped meanwhile comes back waiting, not %s',
+  async (restoreTo) => {
+    const business = await newBusiness(server);
+    const release = gateway.hold();
+    const ana = await business.addGuest();
+    await business.act(ana.id, 'notify');
+    await business.api.call('sendMessage', { id: ana.id, input: { body: 'By the door' } });
+    await business.act(ana.id, 'cancel');
+    release();
+    await settledThread(business, ana);
+    expect((await business.act(ana.id, 'restore', { restoreTo })).status).toBe('waiting');
+  },
+);

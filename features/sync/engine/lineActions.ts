@@ -91,7 +91,7 @@ export function createLineActions(
     retryLastMessage: (entry) =>
       submit({ entry, command: { type: 'retryLastText', entryId: entry.id } }),
     bulk: (entries, action) => bulk(entries, action).catch(rethrowAsApiError),
-    undoAll,
+    undoAll: (before, endedAs) => undoAll(before, endedAs).catch(rethrowAsApiError),
     endDay,
     ...createMessageActions(parts, sender, location.id),
   };

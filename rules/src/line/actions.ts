@@ -22,8 +22,6 @@ function notify(draft: Draft, { id }: Entry): void {
 /** Whether an ended entry had got as far as this status. */
 function hadReached(entry: Entry, status: LiveStatus): boolean {
   if (status === 'serving') return entry.startedAt !== null;
-  // Ending a visit drops a ready text that was still queued, so that guest was never told.
-  if (status === 'notified' && entry.lastMessageStatus === 'skipped') return false;
   return status === 'waiting' || entry.notifiedAt !== null;
 }
 

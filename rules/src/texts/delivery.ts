@@ -2,6 +2,7 @@ import { ANONYMIZED_MESSAGE } from '../line/anonymize';
 import type { DeliveryReport } from '../line/commands';
 import type { Draft } from '../line/Draft';
 import { whyNotText } from '../line/moves';
+import { isLive } from '../line/order';
 import { Refusal } from '../refusal';
 import type { Message, MessageFailure, MessageStatus } from '../types/message';
 import { admitText } from './outbox';
@@ -61,6 +62,13 @@ export function recordDelivery(draft: Draft, report: DeliveryReport): void {
     providerId: report.providerId ?? message.providerId,
     failure: report.failure ?? null,
   });
+  // The visit ended before the guest was called, so Undo must not bring them back as notified.
+  if (
+    message.kind === 'ready' &&
+    report.status === 'skipped' &&
+    !isLive(draft.entry(message.entryId))
+  )
+    draft.update(message.entryId, { notifiedAt: null });
 }
 
 /** Returns the id of the text's entry. */
