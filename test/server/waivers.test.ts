@@ -4,6 +4,7 @@ import { addMember, connectStaff, newBusiness, uniquePhone } from '../support';
 import { serverForFile } from '../support/serverForFile';
 import { problemsOf, selfJoin } from './checkInSupport';
 import { postForm, textOf } from './guestSupport';
+import { callBack } from './texting';
 
 const server = serverForFile();
 
@@ -87,6 +88,14 @@ test.each(['', '?via=qr'])(
     expect((await waiverOf(ana)).signature).toEqual({ typedName: typed.typedName });
   },
 );
+
+test('unsigned guests whose C is ambiguous are told how to leave, not to sign', async () => {
+  const { addGuest, readEntry } = await newBoathouse();
+  const ana = await addGuest();
+  await addGuest({ name: 'Ben', phone: ana.phone });
+  await callBack(server, '/inbound', { from: ana.phone, body: 'C' });
+  expect((await readEntry(ana.id)).messages.at(-1)!.body).toContain('give up your place');
+});
 
 test('the kiosk is a staff device, so its signature signs a place already held', async () => {
   const business = await newBoathouse();

@@ -38,7 +38,7 @@ function rejoin(draft: Draft, own: Entry, input: SelfJoin, source: EntrySource):
   edit(draft, own.id, { fields: { ...answers, ...own.fields }, signature });
   if (!whyNot(own, 'arrive', draft.at)) takeAction(draft, own.id, 'arrive');
   noteConsent(draft, own.id);
-  textLink(draft, own.id);
+  textLink(draft, own.id, { askToSign: draft.entry(own.id).waiverPending });
   return { entryIds: [own.id], repeated: true };
 }
 

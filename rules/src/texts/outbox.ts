@@ -92,9 +92,9 @@ export function queueWelcome(draft: Draft, entryId: string): void {
 }
 
 /** Throttled, because a stranger can ask for it as often as they like. */
-export function textLink(draft: Draft, entryId: string): void {
-  const { linkTextedAt, waiverPending } = draft.entry(entryId);
+export function textLink(draft: Draft, entryId: string, { askToSign = false } = {}): void {
+  const { linkTextedAt } = draft.entry(entryId);
   if (linkTextedAt && minutesBetween(linkTextedAt, draft.at) < LINK_AGAIN_AFTER_MIN) return;
   draft.update(entryId, { linkTextedAt: draft.at });
-  queueTemplate(draft, entryId, 'link', waiverPending ? UNSIGNED_LINK_TEXT : LINK_TEXT);
+  queueTemplate(draft, entryId, 'link', askToSign ? UNSIGNED_LINK_TEXT : LINK_TEXT);
 }
