@@ -34,7 +34,8 @@ function changesIn(requests: ApiRequest[]) {
 
 export async function auditChanges({ sql }: Stage, { business, hosts }: Load) {
   const { rows } = await sql.query<{ change: string }>(
-    `SELECT entry_id || ' ' || action AS change FROM audit_events WHERE location_id = $1`,
+    `SELECT entry_id || ' ' || action AS change FROM audit_events
+     WHERE location_id = $1 AND actor <> 'guest'`,
     [business.locationId],
   );
   const stored = rows.map(({ change }) => change);
@@ -56,9 +57,31 @@ export async function auditChanges({ sql }: Stage, { business, hosts }: Load) {
   };
 }
 
+/** What guests did themselves: each join is a phone, and each reply a body, that comes once. */
+export async function auditGuests({ sql }: Stage, { business, guests }: Load) {
+  const { rows } = await sql.query<{ change: string }>(
+    `SELECT phone AS change FROM entries WHERE location_id = $1 AND source = 'link'
+     UNION ALL SELECT body FROM messages WHERE location_id = $1 AND direction = 'in'`,
+    [business.locationId],
+  );
+  const stored = rows.map(({ change }) => change);
+  const acknowledged = [...guests.joined.map(({ phone }) => phone), ...guests.replies];
+  return {
+    acknowledged: acknowledged.length,
+    lost: surplus(acknowledged, stored),
+    storedTwice: stored.length - new Set(stored).size,
+    refused: guests.refusals.length,
+  };
+}
+
 export async function auditTexts({ sql, gateway }: Stage, { business }: Load) {
-  const { rows } = await sql.query<{ id: string; status: string }>(
-    'SELECT id, status FROM messages WHERE location_id = $1',
+  const { rows } = await sql.query<{ id: string; status: string; text: string }>(
+    `SELECT id, status, entry_id || kind AS text FROM messages WHERE location_id = $1`,
+    [business.locationId],
+  );
+  const { rows: owed } = await sql.query<{ text: string }>(
+    `SELECT id || 'join' AS text FROM entries WHERE location_id = $1
+     UNION ALL SELECT entry_id || 'ready' FROM audit_events WHERE location_id = $1 AND action = 'notify'`,
     [business.locationId],
   );
   const thatAre = (status: string) => rows.flatMap((row) => (row.status === status ? row.id : []));
@@ -72,11 +95,18 @@ export async function auditTexts({ sql, gateway }: Stage, { business }: Load) {
     // Each guest has a number of their own, and is due one text of a kind.
     sentTwice: arrived.length - new Set(arrived.map(({ to, kind }) => `${to} ${kind}`)).size,
     lost: surplus(thatAre('sent'), refs),
+    neverQueued: surplus(
+      owed.map(({ text }) => text),
+      rows.map(({ text }) => text),
+    ),
   };
 }
 
-/** The hosts and waiting rooms that show anything but what the database holds. */
-export async function countWrongClients({ sql }: Stage, { business, hosts, rooms }: Load) {
+/** The hosts, waiting rooms and displays that show anything but what the database holds. */
+export async function countWrongClients(
+  { sql }: Stage,
+  { business, hosts, rooms, displays }: Load,
+) {
   const { rows } = await sql.query<Entry & { ranked: boolean }>(
     `SELECT id, status, notes, ranked, extra_time_min AS "extraTimeMin",
        last_message_status AS "lastMessageStatus"
@@ -94,19 +124,31 @@ export async function countWrongClients({ sql }: Stage, { business, hosts, rooms
     const position = line.indexOf(guest) + 1 || null;
     return state?.entry.stage !== guest.status || state.position !== position;
   });
-  return wrongHosts.length + wrongRooms.length;
+  const waiting = line.flatMap(({ status }, index) => (status === 'waiting' ? index + 1 : []));
+  const wrongDisplays = displays.filter(
+    ({ board }) =>
+      board?.waitingCount !== waiting.length ||
+      board.calledCount !== line.length - waiting.length ||
+      board.next.some(({ position }, index) => position !== waiting[index]),
+  );
+  return wrongHosts.length + wrongRooms.length + wrongDisplays.length;
 }
 
-/** Keeps looking at how long each text has been neither sent nor failed. */
-export function timeTexts({ sql }: Stage, { business }: Load) {
+/** Keeps looking at how long each text is queued, and for any skipped while its guest still waits. */
+export function watchTexts({ sql }: Stage, { business }: Load) {
   const waits = new Map<string, number>();
+  const dropped = new Set<string>();
   const sampling = setInterval(async () => {
-    const { rows } = await sql.query<{ id: string; seconds: number }>(
-      `SELECT id, extract(epoch FROM now() - queued_at)::float8 AS seconds FROM messages
-       WHERE location_id = $1 AND status = 'queued'`,
+    const { rows } = await sql.query<{ id: string; status: string; seconds: number }>(
+      `SELECT messages.id, messages.status, extract(epoch FROM now() - queued_at)::float8 AS seconds
+       FROM messages JOIN entries ON entries.id = entry_id WHERE messages.location_id = $1
+         AND (messages.status = 'queued' OR messages.status = 'skipped' AND ranked)`,
       [business.locationId],
     );
-    for (const { id, seconds } of rows) waits.set(id, seconds);
+    for (const { id, status, seconds } of rows) {
+      if (status === 'queued') waits.set(id, seconds);
+      else dropped.add(id);
+    }
   }, SAMPLE_EVERY_MS);
-  return { seconds: () => [...waits.values()], stop: () => clearInterval(sampling) };
+  return { dropped, seconds: () => [...waits.values()], stop: () => clearInterval(sampling) };
 }

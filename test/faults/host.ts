@@ -54,7 +54,11 @@ export async function openHost({ url }: { url: string }, { token, location }: Bu
     () => act(oneWhoIs('notified'), 'moreTime'),
     (anyone) => anyone && actions.edit(anyone, { notes: `Tap ${taps} at ${url}` }),
     (anyone) => anyone && actions.move(anyone, null),
-    () => line().length > LINE_LENGTH && act(line()[0], 'serve'),
+    () => {
+      // Those who joined by the form stay, since a form that is repeated after a visit starts another.
+      const added = line().filter(({ source }) => source === 'staff');
+      return added.length > LINE_LENGTH && act(added[0], 'serve');
+    },
   ];
 
   const acknowledged = () =>

@@ -1,50 +1,41 @@
-import { io } from 'socket.io-client';
-import { followRoom, GUEST_NAMESPACE } from '../../server/guest/live/protocol';
-import type { RoomState } from '../../server/guest/room/state';
-import { tokenOf } from '../server/guestSupport';
 import { newBusiness } from '../support/business';
 import { openHost } from './host';
+import { openDisplay, openRoom } from './screens';
+import { gatherSelfJoiners } from './selfJoiners';
 import type { ServerProcess } from './serverProcess';
 import { eventually, type Stage } from './stage';
 
 const TAP_EVERY_MS = 80;
+const JOIN_EVERY_MS = 300;
 
-function openRoom({ url }: ServerProcess, token: string) {
-  const socket = io(url + GUEST_NAMESPACE, {
-    auth: { token },
-    transports: ['websocket'],
-    forceNew: true,
-    reconnectionDelayMax: 1_000,
-  });
-  const room = { socket, state: undefined as RoomState | undefined };
-  followRoom(socket, (state) => (room.state = state));
-  return room;
-}
-
-/** A new business, with a host tapping away on each server and every guest's waiting room open. */
-export async function startLoad({ servers, webhooks }: Stage) {
-  const business = await newBusiness(servers[0]!);
+/** A new business with guests joining, every waiting room open, and a host and a display on each server. */
+export async function startLoad(stage: Stage) {
+  const { servers, webhooks } = stage;
+  const business = await newBusiness(servers[0]!, { joinsPerAddress: 20_000 });
   await business.api.call('setWebhook', { id: business.locationId, input: { url: webhooks.url } });
   const hosts = await Promise.all(servers.map((server) => openHost(server, business)));
+  const displays = servers.map((server) => openDisplay(server, business.location.displayUrl));
+  const guests = gatherSelfJoiners(stage, business.location.joinUrl);
   const rooms = new Map<string, ReturnType<typeof openRoom>>();
   let isPaused = false;
 
   function keepRoomsOpen() {
-    for (const guest of hosts.flatMap((host) => host.storedGuests())) {
+    for (const guest of [...hosts.flatMap((host) => host.storedGuests()), ...guests.joined]) {
       if (rooms.has(guest.id)) continue;
-      rooms.set(guest.id, openRoom(servers[rooms.size % servers.length]!, tokenOf(guest)));
+      rooms.set(guest.id, openRoom(servers[rooms.size % servers.length]!, guest.guestUrl));
     }
     // As the page does when the server has turned it away.
-    for (const { socket } of rooms.values()) if (!socket.active) socket.connect();
+    for (const { socket } of [...rooms.values(), ...displays]) if (!socket.active) socket.connect();
   }
 
   const pace = setInterval(() => {
     if (!isPaused) for (const host of hosts) void host.tap();
     keepRoomsOpen();
   }, TAP_EVERY_MS);
+  const arrivals = setInterval(() => isPaused || guests.sendOne(), JOIN_EVERY_MS);
 
   return {
-    ...{ business, hosts, rooms },
+    ...{ business, hosts, guests, rooms, displays },
     pause: () => void (isPaused = true),
     resume: () => void (isPaused = false),
 
@@ -66,8 +57,10 @@ export async function startLoad({ servers, webhooks }: Stage) {
 
     close() {
       clearInterval(pace);
+      clearInterval(arrivals);
+      guests.close();
       for (const host of hosts) host.close();
-      for (const { socket } of rooms.values()) socket.disconnect();
+      for (const { socket } of [...rooms.values(), ...displays]) socket.disconnect();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { auditChanges, auditTexts, countWrongClients, timeTexts } from './audit';
+import { auditChanges, auditGuests, auditTexts, countWrongClients, watchTexts } from './audit';
 import { startLoad, type Load } from './load';
 import { eventually, type Stage } from './stage';
 
@@ -18,7 +18,7 @@ export async function play(stage: Stage, faults: Fault[]) {
   const countCrashes = () => stage.servers.reduce((sum, server) => sum + server.crashes(), 0);
   const earlierCrashes = countCrashes();
   const load = await startLoad(stage);
-  const waits = timeTexts(stage, load);
+  const waits = watchTexts(stage, load);
   const isSettled = async () =>
     (await auditTexts(stage, load)).queued + (await countWrongClients(stage, load)) === 0;
   try {
@@ -29,23 +29,27 @@ export async function play(stage: Stage, faults: Fault[]) {
     }
     load.pause();
     await eventually(() => load.hosts.every((host) => host.pending().length === 0));
+    await eventually(() => load.guests.pending() === 0);
     await runsJobs(stage);
     // What never settles is counted below.
     await eventually(isSettled).catch(() => {});
 
     const changes = await auditChanges(stage, load);
+    const guests = await auditGuests(stage, load);
     const texts = await auditTexts(stage, load);
     return {
-      changes: changes.acknowledged,
-      clients: load.hosts.length + load.rooms.size,
+      changes: changes.acknowledged + guests.acknowledged,
+      clients: load.hosts.length + load.rooms.size + load.displays.length,
       textsSent: texts.sent,
       textsFailed: texts.failed,
       slowestTextS: Math.max(0, ...waits.seconds()),
       harm: {
-        'Acknowledged changes lost': changes.lost,
-        'Changes stored twice': changes.storedTwice,
+        'Acknowledged changes lost': changes.lost + guests.lost,
+        'Changes stored twice': changes.storedTwice + guests.storedTwice,
+        'Joins and replies refused': guests.refused,
         'Texts that reached the gateway twice': texts.sentTwice,
         'Texts shown as sent that never reached it': texts.lost,
+        'Texts dropped or never queued': waits.dropped.size + texts.neverQueued,
         'Texts neither sent nor failed in time': waits
           .seconds()
           .filter((seconds) => seconds > TEXT_DEADLINE_S).length,

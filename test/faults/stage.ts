@@ -6,6 +6,8 @@ import { listen } from './listen';
 import { startReceiver } from './receiver';
 import { prepareServer, type ServerProcess } from './serverProcess';
 
+export const GATEWAY_TOKEN = 'faults-gateway-token';
+
 /** Some recoveries take a quarter of a minute by design, and the machine may be busy. */
 export const eventually: typeof waitUntil = (check) => waitUntil(check, 45_000);
 
@@ -18,6 +20,7 @@ export async function buildStage(rig: Rig) {
     [0, 1].map((index) =>
       prepareServer(rig, {
         GATEWAY_URL: `${gateway.url}/${index}`,
+        GATEWAY_TOKEN,
         SMTP_URL: `smtp://${muteSmtp.address}`,
         MAIL_FROM: 'line@example.com',
         WEBHOOK_ALLOW_ADDRESSES: '127.0.0.1',
