@@ -2,6 +2,9 @@ import { takesQuery } from '@turnlark/rules/routes/define';
 import { routes, type RouteName } from '@turnlark/rules/routes/table';
 import { waiverVersion } from '@turnlark/rules/waiver';
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { createRecordingGateway } from '../../dev/standIns/gateway';
 import { newFormKey } from '../../server/guest/join/joinLine';
@@ -22,16 +25,34 @@ const callbacks = {
   status: { each: 'statuses', id: 'id', value: 'state', map: { read: 'delivered' as const } },
   callback: { allowGet: true, challenge: 'challenge' },
 };
+const flatCallbacks = {
+  inbound: { from: 'from', body: 'body', id: 'id' },
+  status: { id: 'providerId', value: 'status', map: { delivered: 'delivered' as const } },
+  callback: { allowGet: true },
+};
+const AS_UPGRADE = {
+  Connection: 'Upgrade',
+  Upgrade: 'websocket',
+  'Sec-WebSocket-Version': '13',
+  'Sec-WebSocket-Key': btoa('sixteen bytes ok'),
+};
 
+let webAppDir: string;
 let server: TestServer;
 let receiver: Awaited<ReturnType<typeof startReceiver>>;
 
 beforeAll(async () => {
   receiver = await startReceiver();
+  webAppDir = await mkdtemp(join(tmpdir(), 'turnlark-web-'));
+  await writeFile(join(webAppDir, 'index.html'), '<title>Staff app</title>');
   server = await startTestServer({
+    webAppDir,
     settings: { webhookAllowAddresses: ['127.0.0.1'], trustProxy: 1 },
     parts: {
-      gateway: { ...createRecordingGateway(), channels: { sms: { callbacks }, whatsapp: {} } },
+      gateway: {
+        ...createRecordingGateway(),
+        channels: { sms: { callbacks }, whatsapp: { callbacks: flatCallbacks } },
+      },
     },
   });
 });
@@ -39,6 +60,7 @@ afterEach(() => expect(takeErrors(server)).toEqual([]));
 afterAll(async () => {
   await server.close();
   receiver.close();
+  await rm(webAppDir, { recursive: true });
 });
 
 const pathOf = (url: string | null) => new URL(url!).pathname;
@@ -219,6 +241,9 @@ describe('odd input causes no fault', () => {
     ['/status/sms', 'JSON', batch],
     ['/callback/sms', 'JSON', batch],
     ['/callback/sms', 'a form', () => ({ challenge: 'echo' })],
+    ['/callback/sms', 'a query', () => ({ challenge: 'echo' })],
+    ['/inbound/whatsapp', 'a query', reply],
+    ['/status/whatsapp', 'a query', receipt],
   ])('in %s, sent as %s', async (path, format, bodyFor) => {
     const scene = await newScene(server, receiver.url);
     const guest = await scene.addGuest();
@@ -228,22 +253,25 @@ describe('odd input causes no fault', () => {
         query: { token: GATEWAY_TOKEN },
         body: bodyFor({ from: guest.phone, providerId }),
       }),
-      encode: ({ query, body }) => ({
-        method: 'POST',
-        path: `${path}?${toQuery(query)}`,
-        ...(format === 'JSON'
-          ? { headers: AS_JSON, body: toJson(body) }
-          : { headers: AS_FORM, body: toQuery(body) }),
-      }),
+      encode: ({ query, body }) =>
+        format === 'a query'
+          ? { method: 'GET', path: `${path}?${toQuery(query)}&${toQuery(body)}` }
+          : {
+              method: 'POST',
+              path: `${path}?${toQuery(query)}`,
+              ...(format === 'JSON'
+                ? { headers: AS_JSON, body: toJson(body) }
+                : { headers: AS_FORM, body: toQuery(body) }),
+            },
     });
     await scene.readEntry(guest.id);
   });
 
-  test('in the address of a file, the health check or a socket', async () => {
+  test('in the address of a file, a staff screen, the health check or a socket', async () => {
     const { location } = await newScene(server, receiver.url);
     const { body: html } = await sendRaw(server, { method: 'GET', path: pathOf(location.joinUrl) });
     const [stylesheet] = /\/[\w/-]+\.css/.exec(html)!;
-    for (const path of [stylesheet, '/health', '/socket.io/'])
+    for (const path of [stylesheet, '/', '/assets/', '/_expo/static/', '/health', '/socket.io/'])
       await fuzz(server, path, {
         prepare: () => ({ tail: '', query: { EIO: 4, transport: 'polling', sid: '', j: '' } }),
         encode: ({ tail, query }) => ({
@@ -251,5 +279,16 @@ describe('odd input causes no fault', () => {
           path: `${path}${toUrlPart(tail)}?${toQuery(query)}`,
         }),
       });
+  });
+
+  test('in the request that opens a WebSocket', async () => {
+    await fuzz(server, 'upgrade', {
+      prepare: () => ({ tail: '', query: { EIO: 4, transport: 'websocket', sid: '' } }),
+      encode: ({ tail, query }) => ({
+        method: 'GET',
+        path: `/socket.io/${toUrlPart(tail)}?${toQuery(query)}`,
+        headers: AS_UPGRADE,
+      }),
+    });
   });
 });

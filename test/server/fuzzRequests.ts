@@ -237,13 +237,13 @@ export const VALID_CALLS: Record<RouteName, Prepare> = {
   actOnEntry: async (scene) => {
     const { id, notifiedAt } = await scene.act(await guestId(scene), 'notify');
     const expected = { expectedStatus: 'notified', expectedNotifiedAt: notifiedAt };
-    return { id, input: { action: 'serve', ...expected, madeAt: inDays(0) } };
+    return { id, input: { action: 'serve', restoreTo: 'waiting', ...expected, madeAt: inDays(0) } };
   },
   moveEntry: async (scene) => ({
     id: await guestId(scene),
     input: { afterId: await guestId(scene), madeAt: inDays(0) },
   }),
-  actInBulk: onGuests({ action: 'serve' }),
+  actInBulk: onGuests({ action: 'serve', restoreTo: 'waiting' }),
   draw: async (scene) => {
     await scene.addGuest();
     return { input: { count: 1, seed: 'seed', maxPartySize: 4, excludeWinners: true } };

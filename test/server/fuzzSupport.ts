@@ -17,6 +17,7 @@ export async function sendRaw({ port }: TestServer, { body, ...options }: RawReq
   const sent = request({ ...options, host: '127.0.0.1', port, agent: false });
   // The server may hang up on the rest of a request that it has already refused.
   sent.on('error', () => {});
+  sent.on('upgrade', (response, socket) => sent.emit('response', response) && socket.destroy());
   const [response] = (await once(sent.end(body), 'response')) as [IncomingMessage];
   return { status: response.statusCode!, body: await text(response) };
 }
