@@ -1,8 +1,8 @@
 import type { VNode } from 'preact';
+import type { Words } from '../page/words';
 
 /** The button that takes the focus when the question opens or closes. */
 export const SAFE_CHOICE_ID = 'safe-choice';
-import type { Words } from '../page/words';
 
 interface CancelPlaceProps {
   words: Words['room']['cancelPlace'];
