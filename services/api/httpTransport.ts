@@ -34,7 +34,7 @@ export function createHttpTransport(serverUrl: string): Transport {
         },
         responseType: isFile ? 'arraybuffer' : undefined,
         onDownloadProgress: onProgress && (({ loaded }): void => onProgress(loaded)),
-        timeout: file || isFile ? SLOW_FILE_MS : SLOW_CALL_MS,
+        timeout: file || isFile || route.isSlow ? SLOW_FILE_MS : SLOW_CALL_MS,
         validateStatus: null,
       });
       const { status } = response;

@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 import { expect, test } from 'vitest';
+import { createHttpTransport } from '@/services/api/httpTransport';
 import { DISPLAY_NAMESPACE } from '../../server/guest/display/protocol';
 import { openUserSession } from '../../server/src/auth/sessions';
 import {
@@ -134,4 +135,14 @@ test('two businesses deleted during a sign-in leave no user without a team', asy
   });
   expect((await Promise.all(deletions)).map(({ status }) => status)).toEqual([204, 204]);
   expect(await db.User.count({ where: { email } })).toBe(0);
+});
+
+test('the app waits for a deletion that takes longer than any tap may', async () => {
+  const { api, token, password } = await newBusiness(server);
+  const input = { confirmation: (await api.call('getProfile')).account.name, password };
+  const blocker = await server.context.pool.connect();
+  await blocker.query('BEGIN; LOCK locations IN SHARE MODE');
+  const deleting = createHttpTransport(server.url)({ route: 'deleteAccount', input, token });
+  await blocker.query('SELECT pg_sleep(11); COMMIT').finally(() => blocker.release());
+  expect((await deleting).status).toBe(204);
 });

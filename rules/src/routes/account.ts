@@ -16,6 +16,7 @@ export const accountRoutes = {
     path: '/api/account/delete',
     summary: 'Delete the business with its locations, team and guests',
     access: 'manageAccount',
+    isSlow: true,
     input: deleteAccountSchema,
     answer: answers<void>(204),
   },

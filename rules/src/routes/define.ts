@@ -27,6 +27,8 @@ export interface RouteDefinition {
   scope?: 'location' | 'entry' | 'message';
   /** The body is a file's bytes. */
   upload?: { maxBytes: number };
+  /** It can take far longer than a tap, so a device waits as for a file. */
+  isSlow?: boolean;
   /** The query of a GET or an upload, otherwise the JSON body. */
   input?: AnySchema;
   answer: Answer<unknown>;
