@@ -51,7 +51,7 @@ export interface LineHead {
   venue: Venue;
 }
 
-export interface RoomsSnapshot extends Omit<LineHead, 'locationId'> {
+interface RoomsSnapshot extends Omit<LineHead, 'locationId'> {
   pace: Pace;
   waitingRoomMd: string;
   /** By token. A link that no longer works is left out. */
