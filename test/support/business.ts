@@ -30,7 +30,12 @@ export async function newBusiness(server: { url: string }, settings: object = {}
     addGuest: (guest: object = {}) =>
       api.call('addEntry', {
         id: location.id,
-        input: { name: 'Ana', phone: uniquePhone(), partySize: 2, ...guest },
+        input: {
+          name: 'Ana',
+          phone: 'phone' in guest ? undefined : uniquePhone(),
+          partySize: 2,
+          ...guest,
+        },
       }),
     act: (id: string, action: string, more: object = {}) =>
       api.call('actOnEntry', { id, input: { action, ...more } }),
