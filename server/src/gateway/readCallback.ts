@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '@turnlark/rules/refusal';
 import {
   inboundSchema,
@@ -8,6 +7,7 @@ import {
 } from '@turnlark/rules/schemas/gateway';
 import { parseInput } from '@turnlark/rules/schemas/parse';
 import { isRecord } from '@turnlark/rules/schemas/parts';
+import { inSlices } from '../inSlices';
 import { meets, statusFor, textAt, valuesAt, type Conditions } from './payload';
 import type { CallbackProfile } from './profile';
 
@@ -31,9 +31,8 @@ async function readEvents<Item>(
   read: (event: object) => Item | undefined,
 ): Promise<Reading<Item>> {
   const reading: Reading<Item> = { items: [] };
-  const events = valuesAt(body ?? {}, each).filter(isRecord);
-  for (const [index, found] of events.entries()) {
-    if (index > 0 && index % EVENTS_PER_TURN === 0) await nextTurn();
+
+  function take(found: object): void {
     const event = { ...query, ...found };
     try {
       const item = meets(event, when) && read(event);
@@ -43,6 +42,9 @@ async function readEvents<Item>(
       reading.refusal ??= error;
     }
   }
+
+  const events = valuesAt(body ?? {}, each).filter(isRecord);
+  for await (const slice of inSlices(events, EVENTS_PER_TURN)) slice.forEach(take);
   return reading;
 }
 
